@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    'module:react-native-dotenv',
+    // For zod.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must come last.
+    'react-native-worklets/plugin',
+  ],
+};
