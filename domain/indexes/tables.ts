@@ -1,0 +1,90 @@
+import type { Entity, Payment, Shift, TenderKind, WorkOrder } from '../records';
+import type { StockMove } from '../stock/level';
+
+/** A sale, a refund, or money taken against dues, as a list of receipts shows it. */
+export interface ReceiptRow {
+  id: string;
+  kind: 'sale' | 'refund' | 'dues' | 'deposit';
+  at: string;
+  /** Negative for a refund. */
+  total: number;
+  number?: string;
+  customerId?: string;
+  customerName?: string;
+  plate?: string;
+  duplicate?: true;
+}
+
+export type OrderRow = Pick<
+  WorkOrder,
+  'id' | 'status' | 'createdAt' | 'complaint' | 'odometerIn' | 'total' | 'vehicleId' | 'customerId' | 'saleId'
+> & { number: string };
+
+/** One change to what a customer owes. */
+export interface AccountRow {
+  id: string;
+  kind: Payment['purpose'] | 'adjustment';
+  day: string;
+  at: string;
+  /** Positive adds to the debt. */
+  amount: number;
+  tender?: TenderKind;
+  saleId?: string;
+  orderId?: string;
+  refundId?: string;
+  reversesId?: string;
+  fromDeposit?: true;
+  duplicate?: true;
+}
+
+/** Whole numbers that records add to. A field that comes to zero is dropped. */
+export type Tally<Field extends string = string> = Partial<Record<Field, number>>;
+
+/** Each index's row. An index is one table for each scope, named in its comment; '' where it has none. */
+export interface Indexes {
+  /** Open orders, tickets and shifts. */
+  open: Entity;
+  /** Records that the server has marked for the owner's attention. */
+  attention: Entity;
+  /** By a record's id: the lines, photos, payments, refunds, cash movements and mails that belong to it. */
+  children: Entity;
+  /** The days that have any receipt. */
+  days: true;
+  /** By day. */
+  receipts: ReceiptRow;
+  /** By customer. */
+  customerReceipts: ReceiptRow;
+  /** By customer. */
+  customerOrders: OrderRow;
+  /** By vehicle. A reader adds those of the vehicles merged into it. */
+  vehicleOrders: OrderRow;
+  /** By customer. */
+  account: AccountRow;
+  /** A row for each customer with any entry in `account`. */
+  balances: Tally<'owed' | 'entries'>;
+  /** The months, as YYYY-MM, in which any shift opened. */
+  shiftMonths: true;
+  /** By the month it opened in. */
+  shifts: Shift;
+  /** By item. */
+  stock: StockMove;
+}
+
+export type IndexName = keyof Indexes;
+
+/** What one record puts into one index: a row of its own, or an amount added to a shared row. */
+export type IndexEntry = { index: IndexName; scope: string; key: string } & ({ row: unknown } | { add: Tally });
+
+export const putRow = <I extends IndexName>(index: I, scope: string, key: string, row: Indexes[I]): IndexEntry => ({
+  index,
+  scope,
+  key,
+  row,
+});
+
+export const addTo = <I extends IndexName>(
+  index: I,
+  scope: string,
+  key: string,
+  add: Indexes[I] & Tally,
+): IndexEntry => ({ index, scope, key, add });

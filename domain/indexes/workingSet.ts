@@ -1,0 +1,19 @@
+import type { Entity } from '../records';
+
+/** What a device needs before it can trade. It holds these in memory, with whatever is still open. */
+export const RESIDENT_ENTITIES = [
+  'Shop',
+  'User',
+  'Tax',
+  'Category',
+  'ModifierGroup',
+  'Discount',
+  'Item',
+  'ServicePackage',
+  'Technician',
+  'Customer',
+  'Vehicle',
+  'Resolution',
+] as const satisfies readonly Entity[];
+
+export const isResident = (entity: string) => (RESIDENT_ENTITIES as readonly string[]).includes(entity);

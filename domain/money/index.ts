@@ -1,0 +1,5 @@
+export * from './arithmetic';
+export * from './currency';
+export * from './format';
+export * from './parseAmount';
+export * from './priceSale';

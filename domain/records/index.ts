@@ -1,0 +1,12 @@
+export * from './catalogue';
+export * from './customers';
+export * from './entities';
+export * as recordFields from './fields';
+export * from './lines';
+export * from './mail';
+export * from './orders';
+export * from './payments';
+export * from './recordProblem';
+export * from './sales';
+export * from './shifts';
+export * from './shop';

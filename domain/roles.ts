@@ -1,0 +1,72 @@
+import { type Change, isAgainstDues, isDeleted, isFinishedSale, type Role, type Shop } from './records';
+
+/**
+ * - till: find or add a customer, take payment, receipts, this device's shift
+ * - desk: vehicles, work orders, collecting dues
+ * - counter: the counter and open tickets
+ * - manage: refunds, corrections, catalogue, reports, shop, staff, import and export
+ */
+export type Ability = 'till' | 'desk' | 'counter' | 'manage';
+
+export const ROLE_NAMES: Record<Role, string> = { owner: 'Owner', advisor: 'Service advisor', cashier: 'Cashier' };
+
+export function can(role: Role, ability: Ability, shop: Pick<Shop, 'staffCover'>): boolean {
+  if (role === 'owner' || ability === 'till') {
+    return true;
+  }
+  if (ability === 'manage') {
+    return false;
+  }
+  return shop.staffCover === true || ability === (role === 'advisor' ? 'desk' : 'counter');
+}
+
+/** Null for records that only the server writes. */
+function abilityToWrite({ entity, record }: Change): Ability | null {
+  switch (entity) {
+    case 'User':
+      return null;
+    case 'Customer':
+      return isDeleted(record) ? 'desk' : 'till';
+    case 'Vehicle':
+    case 'WorkOrder':
+    case 'WorkOrderLine':
+    case 'Technician':
+    case 'Photo':
+      return 'desk';
+    case 'Sale':
+      if (record.status === 'refunded') {
+        return 'manage';
+      }
+      return record.source === 'work_order' && isFinishedSale(record) ? 'desk' : 'counter';
+    case 'Payment':
+      if (record.amount < 0 || record.purpose === 'refund' || record.reversesId || record.replacesId) {
+        return 'manage';
+      }
+      return isAgainstDues(record) || record.purpose === 'left_unpaid' ? 'desk' : 'till';
+    case 'Shift':
+      return record.abandoned ? 'manage' : 'till';
+    case 'CashMovement':
+      return 'till';
+    case 'Mail':
+      return record.document === 'invoice' ? 'till' : 'desk';
+    default:
+      return 'manage';
+  }
+}
+
+const REFUSALS: Record<Ability, string> = {
+  till: 'Sign in to do this.',
+  desk: 'Only a service advisor or the owner can do this.',
+  counter: 'Only a cashier or the owner can do this.',
+  manage: 'Only the owner can do this.',
+};
+
+/** Why this role lacks the ability, or null if it has it. */
+export const abilityRefusal = (role: Role, ability: Ability, shop: Pick<Shop, 'staffCover'>) =>
+  can(role, ability, shop) ? null : REFUSALS[ability];
+
+/** Why this role may not write this record, or null if it may. */
+export function writeRefusal(role: Role, change: Change, shop: Pick<Shop, 'staffCover'>): string | null {
+  const ability = abilityToWrite(change);
+  return ability ? abilityRefusal(role, ability, shop) : 'Staff are changed in Settings, with a connection.';
+}

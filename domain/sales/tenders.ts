@@ -1,0 +1,53 @@
+import { LIMITS } from '../limits';
+import { sumOf } from '../money';
+import { type Payment, TENDER_NAMES, type TenderKind } from '../records';
+import { RuleError } from '../RuleError';
+
+/** A payment in progress, before the sale that it pays exists. */
+export type Tender = Pick<Payment, 'tender' | 'amount' | 'tendered' | 'reference' | 'fromDeposit'>;
+
+export interface Offer {
+  tender: TenderKind;
+  /** What the customer hands over. */
+  offered: number;
+  reference?: string | null;
+}
+
+export const balanceAfter = (total: number, tenders: readonly Tender[]) =>
+  total - sumOf(tenders, ({ amount }) => amount);
+
+export const changeDue = (tenders: readonly Tender[]) =>
+  sumOf(tenders, ({ amount, tendered }) => (tendered ?? amount) - amount);
+
+/** Applies an offer to a balance. Only cash may exceed it, and the rest is change. */
+export function takeTender(balance: number, { tender, offered, reference }: Offer, hasCustomer: boolean): Tender {
+  if (!Number.isInteger(offered) || offered <= 0) {
+    throw new RuleError('Enter an amount above zero.', 'amount');
+  }
+  if (offered > LIMITS.amount) {
+    throw new RuleError('That amount is too large.', 'amount');
+  }
+  if (balance <= 0) {
+    throw new RuleError('Nothing is left to pay.', 'amount');
+  }
+  if (tender === 'cash') {
+    return { tender, amount: Math.min(offered, balance), tendered: offered };
+  }
+  if (tender === 'on_account' && !hasCustomer) {
+    throw new RuleError('Choose a customer to put this on account.', 'customer');
+  }
+  if (offered > balance) {
+    throw new RuleError(`${TENDER_NAMES[tender]} cannot be more than the amount due.`, 'amount');
+  }
+  return { tender, amount: offered, reference: reference || undefined };
+}
+
+/** What a receipt calls a payment. */
+export function tenderLabel(
+  payment: Pick<Payment, 'tender' | 'fromDeposit'> & Partial<Pick<Payment, 'purpose'>>,
+): string {
+  if (payment.fromDeposit) {
+    return 'Deposit';
+  }
+  return payment.purpose === 'left_unpaid' ? 'Left unpaid' : TENDER_NAMES[payment.tender];
+}

@@ -1,0 +1,2 @@
+export * from './newShop';
+export * from './details';

@@ -1,0 +1,44 @@
+import { accountRow } from '../indexes/accountEntries';
+import { isOpenRecord } from '../indexes/linkEntries';
+import { isResident } from '../indexes/workingSet';
+import type { Change } from '../records';
+
+/** How the server finds a record other than by its id. */
+export interface Links {
+  /** A vehicle's plate, or the id of the order, ticket or sale that the record hangs from. */
+  link: string | null;
+  /** The customer whose dues or open work the record bears on. */
+  customerId: string | null;
+  /** Whether a first pull sends it before the history. */
+  working: boolean;
+}
+
+function linkOf({ entity, record }: Change): string | null | undefined {
+  switch (entity) {
+    case 'Vehicle':
+      return record.plateNorm;
+    case 'WorkOrderLine':
+    case 'Photo':
+    case 'Payment':
+      return record.orderId;
+    case 'Sale':
+      return record.originId;
+    case 'Refund':
+      return record.saleId;
+    default:
+      return null;
+  }
+}
+
+function customerOf(change: Change): string | null | undefined {
+  if (change.entity === 'Payment' || change.entity === 'Adjustment') {
+    return accountRow(change) && change.record.customerId;
+  }
+  return change.entity === 'WorkOrder' && isOpenRecord(change) ? change.record.customerId : null;
+}
+
+export const linksOf = (change: Change): Links => ({
+  link: linkOf(change) ?? null,
+  customerId: customerOf(change) ?? null,
+  working: isResident(change.entity) || isOpenRecord(change),
+});

@@ -1,0 +1,35 @@
+import moment from 'moment-timezone';
+import { daysBetween, shopDay } from './days';
+
+export interface TimeStyle {
+  locale: string;
+  timeZone: string;
+}
+
+const TWELVE_HOUR = /^(en|en-(US|CA|AU|NZ|IN|PH|PK|MY|SG)|es-(US|MX|CO)|hi-IN)$/;
+const MONTH_FIRST = /^(en|en-(US|CA|PH))$/;
+
+export const formatTime = (instant: string | number, { locale, timeZone }: TimeStyle) =>
+  moment.tz(new Date(instant), timeZone).format(TWELVE_HOUR.test(locale) ? 'h:mm A' : 'HH:mm');
+
+/** "8 Jan 2027", or "8 Jan" without the year. */
+export function formatDay(day: string, { locale }: Pick<TimeStyle, 'locale'>, withYear = true): string {
+  const [short, long] = MONTH_FIRST.test(locale) ? ['MMM D', 'MMM D, YYYY'] : ['D MMM', 'D MMM YYYY'];
+  return moment.utc(day).format(withYear ? long : short);
+}
+
+export const formatDate = (instant: string | number, style: TimeStyle) =>
+  formatDay(shopDay(instant, style.timeZone), style);
+
+export const formatDateTime = (instant: string | number, style: TimeStyle) =>
+  `${formatDate(instant, style)}, ${formatTime(instant, style)}`;
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "Today", "Tomorrow", "8 Jan", or with the year once that differs. */
+export const formatNearDay = (day: string, today: string, style: TimeStyle) =>
+  NEAR_DAYS[daysBetween(today, day)] ?? formatDay(day, style, day.slice(0, 4) !== today.slice(0, 4));
+
+/** "Today 16:30". */
+export const formatNearTime = (instant: string | number, now: number, style: TimeStyle) =>
+  `${formatNearDay(shopDay(instant, style.timeZone), shopDay(now, style.timeZone), style)} ${formatTime(instant, style)}`;
