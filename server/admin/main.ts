@@ -1,0 +1,17 @@
+import { exitWith } from '../exitWith';
+import { createShopCommand } from '../shops/createShopCommand';
+import type { AdminCommand } from './adminCommand';
+
+const COMMANDS = new Map<string, AdminCommand>([['create-shop', createShopCommand]]);
+
+async function main([name = '', ...args]: string[]): Promise<void> {
+  const command = COMMANDS.get(name);
+  if (!command) {
+    throw new Error(
+      ['Usage:', ...[...COMMANDS].map(([known, { usage }]) => `  npm run admin -- ${known} ${usage}`)].join('\n'),
+    );
+  }
+  process.stdout.write(`${JSON.stringify(await command.run(args), null, 2)}\n`);
+}
+
+main(process.argv.slice(2)).catch(exitWith);

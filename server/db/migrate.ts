@@ -1,0 +1,13 @@
+import { Migrator } from 'kysely';
+import * as core from './migrations/001_core';
+import type { Db } from './tables';
+
+const MIGRATIONS = { '001_core': core };
+
+/** Safe from several instances at once: the migrator takes a lock. */
+export async function migrate(db: Db): Promise<void> {
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,14 @@
+import { buildServer } from './buildServer';
+import { readConfig } from './config';
+import { exitWith } from './exitWith';
+
+async function main(): Promise<void> {
+  const config = readConfig(process.env);
+  const app = await buildServer(config);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => app.close().catch(exitWith));
+  }
+  await app.listen({ host: config.HOST, port: config.PORT });
+}
+
+main().catch(exitWith);
