@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+import type { Clock, DatePickerProps, DeviceIdentity, GradientProps, Keychain, Links, Network } from './basics';
+import type { KeyValueStore } from './KeyValueStore';
+
+/** All that a phone provides. An entry point builds it and hands it to App. */
+export interface Devices {
+  openStorage(name: string): KeyValueStore;
+  network: Network;
+  clock: Clock;
+  keychain: Keychain;
+  identity(): Promise<DeviceIdentity>;
+  randomBytes(count: number): Uint8Array;
+  links: Links;
+  Gradient: ComponentType<GradientProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,5 @@
+export * from './useNow';
+export * from './useRecords';
+export * from './useShop';
+export * from './useStore';
+export * from './useStored';

@@ -1,0 +1,21 @@
+import { type AnyRecord, isDeleted, type Records } from '@baytill/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { HeldEntity } from '../slices/recordsSlice';
+import type { RootState } from '../types';
+
+const liveRecords = weakMapMemoize((byId: Record<string, AnyRecord>) =>
+  Object.values(byId).filter(record => !isDeleted(record)),
+);
+
+/** The records of one kind that are not deleted. The same array until one changes. */
+export const selectAll = <E extends HeldEntity>(state: RootState, entity: E) =>
+  liveRecords(state.records[entity]) as unknown as readonly Records[E][];
+
+/** One record, even if it is deleted. Orders, tickets and shifts are here only while open. */
+export const selectById = <E extends HeldEntity>(state: RootState, entity: E, id: string | null | undefined) =>
+  state.records[entity][id ?? ''] as Records[E] | undefined;
+
+/** A customer's account balance, deposits included. For what they owe, use `selectDues`. */
+export const selectBalance = (state: RootState, customerId: string) => state.records.balances[customerId] ?? 0;
+
+export const selectStock = (state: RootState, itemId: string) => state.records.stock[itemId] ?? 0;

@@ -1,0 +1,71 @@
+import {
+  type AnyRecord,
+  type Change,
+  isOpenRecord,
+  isResident,
+  type Records,
+  RESIDENT_ENTITIES,
+} from '@baytill/domain';
+import type { Action } from '@reduxjs/toolkit';
+import type { Figures } from '../../storage/draftIndexes';
+import type { Stored } from '../../storage/planWrite';
+import { dbChanged, dbClosed } from '../events';
+
+/** Held only while they are open. */
+const OPEN_ENTITIES = ['WorkOrder', 'Sale', 'Shift'] as const;
+/** Held only while their order is open. */
+const ORDER_PARTS = ['WorkOrderLine', 'Photo', 'Payment'] as const;
+const HELD = [...RESIDENT_ENTITIES, ...OPEN_ENTITIES, ...ORDER_PARTS];
+
+export type HeldEntity = (typeof HELD)[number];
+export type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Figures;
+
+const EMPTY = Object.fromEntries([...HELD, 'balances', 'stock'].map(name => [name, {}])) as unknown as RecordsState;
+
+const isOneOf = <E extends HeldEntity>(entities: readonly E[], change: Change): change is Change & Change<E> =>
+  (entities as readonly string[]).includes(change.entity);
+
+const merged = (figures: Record<string, number>, moved: Record<string, number>) =>
+  Object.keys(moved).length > 0 ? { ...figures, ...moved } : figures;
+
+function takeStored(state: RecordsState, { changes, balances, stock }: Stored): RecordsState {
+  const next = { ...state, balances: merged(state.balances, balances), stock: merged(state.stock, stock) };
+  const writable = (entity: HeldEntity): Record<string, AnyRecord> => {
+    if (next[entity] === state[entity]) {
+      Object.assign(next, { [entity]: { ...state[entity] } });
+    }
+    return next[entity];
+  };
+
+  for (const change of changes) {
+    const { entity, record } = change;
+    if (isResident(entity) || isOpenRecord(change)) {
+      writable(entity as HeldEntity)[record.id] = record;
+    } else if (isOneOf(OPEN_ENTITIES, change) && record.id in next[change.entity]) {
+      delete writable(change.entity)[record.id];
+    }
+  }
+  for (const change of changes) {
+    if (isOneOf(ORDER_PARTS, change) && next.WorkOrder[change.record.orderId ?? '']) {
+      writable(change.entity)[change.record.id] = change.record;
+    }
+  }
+  if (next.WorkOrder !== state.WorkOrder) {
+    for (const entity of ORDER_PARTS) {
+      for (const part of Object.values<Records[typeof entity]>(next[entity])) {
+        if (!next.WorkOrder[part.orderId ?? '']) {
+          delete writable(entity)[part.id];
+        }
+      }
+    }
+  }
+  return next;
+}
+
+/** A plain reducer: Immer would walk and freeze tens of thousands of records at every start. */
+export function recordsReducer(state = EMPTY, action: Action): RecordsState {
+  if (dbChanged.match(action) && action.payload.stored) {
+    return takeStored(state, action.payload.stored);
+  }
+  return dbClosed.match(action) ? EMPTY : state;
+}

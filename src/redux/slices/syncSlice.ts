@@ -1,0 +1,33 @@
+import { type Action, createAction } from '@reduxjs/toolkit';
+import type { SyncMarks } from '../../storage/meta';
+import type { QueuedAction } from '../../storage/queue';
+import type { WorkerStatus } from '../../sync/SyncWorker';
+import { dbChanged, dbClosed } from '../events';
+
+export interface SyncState {
+  queue: readonly QueuedAction[];
+  marks: SyncMarks;
+  worker: WorkerStatus;
+  /** Rises whenever a stored record changes, so that views of history read again. */
+  revision: number;
+}
+
+const INITIAL: SyncState = {
+  queue: [],
+  marks: { clockOffset: 0 },
+  worker: { syncing: false, offline: false },
+  revision: 0,
+};
+
+export const workerReported = createAction<WorkerStatus>('sync/workerReported');
+
+export function syncReducer(state = INITIAL, action: Action): SyncState {
+  if (dbChanged.match(action)) {
+    const { queue, sync, stored } = action.payload;
+    return { ...state, queue, marks: sync, revision: state.revision + (stored ? 1 : 0) };
+  }
+  if (workerReported.match(action)) {
+    return { ...state, worker: action.payload };
+  }
+  return dbClosed.match(action) ? INITIAL : state;
+}

@@ -1,0 +1,106 @@
+import type { KeyValueStore } from '../devices/KeyValueStore';
+import { readTexts } from './inBatches';
+import { BRANCHES, bucketKey, bucketSize, DEEPEST, parseHead, pathOf, type Rows } from './tables';
+
+export interface RowRef {
+  table: string;
+  key: string;
+}
+
+interface Bucket {
+  table: string;
+  path: string;
+  rows: Rows;
+  stored: string | null;
+  edited: boolean;
+}
+
+/** Edits to rows of any tables, held in memory until they are written together. */
+export class TableDraft {
+  private readonly store: KeyValueStore;
+  private readonly splits = new Map<string, Set<string>>();
+  private readonly buckets = new Map<string, Bucket>();
+
+  constructor(store: KeyValueStore) {
+    this.store = store;
+  }
+
+  /** Reads the buckets that hold these rows. `get` and `set` need that done first. */
+  async load(refs: readonly RowRef[]): Promise<void> {
+    const tables = [...new Set(refs.map(ref => ref.table))].filter(table => !this.splits.has(table));
+    (await readTexts(this.store, tables)).forEach((stored, index) => {
+      const table = tables[index]!;
+      const head = parseHead(stored);
+      this.splits.set(table, new Set(Array.isArray(head) ? head : []));
+      if (!Array.isArray(head)) {
+        this.buckets.set(table, { table, path: '', rows: head, stored, edited: false });
+      }
+    });
+
+    const missing = new Map<string, { table: string; path: string }>();
+    for (const { table, key } of refs) {
+      const path = pathOf(key, this.splits.get(table)!);
+      if (!this.buckets.has(bucketKey(table, path))) {
+        missing.set(bucketKey(table, path), { table, path });
+      }
+    }
+    const keys = [...missing.keys()];
+    (await readTexts(this.store, keys)).forEach((stored, index) => {
+      const key = keys[index]!;
+      this.buckets.set(key, { ...missing.get(key)!, rows: JSON.parse(stored ?? '{}'), stored, edited: false });
+    });
+  }
+
+  get<Row>(ref: RowRef): Row | undefined {
+    return this.bucketOf(ref).rows[ref.key] as Row | undefined;
+  }
+
+  /** `undefined` removes the row. */
+  set(ref: RowRef, row: unknown): void {
+    const bucket = this.bucketOf(ref);
+    bucket.rows[ref.key] = row;
+    bucket.edited = true;
+  }
+
+  /** The values to store. The draft is spent after this. */
+  finish(): Record<string, string> {
+    const writes: Record<string, string> = {};
+    for (const { table, path, rows, stored, edited } of this.buckets.values()) {
+      if (edited) {
+        this.writeBucket(writes, table, path, rows, stored);
+      }
+    }
+    return writes;
+  }
+
+  private bucketOf({ table, key }: RowRef): Bucket {
+    return this.buckets.get(bucketKey(table, pathOf(key, this.splits.get(table)!)))!;
+  }
+
+  private writeBucket(
+    writes: Record<string, string>,
+    table: string,
+    path: string,
+    rows: Rows,
+    stored: string | null,
+  ): void {
+    const text = JSON.stringify(rows);
+    if (text.length <= bucketSize(table) || path.length === DEEPEST || Object.keys(rows).length < 2) {
+      if (text !== (stored ?? '{}')) {
+        writes[bucketKey(table, path)] = text;
+      }
+      return;
+    }
+    const splits = this.splits.get(table)!.add(path);
+    const children = new Map<string, Rows>(BRANCHES.map(branch => [path + branch, {}]));
+    for (const [key, row] of Object.entries(rows)) {
+      children.get(pathOf(key, splits))![key] = row;
+    }
+    // An atomic write cannot remove a key, so the bucket that split is emptied.
+    if (stored !== null) {
+      writes[bucketKey(table, path)] = '{}';
+    }
+    children.forEach((childRows, childPath) => this.writeBucket(writes, table, childPath, childRows, null));
+    writes[table] = JSON.stringify([...splits]);
+  }
+}

@@ -1,0 +1,84 @@
+import { applyMove, type IndexEntry, type StockLevel, stockLevel, type StockMove, type Tally } from '@baytill/domain';
+import type { KeyValueStore } from '../devices/KeyValueStore';
+import { indexTable, LEVELS_TABLE } from './keys';
+import type { TableDraft } from './TableDraft';
+import { readTables, type Rows } from './tables';
+
+/** The figures that the app keeps in memory: what each customer owes, and each item's stock. */
+export interface Figures {
+  balances: Rows<number>;
+  stock: Rows<number>;
+}
+
+const rowOf = ({ index, scope, key }: IndexEntry) => ({ table: indexTable(index, scope), key });
+const levelOf = (itemId: string) => ({ table: LEVELS_TABLE, key: itemId });
+
+function tallied(tally: Tally | undefined, add: Tally, sign: number): Tally | undefined {
+  const next = { ...tally };
+  for (const [field, value = 0] of Object.entries(add)) {
+    next[field] = (next[field] ?? 0) + sign * value || undefined;
+  }
+  return Object.values(next).some(Boolean) ? next : undefined;
+}
+
+const isStock = (entry: IndexEntry) => entry.index === 'stock';
+const moveIn = (entry: IndexEntry) => (entry as { row: unknown }).row as StockMove;
+
+/** A sale only steps a level. A count, or a movement taken back, means reading the item's history. */
+async function draftLevels(
+  store: KeyValueStore,
+  draft: TableDraft,
+  removed: IndexEntry[],
+  added: IndexEntry[],
+): Promise<void> {
+  const itemIds = [
+    ...new Set([...removed, ...added.filter(entry => moveIn(entry).kind === 'count')].map(entry => entry.scope)),
+  ];
+  const stored = await readTables<StockMove>(
+    store,
+    itemIds.map(itemId => indexTable('stock', itemId)),
+  );
+  const histories = new Map(itemIds.map((itemId, index) => [itemId, stored[index]!]));
+  for (const { scope, key } of removed) {
+    delete histories.get(scope)![key];
+  }
+  for (const entry of added) {
+    const history = histories.get(entry.scope);
+    if (history) {
+      history[entry.key] = moveIn(entry);
+    } else {
+      draft.set(levelOf(entry.scope), applyMove(draft.get(levelOf(entry.scope)) ?? { qty: 0 }, moveIn(entry)));
+    }
+  }
+  histories.forEach((history, itemId) => draft.set(levelOf(itemId), stockLevel(Object.values(history))));
+}
+
+/** Takes old versions' entries out of the indexes and puts new ones in. Returns the figures that this moved. */
+export async function draftIndexes(
+  store: KeyValueStore,
+  draft: TableDraft,
+  removed: IndexEntry[],
+  added: IndexEntry[],
+): Promise<Figures> {
+  const all = [...removed, ...added];
+  await draft.load([...all.map(rowOf), ...all.filter(isStock).map(entry => levelOf(entry.scope))]);
+  for (const entry of removed) {
+    const ref = rowOf(entry);
+    draft.set(ref, 'add' in entry ? tallied(draft.get(ref), entry.add, -1) : undefined);
+  }
+  for (const entry of added) {
+    const ref = rowOf(entry);
+    draft.set(ref, 'add' in entry ? tallied(draft.get(ref), entry.add, 1) : entry.row);
+  }
+  await draftLevels(store, draft, removed.filter(isStock), added.filter(isStock));
+
+  const figures: Figures = { balances: {}, stock: {} };
+  for (const entry of all) {
+    if (entry.index === 'balances') {
+      figures.balances[entry.key] = draft.get<Tally>(rowOf(entry))?.owed ?? 0;
+    } else if (isStock(entry)) {
+      figures.stock[entry.scope] = draft.get<StockLevel>(levelOf(entry.scope))!.qty;
+    }
+  }
+  return figures;
+}

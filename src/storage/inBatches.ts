@@ -1,0 +1,27 @@
+import type { KeyValueStore } from '../devices/KeyValueStore';
+
+/** SQLite binds at most 999 values in one statement. */
+export const KEYS_PER_CALL = 890;
+
+export function batchesOf<T>(list: readonly T[], size = KEYS_PER_CALL): T[][] {
+  return Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
+    list.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** The stored texts of any number of keys, in their order. */
+export async function readTexts(store: KeyValueStore, keys: readonly string[]): Promise<(string | null)[]> {
+  const batches = await Promise.all(
+    batchesOf(keys).map(async batch => {
+      const found = await store.getMany(batch);
+      return batch.map(key => found[key] ?? null);
+    }),
+  );
+  return batches.flat();
+}
+
+export async function removeKeys(store: KeyValueStore, keys: readonly string[]): Promise<void> {
+  for (const batch of batchesOf(keys)) {
+    await store.removeMany(batch);
+  }
+}

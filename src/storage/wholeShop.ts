@@ -1,0 +1,81 @@
+import {
+  type AnyRecord,
+  type Change,
+  type Entity,
+  INDEX_VERSION,
+  indexEntries,
+  recordsOf,
+  RESIDENT_ENTITIES,
+  type StockLevel,
+} from '@baytill/domain';
+import type { KeyValueStore } from '../devices/KeyValueStore';
+import { draftIndexes } from './draftIndexes';
+import { batchesOf, removeKeys } from './inBatches';
+import { HISTORY_PREFIX, INDEX_PREFIX, LEVELS_TABLE, META_KEY, residentTable } from './keys';
+import type { Meta } from './meta';
+import type { Stored } from './planWrite';
+import { createReader, type RecordRef, refsIn } from './Reader';
+import { TableDraft } from './TableDraft';
+import { readTables, type Rows } from './tables';
+
+const mapRows = <Row>(rows: Rows<Row>, figureOf: (row: Row) => number) =>
+  Object.fromEntries(Object.entries(rows).map(([key, row]) => [key, figureOf(row)]));
+
+async function readResident(store: KeyValueStore): Promise<Change[]> {
+  const tables = await readTables<AnyRecord>(store, RESIDENT_ENTITIES.map(residentTable));
+  return RESIDENT_ENTITIES.flatMap((entity, index) =>
+    Object.values(tables[index]!).map(record => ({ entity, record }) as Change),
+  );
+}
+
+async function readOpen(store: KeyValueStore): Promise<Change[]> {
+  const read = createReader(store);
+  const open = await read.records(refsIn(await read.index('open')));
+  return [...open, ...(await read.children(recordsOf(open, 'WorkOrder').map(order => order.id)))];
+}
+
+/** All that the app holds in memory. Its size does not depend on the shop's history. */
+export async function readWorkingSet(store: KeyValueStore): Promise<Stored> {
+  const [resident, open, balances, [levels = {}]] = await Promise.all([
+    readResident(store),
+    readOpen(store),
+    createReader(store).index('balances'),
+    readTables<StockLevel>(store, [LEVELS_TABLE]),
+  ]);
+  return {
+    changes: resident.concat(open),
+    balances: mapRows(balances, ({ owed = 0 }) => owed),
+    stock: mapRows(levels, ({ qty }) => qty),
+  };
+}
+
+/** Every stored record, by name. */
+export async function listRecords(store: KeyValueStore): Promise<RecordRef[]> {
+  const history = (await store.getAllKeys())
+    .filter(key => key.startsWith(HISTORY_PREFIX))
+    .map(key => {
+      const [, entity, id] = key.split(':');
+      return { entity: entity as Entity, id: id! };
+    });
+  return (await readResident(store))
+    .map<RecordRef>(({ entity, record }) => ({ entity, id: record.id }))
+    .concat(history);
+}
+
+/** Makes every index again from the records. The version is stored last, so a crash only starts it over. */
+export async function rebuildIndexes(store: KeyValueStore, meta: Meta): Promise<Meta> {
+  await removeKeys(
+    store,
+    (await store.getAllKeys()).filter(key => key.startsWith(INDEX_PREFIX)),
+  );
+  for (const refs of batchesOf(await listRecords(store), 5000)) {
+    const draft = new TableDraft(store);
+    await draftIndexes(store, draft, [], (await createReader(store).records(refs)).flatMap(indexEntries));
+    for (const entries of batchesOf(Object.entries(draft.finish()))) {
+      await store.setMany(Object.fromEntries(entries));
+    }
+  }
+  const rebuilt = { ...meta, indexVersion: INDEX_VERSION };
+  await store.setItem(META_KEY, JSON.stringify(rebuilt));
+  return rebuilt;
+}

@@ -1,0 +1,28 @@
+import type { PullReply, PushReply, SyncOp } from '@baytill/domain';
+import { type Http, RequestError } from '../services/http';
+
+/** The server's two sync routes. A failure is a RequestError. */
+export interface SyncTransport {
+  push(ops: SyncOp[], token: string): Promise<PushReply>;
+  pull(cursor: string | undefined, token: string): Promise<PullReply>;
+}
+
+// A Wi-Fi sign-in page answers 200 to anything.
+const notOurServer = () => new RequestError('This network is not letting the app reach its server.');
+
+export const httpTransport = (http: Http): SyncTransport => ({
+  async push(ops, token) {
+    const reply = await http<PushReply>({ method: 'POST', url: '/sync/push', data: { ops }, token });
+    if (reply?.results?.length !== ops.length) {
+      throw notOurServer();
+    }
+    return reply;
+  },
+  async pull(since, token) {
+    const reply = await http<PullReply>({ url: '/sync/pull', params: { since }, token });
+    if (!Array.isArray(reply?.changes)) {
+      throw notOurServer();
+    }
+    return reply;
+  },
+});
