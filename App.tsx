@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashGuard, toast, Toasts } from './src/components';
+import type { Devices } from './src/devices/Devices';
+import { DevicesContext } from './src/devices/useDevices';
+import { Shell, type ShellProps } from './src/navigation/Shell';
+import { buildStore } from './src/redux/stores/buildStore';
+
+const warnOfFullDisk = () => toast.problem('This device could not save. Free some storage space.');
+
+/** `ref` gives the navigator. */
+export default function App({ devices, ref }: { devices: Devices } & Pick<ShellProps, 'ref'>) {
+  const build = () => buildStore(devices, warnOfFullDisk);
+  const [{ store, start }, setBuilt] = useState(build);
+  useEffect(start, [start]);
+
+  return (
+    <DevicesContext value={devices}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar barStyle="light-content" />
+          <Provider store={store}>
+            <CrashGuard>
+              <Shell ref={ref} onRestart={() => setBuilt(build())} />
+            </CrashGuard>
+          </Provider>
+          <Toasts />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DevicesContext>
+  );
+}

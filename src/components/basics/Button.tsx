@@ -1,0 +1,98 @@
+import { useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { radius, shadows, TARGET } from '../../constants/metrics';
+import { BRAND_GRADIENT, palette } from '../../constants/palette';
+import { useDevices } from '../../devices/useDevices';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+import { type Tone, Txt } from './Txt';
+
+const TONE_OF = { primary: 'onBrand', secondary: 'ink', danger: 'brand', link: 'brand' } as const satisfies Record<
+  string,
+  Tone
+>;
+
+/** Longer than the gap in a double tap. */
+const REST_MS = 350;
+
+interface ButtonProps {
+  label: string;
+  onPress(): unknown;
+  kind?: keyof typeof TONE_OF;
+  icon?: IconName;
+  disabled?: boolean;
+  /** For a label that only makes sense beside its heading, such as "+ Add". */
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Rests after each tap, so that the second half of a double tap cannot land on the next step. */
+function useRest(onPress: () => unknown) {
+  const [resting, setResting] = useState(false);
+  const [working, setWorking] = useState(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  async function press() {
+    setResting(true);
+    setWorking(true);
+    timer.current = setTimeout(() => setResting(false), REST_MS);
+    try {
+      await onPress();
+    } finally {
+      setWorking(false);
+    }
+  }
+  return { press, locked: resting || working, slow: working && !resting };
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  disabled = false,
+  style,
+  'aria-label': name = label,
+}: ButtonProps) {
+  const { Gradient } = useDevices();
+  const { press, locked, slow } = useRest(onPress);
+  const tone = disabled ? 'slate' : TONE_OF[kind];
+  const look = disabled && kind !== 'link' ? styles.disabled : styles[kind];
+  return (
+    <Tap onPress={press} disabled={disabled || locked} aria-label={name} style={[styles.button, look, style]}>
+      {look === styles.primary && <Gradient colours={BRAND_GRADIENT} style={styles.gradient} />}
+      {slow ? (
+        <ActivityIndicator aria-label="Working" color={kind === 'primary' ? palette.onBrand : palette.brand} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <View style={styles.label}>
+        <Txt size={kind === 'link' ? 14 : 16} weight="semibold" tone={tone} align="center" numberOfLines={2}>
+          {label}
+        </Txt>
+      </View>
+    </Tap>
+  );
+}
+
+const outlined = { backgroundColor: palette.card, borderWidth: 1.5 };
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    paddingHorizontal: 12,
+    borderRadius: radius.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  gradient: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: radius.button },
+  label: { flexShrink: 1 },
+  primary: { backgroundColor: palette.brand, boxShadow: shadows.button },
+  secondary: { ...outlined, borderColor: palette.borderStrong },
+  danger: { ...outlined, borderColor: palette.brandRing },
+  link: { minHeight: TARGET, minWidth: TARGET, paddingHorizontal: 0, gap: 4 },
+  disabled: { backgroundColor: palette.border },
+});

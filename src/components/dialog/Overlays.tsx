@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactNode, useCallback, useContext, useId, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+
+const ShowContext = createContext<(id: string, node: ReactNode) => void>(() => {});
+
+/**
+ * The layer that dialogs are drawn in. They are plain views here, not native
+ * modals, because iOS refuses to present one of those beside another.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const show = useCallback(
+    (id: string, node: ReactNode) =>
+      setLayers(shown => new Map([...new Map(shown).set(id, node)].filter(([, layer]) => layer))),
+    [],
+  );
+  return (
+    <ShowContext value={show}>
+      <View collapsable={false} aria-hidden={layers.size > 0} style={layout.fill}>
+        {children}
+      </View>
+      {[...layers].map(([id, node], index) => (
+        <View key={id} aria-hidden={index < layers.size - 1} style={StyleSheet.absoluteFill}>
+          {node}
+        </View>
+      ))}
+    </ShowContext>
+  );
+}
+
+/** Draws its children over the whole app while their screen is in view. They do not see that screen's contexts. */
+export function Overlay({ children }: { children: ReactNode }) {
+  const id = useId();
+  const show = useContext(ShowContext);
+  const focused = useIsFocused();
+  useLayoutEffect(() => show(id, focused && children), [show, id, focused, children]);
+  useLayoutEffect(() => () => show(id, null), [show, id]);
+  return null;
+}

@@ -1,0 +1,46 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER } from '../../constants/metrics';
+import { palette } from '../../constants/palette';
+import { layout } from '../../styles/layout';
+
+export interface BodyProps {
+  children?: ReactNode;
+  /** The main actions, pinned at the bottom in a row. Give each `layout.fill`. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, such as a list. */
+  scroll?: boolean;
+}
+
+/** What stands under a screen's bar. On a tablet it also serves as a pane. */
+export function Body({ children, footer, scroll = true }: BodyProps) {
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const clearOfHomeBar = { paddingBottom: aboveTabs ? 0 : insets.bottom };
+  return (
+    <View style={[layout.fill, !footer && clearOfHomeBar]}>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.column, layout.padded, layout.stack]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={layout.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, clearOfHomeBar]}>
+          <View style={[layout.column, styles.actions]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
+  actions: { flexDirection: 'row', gap: 10, paddingHorizontal: GUTTER, paddingVertical: 12 },
+});

@@ -1,0 +1,61 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { Card, Divider } from '../basics/Card';
+import { Icon, type IconName } from '../basics/Icon';
+import { IconDisc } from '../basics/IconButton';
+import { Tap } from '../basics/Tap';
+import { type Tone, Txt } from '../basics/Txt';
+
+export interface RowProps {
+  title: string;
+  detail?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Stands in place of the icon. */
+  leading?: ReactNode;
+  /** Stands in place of the chevron. */
+  trailing?: ReactNode;
+  onPress?(): unknown;
+}
+
+export function Row({ title, detail, icon, tone, leading, trailing, onPress }: RowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconDisc icon={icon} />)}
+      <View style={layout.fill}>
+        <Txt weight="semibold" tone={tone} numberOfLines={2}>
+          {title}
+        </Txt>
+        {detail ? (
+          <Txt size={14} tone="muted" numberOfLines={3}>
+            {detail}
+          </Txt>
+        ) : null}
+      </View>
+      {trailing === undefined ? onPress && <Icon name="chevron-forward" tone="muted" /> : trailing}
+    </>
+  );
+  return onPress ? (
+    <Tap onPress={onPress} style={styles.row}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+/** A few rows in one card. For many, use RowList. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children);
+  return rows.length === 0 ? null : (
+    <Card style={styles.group}>
+      {rows.flatMap((row, index) => (index === 0 ? [row] : [<Divider key={index} />, row]))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingVertical: 9, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  group: { paddingVertical: 2, gap: 0 },
+});

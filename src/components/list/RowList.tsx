@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { LIST_WINDOW, radius } from '../../constants/metrics';
+import { palette } from '../../constants/palette';
+import { layout } from '../../styles/layout';
+import { Divider } from '../basics/Card';
+
+export interface RowListProps<Entry> {
+  entries: readonly Entry[];
+  renderRow(entry: Entry): ReactElement;
+  /** Scrolls with the rows, above them. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  onEndReached?(): void;
+}
+
+/** Any number of rows, drawn as one card. */
+export function RowList<Entry extends { id: string }>({
+  entries,
+  renderRow,
+  header,
+  empty,
+  onEndReached,
+}: RowListProps<Entry>) {
+  return (
+    <FlatList
+      {...LIST_WINDOW}
+      data={entries}
+      renderItem={({ item, index }) => (
+        <View style={[styles.cell, index === 0 && styles.first, index === entries.length - 1 && styles.last]}>
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.column, layout.padded]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, marginBottom: 12 },
+  cell: {
+    paddingHorizontal: 16,
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+    borderLeftWidth: 1.5,
+    borderRightWidth: 1.5,
+  },
+  first: { borderTopWidth: 1.5, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 1.5, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});

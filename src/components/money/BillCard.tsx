@@ -1,0 +1,70 @@
+import { type PricedBill, taxByRate, taxLabel } from '@baytill/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../constants/metrics';
+import { palette } from '../../constants/palette';
+import { useShop } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
+import { type Tone, Txt, type TxtProps } from '../basics/Txt';
+import { Money } from './Money';
+
+/** The dashed card that sums of money stand in. */
+export const BillCard = ({ children }: { children: ReactNode }) => <View style={styles.card}>{children}</View>;
+
+export function BillRow({
+  label,
+  amount,
+  strong,
+  tone,
+}: {
+  label: string;
+  amount: number;
+  strong?: boolean;
+  tone?: Tone;
+}) {
+  const text: TxtProps = strong
+    ? { size: 20, weight: 'bold', tone }
+    : { size: 14, weight: 'regular', tone: tone ?? 'slate' };
+  return (
+    <View accessible style={layout.spread}>
+      <Txt {...text} style={layout.fill}>
+        {label}
+      </Txt>
+      <Money {...text} amount={amount} />
+    </View>
+  );
+}
+
+/** A bill's discounts, subtotal, tax by rate and total. Its children follow the total. */
+export function TotalsCard({ bill, children }: { bill: PricedBill; children?: ReactNode }) {
+  const { locale } = useShop();
+  return (
+    <BillCard>
+      {bill.discountTotal > 0 && <BillRow label="Discounts" amount={-bill.discountTotal} />}
+      <BillRow label="Subtotal" amount={bill.subtotal} />
+      {taxByRate(bill).map((rate, index) => (
+        <BillRow
+          key={index}
+          label={`${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, locale)}`}
+          amount={rate.tax}
+        />
+      ))}
+      {bill.taxExempt && <BillRow label="Exempt from tax" amount={0} />}
+      <BillRow label="Total" amount={bill.total} strong />
+      {children}
+    </BillCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    gap: 3,
+    borderRadius: radius.input,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: palette.dash,
+    backgroundColor: palette.card,
+  },
+});

@@ -1,0 +1,22 @@
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
+import { getDeviceName, getModel, getUniqueId } from 'react-native-device-info';
+import type { Devices } from '../devices/Devices';
+import { keychain } from './keychain';
+import { createNetwork } from './network';
+import { DatePicker, Gradient } from './views';
+
+declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
+
+export const nativeDevices = ({ serverUrl }: { serverUrl: string }): Devices => ({
+  openStorage: createAsyncStorage,
+  network: createNetwork(serverUrl),
+  clock: Date,
+  keychain,
+  identity: async () => ({ id: await getUniqueId(), name: (await getDeviceName()) || getModel() }),
+  randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+  links: { open: url => Linking.openURL(url), openSettings: () => Linking.openSettings() },
+  Gradient,
+  DatePicker,
+});

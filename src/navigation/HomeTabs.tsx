@@ -1,0 +1,28 @@
+import { can } from '@baytill/domain';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAppSelector, useShop } from '../redux/hooks';
+import { selectAuthor } from '../redux/selectors/session';
+import type { TabRoutes } from '../types/routes';
+import { TABS } from './areas';
+import { PillTabBar } from './PillTabBar';
+import { TAB_DETAILS } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const NAMES = Object.keys(TAB_DETAILS) as (keyof TabRoutes)[];
+const drawTabBar = (props: BottomTabBarProps) => <PillTabBar {...props} />;
+
+export function HomeTabs() {
+  const { role } = useAppSelector(selectAuthor);
+  const shop = useShop();
+  return (
+    <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      {NAMES.map(name => {
+        const component = TABS[name];
+        return (
+          component &&
+          can(role, TAB_DETAILS[name].needs, shop) && <Tabs.Screen key={name} name={name} component={component} />
+        );
+      })}
+    </Tabs.Navigator>
+  );
+}

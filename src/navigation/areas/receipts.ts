@@ -1,0 +1,3 @@
+import type { Area } from '../../types/routes';
+
+export const receipts: Area = { screens: {} };

@@ -1,0 +1,4 @@
+import { SyncScreen } from '../../screens/Sync/SyncScreen';
+import type { Area } from '../../types/routes';
+
+export const sync: Area = { screens: { Sync: { component: SyncScreen, needs: 'till' } } };

@@ -1,0 +1,75 @@
+import type { Ability } from '@baytill/domain';
+import type { IconName } from '../../components';
+import type { InnerRoutes } from '../../types/routes';
+
+type PlainRoute = {
+  [Name in keyof InnerRoutes]: undefined extends InnerRoutes[Name] ? Name : never;
+}[keyof InnerRoutes];
+
+interface SettingsLink {
+  title: string;
+  detail: string;
+  icon: IconName;
+  route: PlainRoute;
+  needs: Ability;
+}
+
+export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
+  {
+    title: 'Trading',
+    links: [
+      {
+        title: 'Catalogue',
+        detail: 'Items, categories, discounts and taxes',
+        icon: 'pricetags-outline',
+        route: 'Catalogue',
+        needs: 'manage',
+      },
+      {
+        title: 'Receipts',
+        detail: 'Find and reprint past sales',
+        icon: 'receipt-outline',
+        route: 'Receipts',
+        needs: 'till',
+      },
+      {
+        title: 'Shifts',
+        detail: 'The cash drawer, today and before',
+        icon: 'time-outline',
+        route: 'Shifts',
+        needs: 'till',
+      },
+    ],
+  },
+  {
+    title: 'Shop',
+    links: [
+      {
+        title: 'Shop details',
+        detail: 'Address, currency, tax and units',
+        icon: 'storefront-outline',
+        route: 'ShopDetails',
+        needs: 'manage',
+      },
+      {
+        title: 'Receipt header',
+        detail: 'The words above and below each receipt',
+        icon: 'document-text-outline',
+        route: 'ReceiptText',
+        needs: 'manage',
+      },
+    ],
+  },
+  {
+    title: 'This device',
+    links: [
+      {
+        title: 'Sync',
+        detail: 'What is waiting to reach the server',
+        icon: 'cloud-outline',
+        route: 'Sync',
+        needs: 'till',
+      },
+    ],
+  },
+];

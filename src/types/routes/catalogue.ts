@@ -1,0 +1,4 @@
+export type CatalogueRoutes = {
+  Catalogue: undefined;
+  ItemEdit: { id?: string; name?: string };
+};

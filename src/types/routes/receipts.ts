@@ -1,0 +1,7 @@
+import type { ReceiptRow } from '@baytill/domain';
+
+export type ReceiptRoutes = {
+  Receipts: undefined;
+  /** `fresh` when it was made a moment ago. */
+  Receipt: Pick<ReceiptRow, 'kind' | 'id'> & { fresh?: boolean };
+};

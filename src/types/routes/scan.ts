@@ -1,0 +1,3 @@
+export type ScanRoutes = {
+  PlateScan: undefined;
+};

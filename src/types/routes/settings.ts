@@ -1,0 +1,4 @@
+export type SettingsRoutes = {
+  ShopDetails: undefined;
+  ReceiptText: undefined;
+};

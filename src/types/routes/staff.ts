@@ -1,0 +1,3 @@
+export type StaffRoutes = {
+  Staff: undefined;
+};

@@ -1,0 +1,3 @@
+export type SyncRoutes = {
+  Sync: undefined;
+};
