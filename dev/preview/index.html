@@ -1,0 +1,23 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Baytill preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview.css" />
+  </head>
+  <body>
+    <main id="app"></main>
+    <aside id="tools" aria-label="Preview tools">
+      <select id="connection" aria-label="Preview connection">
+        <option value="online">Online</option>
+        <option value="offline">Offline</option>
+        <option value="dead">Dead Wi-Fi (says online)</option>
+      </select>
+      <a href="/mail" target="_blank">Inbox</a>
+      <output id="opened"></output>
+    </aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,24 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Devices } from '../../../src/devices/Devices';
+import { switchedNetwork } from './network';
+import { DatePicker, Gradient } from './views';
+
+/** A browser has no dialler or device settings, so the tool bar shows what a phone would open. */
+async function showLink(url: string): Promise<void> {
+  document.querySelector('#opened')!.textContent = url;
+}
+
+export const browserDevices = (): Devices => ({
+  openStorage: createAsyncStorage,
+  network: switchedNetwork(document.querySelector('#connection')!),
+  clock: { now: () => Date.now() },
+  keychain: {
+    read: async () => localStorage.getItem('preview-keychain'),
+    write: async secret => localStorage.setItem('preview-keychain', secret),
+  },
+  identity: async () => ({ id: 'browser-preview', name: innerWidth >= 768 ? 'Preview tablet' : 'Preview phone' }),
+  randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+  links: { open: showLink, openSettings: () => showLink('app-settings:') },
+  Gradient,
+  DatePicker,
+});

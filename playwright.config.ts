@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunch } from './dev/stack/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/buildOnce.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '100%',
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: { actionTimeout: 15_000, screenshot: 'only-on-failure', launchOptions: chromiumLaunch() },
+});

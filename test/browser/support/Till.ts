@@ -1,0 +1,106 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { Stack } from '../../../dev/stack/startStack';
+
+/** The preview's tool bar stands below the app. */
+const TOOLS_HEIGHT = 28;
+
+export const SIZES = {
+  small: { width: 360, height: 640 + TOOLS_HEIGHT },
+  phone: { width: 390, height: 844 + TOOLS_HEIGHT },
+  tablet: { width: 1024, height: 768 + TOOLS_HEIGHT },
+};
+
+type Name = string | RegExp;
+
+/** One device with the app open, driven by what a person sees. Strings match whole names. */
+export class Till {
+  constructor(
+    readonly page: Page,
+    private readonly stack: Stack,
+  ) {}
+
+  button = (name: Name) => this.page.getByRole('button', { name, exact: true });
+  field = (name: Name) => this.page.getByRole('textbox', { name, exact: true });
+  heading = (name: Name) => this.page.getByRole('heading', { name, exact: true });
+  text = (text: Name) => this.page.locator('#app').getByText(text, { exact: true }).filter({ visible: true });
+
+  tap = (name: Name) => this.button(name).click();
+  tab = (name: string) => this.page.getByRole('tab', { name }).click();
+  sees = (text: Name) => expect(this.text(text).first()).toBeVisible();
+
+  /** A label with its value beside it, as in a bill card. */
+  seesRow = (label: Name, value: string) =>
+    expect(
+      this.text(label)
+        .locator('..')
+        .filter({ has: this.page.getByText(value, { exact: true }) })
+        .first(),
+    ).toBeVisible();
+
+  async fill(values: Record<string, string>) {
+    for (const [label, value] of Object.entries(values)) {
+      await this.field(label).fill(value);
+    }
+  }
+
+  /** Picks from a SelectField. */
+  async choose(label: string, option: Name) {
+    await this.tap(new RegExp(`^${label}: `));
+    await this.tap(option);
+  }
+
+  /** Goes back until the tabs show. */
+  async home() {
+    const tabs = this.page.getByRole('tablist');
+    await expect(async () => {
+      if (!(await tabs.isVisible())) {
+        await this.button('Back').click({ timeout: 1000 });
+      }
+      expect(await tabs.isVisible()).toBe(true);
+    }).toPass({ intervals: [50], timeout: 15_000 });
+  }
+
+  async signIn(email: string) {
+    await this.fill({ 'E-mail': email });
+    await this.fill({ Passcode: await this.stack.mail.passcodeAfter(email, () => this.tap('Send passcode')) });
+    await this.tap('Sign in');
+    await expect(this.page.getByRole('tablist')).toBeVisible();
+  }
+
+  /** `dead` fails every request while the network state still says online. */
+  connection = (state: 'online' | 'offline' | 'dead') => this.page.getByLabel('Preview connection').selectOption(state);
+
+  restart = () => this.page.reload();
+
+  /** On a tab screen. */
+  badge = () => this.button(/^Sync: /);
+  synced = () => expect(this.badge()).toHaveAccessibleName(/^Sync: Synced/, { timeout: 30_000 });
+
+  /** Checks the screen with axe. With SCREENSHOTS set to a folder, also pictures it there at every size. */
+  async look(name: string) {
+    // Lets fades and springs end, as half-faded text has the wrong contrast.
+    await this.page.waitForTimeout(300);
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      .include('#app')
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    expect
+      .soft(serious.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`))
+      .toEqual([]);
+
+    const folder = process.env.SCREENSHOTS;
+    if (folder) {
+      const before = this.page.viewportSize();
+      for (const [size, viewport] of Object.entries(SIZES)) {
+        await this.page.setViewportSize(viewport);
+        await this.page.waitForTimeout(150);
+        await this.page.locator('#app').screenshot({ path: path.join(folder, `${name}.${size}.png`) });
+      }
+      await this.page.setViewportSize(before);
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import type { ScreenCases } from '../ScreenCase';
+
+export const orders: ScreenCases = {};

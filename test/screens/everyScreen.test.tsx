@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { SCREENS, TABS } from '../../src/navigation/areas';
+import { sampleScript } from '../support/samples';
+import { catalogue } from './cases/catalogue';
+import { counter } from './cases/counter';
+import { desk } from './cases/desk';
+import { orders } from './cases/orders';
+import { receipts } from './cases/receipts';
+import { reports } from './cases/reports';
+import { scan } from './cases/scan';
+import { settings } from './cases/settings';
+import { staff } from './cases/staff';
+import { sync } from './cases/sync';
+import { cacheSession, renderApp } from './renderApp';
+import { testDevices } from './testDevices';
+
+const CASES = {
+  ...catalogue,
+  ...counter,
+  ...desk,
+  ...orders,
+  ...receipts,
+  ...reports,
+  ...scan,
+  ...settings,
+  ...staff,
+  ...sync,
+};
+
+/** A browser draws these; a phone crashes on them. */
+const textOutsideText = (node): string[] =>
+  [node]
+    .flat()
+    .flatMap(({ type, children }) =>
+      type === 'Text' || type === 'TextInput'
+        ? []
+        : (children ?? []).flatMap(child => (typeof child === 'string' ? child : textOutsideText(child))),
+    );
+
+test.each([...Object.keys(TABS), ...Object.keys(SCREENS)])('%s renders with no connection', async name => {
+  const script = sampleScript();
+  const { params, shows } = CASES[name](script);
+  const devices = testDevices();
+  if (SCREENS[name]?.needs !== 'signed_out') {
+    await cacheSession(devices, script);
+  }
+  const open = await renderApp(devices);
+  await (name in TABS ? open('Home', { screen: name }) : open(name, params));
+
+  expect(await screen.findAllByText(shows, {}, { timeout: 10_000 })).not.toHaveLength(0);
+  expect(textOutsideText(screen.toJSON())).toEqual([]);
+});

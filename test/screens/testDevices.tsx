@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { View } from 'react-native';
+import type { Devices } from '../../src/devices/Devices';
+import { MemoryStore } from '../support/MemoryStore';
+
+/** A phone with no connection, held in memory. */
+export function testDevices(): Devices {
+  const stores: Record<string, MemoryStore> = {};
+  let secret: string | null = null;
+  return {
+    openStorage: name => (stores[name] ??= new MemoryStore()),
+    network: {
+      // No client can send to this scheme, so every request fails without touching a socket.
+      serverAddress: () => 'offline://server',
+      onChange: () => () => {},
+      openSocket: () =>
+        Object.assign(new EventTarget(), { readyState: 0, send() {}, close() {} }) as unknown as WebSocket,
+    },
+    clock: { now: () => Date.now() },
+    keychain: {
+      read: async () => secret,
+      async write(next) {
+        secret = next;
+      },
+    },
+    identity: async () => ({ id: 'test', name: 'Test phone' }),
+    randomBytes,
+    links: { open: async () => {}, openSettings: async () => {} },
+    Gradient: ({ style, children }) => <View style={style}>{children}</View>,
+    DatePicker: () => <View />,
+  };
+}
