@@ -1,0 +1,15 @@
+import { createSearch } from './search';
+
+const search = createSearch<{ name: string }>(({ name }) => [name]);
+const entries = ['Café Müller', 'Müller & Sons', 'Nguyễn Đức', 'Масло моторное', 'AB-12 CD'].map(name => ({ name }));
+
+test.each([
+  ['MULLER', ['Müller & Sons', 'Café Müller']],
+  ['muller cafe', ['Café Müller']],
+  ['nguyen duc', ['Nguyễn Đức']],
+  ['масло', ['Масло моторное']],
+  ['ab12cd', ['AB-12 CD']],
+  ['zzz', []],
+])('%s finds %j', (query, names) => {
+  expect(search(entries, query).map(({ name }) => name)).toEqual(names);
+});
