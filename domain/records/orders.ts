@@ -7,6 +7,15 @@ export type WorkOrderStatus = z.infer<typeof orderStatus>;
 
 export const TIMELINE_LENGTH = 100;
 
+/** Who agreed to the work, and what it then came to. */
+export const approvalSchema = z.object({
+  by: f.name,
+  at: f.instant,
+  how: z.enum(['in_person', 'phone', 'message']),
+  total: f.amount,
+});
+export type Approval = z.infer<typeof approvalSchema>;
+
 export const workOrderSchema = z
   .object({
     ...f.synced,
@@ -27,7 +36,8 @@ export const workOrderSchema = z
     customerNote: f.text.nullish(),
     staffNote: f.text.nullish(),
     customerReference: f.label.nullish(),
-    approval: z.object({ by: f.name, at: f.instant, how: z.enum(['in_person', 'phone', 'message']) }).nullish(),
+    /** Oldest first. Extra work found on the lift brings another. */
+    approvals: z.array(approvalSchema).max(TIMELINE_LENGTH).optional(),
     timeline: z
       .array(z.object({ status: orderStatus, at: f.instant, by: f.label }))
       .max(TIMELINE_LENGTH)
@@ -50,6 +60,7 @@ export const workOrderLineSchema = billLineSchema.extend({
   notBilled: z.boolean().optional(),
 });
 export type WorkOrderLine = z.infer<typeof workOrderLineSchema>;
+export type LineState = WorkOrderLine['state'];
 
 /** Technicians need no account. */
 export const technicianSchema = z.object({ ...f.deletable, name: f.name });

@@ -1,0 +1,66 @@
+import type { CommandContext } from '../command';
+import type { Change, Customer, WorkOrder, WorkOrderLine } from '../records';
+import { RuleError } from '../RuleError';
+import type { Bill } from '../sales/bill';
+import { compareText } from '../search';
+import { isOpenOrder, moveOrder } from './status';
+
+/** An order with all that its bill depends on. */
+export interface Job {
+  order: WorkOrder;
+  /** Those not deleted, in the order that they were added. */
+  lines: readonly WorkOrderLine[];
+  customer?: Customer;
+}
+
+export const sortOrderLines = (lines: readonly WorkOrderLine[]) =>
+  lines.filter(line => !line.deleted).sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id));
+
+/** Only approved lines are billed. */
+export const orderBill = ({ order, lines, customer }: Job): Bill => ({
+  lines: lines.filter(line => line.state === 'approved'),
+  discount: order.discount,
+  customer,
+});
+
+export const proposedLines = ({ lines }: Pick<Job, 'lines'>) => lines.filter(line => line.state === 'proposed');
+
+/** A missing order counts as closed, since only open ones are held in memory. */
+export function assertOpenOrder(order: WorkOrder | undefined): asserts order is WorkOrder {
+  if (!order || !isOpenOrder(order)) {
+    throw new RuleError('This order has been invoiced or cancelled, so it cannot change.');
+  }
+}
+
+export type OrderEdits = Partial<
+  Pick<
+    WorkOrder,
+    | 'complaint'
+    | 'odometerIn'
+    | 'promisedAt'
+    | 'discount'
+    | 'technicianId'
+    | 'customerNote'
+    | 'staffNote'
+    | 'customerReference'
+    | 'approvals'
+  >
+>;
+
+export function editOrder(order: WorkOrder, edits: OrderEdits): Change[] {
+  assertOpenOrder(order);
+  return [{ entity: 'WorkOrder', record: { ...order, ...edits } }];
+}
+
+export type OrderStep = 'in_progress' | 'awaiting_parts' | 'completed';
+
+/** A quick job completed straight from check-in still passes through each state. */
+export function stepOrder(ctx: CommandContext, order: WorkOrder, status: OrderStep): Change[] {
+  const from = order.status === 'checked_in' && status === 'completed' ? moveOrder(ctx, order, 'in_progress') : order;
+  return [{ entity: 'WorkOrder', record: moveOrder(ctx, from, status) }];
+}
+
+/** A deposit is no longer held after this: it counts against the customer's dues, or stands as their credit. */
+export const cancelOrder = (ctx: CommandContext, order: WorkOrder): Change[] => [
+  { entity: 'WorkOrder', record: moveOrder(ctx, order, 'cancelled') },
+];

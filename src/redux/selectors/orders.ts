@@ -1,0 +1,38 @@
+import { type Bill, type Job, orderBill, sortOrderLines, type WorkOrderLine } from '@baytill/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { RootState } from '../types';
+import { selectAll, selectById } from './records';
+
+const NO_LINES: readonly WorkOrderLine[] = [];
+
+const linesByOrder = weakMapMemoize((lines: readonly WorkOrderLine[]) => {
+  const groups: Record<string, WorkOrderLine[]> = {};
+  for (const line of sortOrderLines(lines)) {
+    (groups[line.orderId] ??= []).push(line);
+  }
+  return groups;
+});
+
+/** All of an open order's lines, in the order that they were added. */
+export const selectOrderLines = (state: RootState, orderId: string): readonly WorkOrderLine[] =>
+  linesByOrder(selectAll(state, 'WorkOrderLine'))[orderId] ?? NO_LINES;
+
+const jobOf = weakMapMemoize((order: Job['order'], lines: Job['lines'], customer: Job['customer']): Job => ({
+  order,
+  lines,
+  customer,
+}));
+
+/** Undefined once the order is invoiced or cancelled. */
+export function selectJob(state: RootState, orderId: string): Job | undefined {
+  const order = selectById(state, 'WorkOrder', orderId);
+  return order && jobOf(order, selectOrderLines(state, orderId), selectById(state, 'Customer', order.customerId));
+}
+
+const billOf = weakMapMemoize(orderBill);
+
+/** What invoicing an open order charges. */
+export function selectOrderBill(state: RootState, orderId: string): Bill | undefined {
+  const job = selectJob(state, orderId);
+  return job && billOf(job);
+}
