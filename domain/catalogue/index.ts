@@ -1,0 +1,4 @@
+export * from './commands';
+export * from './forms';
+export * from './listing';
+export * from './uses';
