@@ -1,0 +1,67 @@
+import { type BillLine, createSearch, type Item, sortByName } from '@baytill/domain';
+import { type ReactNode, useCallback, useMemo } from 'react';
+import { useAll } from '../../redux/hooks';
+import { Divider, Money, PickerDialog, Row, Txt } from '..';
+import { LINE_ICONS } from './icons';
+import { useNewLine } from './useNewLine';
+
+const searchItems = createSearch<Item>(item => [item.name, item.sku, item.barcode]);
+
+export const ItemPrice = ({ price }: Pick<Item, 'price'>) =>
+  price === null ? (
+    <Txt size={14} weight="medium" tone="muted">
+      Open price
+    </Txt>
+  ) : (
+    <Money amount={price} />
+  );
+
+const describe = (item: Item) => ({
+  title: item.name,
+  detail: item.sku,
+  icon: LINE_ICONS[item.type],
+  trailing: <ItemPrice price={item.price} />,
+});
+
+interface ItemPickerProps {
+  onLine(line: BillLine): unknown;
+  onClose(): void;
+  /** More rows above the items, such as packages. */
+  extra?(query: string): ReactNode;
+}
+
+/** Finds an item or takes a one-off, and closes once `onLine` has succeeded. */
+export function ItemPicker({ onLine, onClose, extra }: ItemPickerProps) {
+  const all = useAll('Item');
+  const items = useMemo(() => sortByName(all), [all]);
+  const { addItem, addOneOff, dialog } = useNewLine(async line => {
+    await onLine(line);
+    onClose();
+  });
+  const firstRows = (query: string) => (
+    <>
+      <Row
+        icon="create-outline"
+        title="One-off line"
+        detail={query ? `Add “${query}” with a typed price` : 'Something that is not in the catalogue'}
+        onPress={() => addOneOff(query)}
+      />
+      {extra?.(query)}
+      <Divider />
+    </>
+  );
+  return (
+    <>
+      <PickerDialog
+        title="Add a line"
+        placeholder="Item name or SKU"
+        find={useCallback((query: string) => searchItems(items, query), [items])}
+        describe={describe}
+        extra={firstRows}
+        onPick={addItem}
+        onClose={onClose}
+      />
+      {dialog}
+    </>
+  );
+}
