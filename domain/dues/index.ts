@@ -1,2 +1,5 @@
+export * from './adjust';
 export * from './collect';
+export * from './correct';
 export * from './effect';
+export * from './settlement';

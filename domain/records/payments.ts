@@ -9,6 +9,10 @@ export const TENDER_NAMES = {
 } as const;
 export type TenderKind = keyof typeof TENDER_NAMES;
 
+/** The tenders in which money really moves. */
+export const MONEY_TENDERS = ['cash', 'card', 'transfer'] as const satisfies readonly TenderKind[];
+export type MoneyTender = (typeof MONEY_TENDERS)[number];
+
 const paymentFields = z.object({
   ...f.authored,
   shiftId: f.id,

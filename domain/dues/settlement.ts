@@ -1,0 +1,108 @@
+import type { AccountRow } from '../indexes/tables';
+import { sumOf } from '../money';
+import { isOpenOrder } from '../orders/status';
+import type { WorkOrder } from '../records';
+import { compareText } from '../search';
+import { daysBetween, shopDay } from '../time';
+import { standingPayments } from './correct';
+
+/** What is left of a sale on account, an adjustment, or money paid out to the customer. */
+export interface Debt {
+  id: string;
+  saleId?: string;
+  orderId?: string;
+  day: string;
+  owed: number;
+}
+
+export interface Settlement {
+  /** Oldest first. */
+  debts: Debt[];
+  credit: number;
+  depositsHeld: number;
+  /** The debts less the credit. */
+  dues: number;
+}
+
+const isCharge = ({ kind, duplicate }: AccountRow) => (kind === 'sale' || kind === 'left_unpaid') && !duplicate;
+
+/** One debt for each sale, however many of its tenders went on account. */
+function debtsOf(rows: readonly AccountRow[]): Debt[] {
+  const debts = new Map<string, Debt>();
+  for (const row of [...rows].sort((a, b) => compareText(a.day + a.at + a.id, b.day + b.at + b.id))) {
+    const { saleId, orderId }: Partial<AccountRow> = isCharge(row) ? row : {};
+    const id = saleId ?? row.id;
+    const debt = debts.get(id) ?? { id, saleId, day: row.day, owed: 0 };
+    debts.set(id, { ...debt, orderId: debt.orderId ?? orderId, owed: debt.owed + row.amount });
+  }
+  return [...debts.values()];
+}
+
+/** Returns what the debt had no need of. */
+function payDown(debt: Debt | undefined, amount: number): number {
+  if (!debt) {
+    return amount;
+  }
+  const used = Math.min(debt.owed, amount);
+  debt.owed -= used;
+  return amount - used;
+}
+
+function ownDebt(debts: readonly Debt[], { kind, duplicate, orderId, saleId }: AccountRow): Debt | undefined {
+  if (kind === 'deposit') {
+    return debts.find(debt => debt.orderId === orderId);
+  }
+  return kind === 'refund' && !duplicate ? debts.find(debt => debt.saleId === saleId) : undefined;
+}
+
+/**
+ * Works out which debts of one customer are still owed. A deposit, or a refund's
+ * on-account part, settles its own sale first. All else settles the oldest debt.
+ */
+export function settleAccount(rows: readonly AccountRow[], openOrderIds: ReadonlySet<string>): Settlement {
+  const isHeld = (row: AccountRow) => row.kind === 'deposit' && openOrderIds.has(row.orderId!);
+  const standing = standingPayments(rows);
+  const due = standing.filter(row => !isHeld(row));
+  const debts = debtsOf(due.filter(row => row.amount > 0));
+  const unassigned = sumOf(due, row => (row.amount < 0 ? payDown(ownDebt(debts, row), -row.amount) : 0));
+  const credit = debts.reduce((left, debt) => payDown(debt, left), unassigned);
+  return {
+    debts: debts.filter(debt => debt.owed > 0),
+    credit,
+    depositsHeld: sumOf(standing.filter(isHeld), row => -row.amount),
+    dues: sumOf(due, row => row.amount),
+  };
+}
+
+function wasOpenOn(order: WorkOrder, day: string, timeZone: string): boolean {
+  const closedAt = order.timeline?.find(step => !isOpenOrder(step))?.at ?? order.updatedAt;
+  return isOpenOrder(order) || shopDay(closedAt, timeZone) > day;
+}
+
+/** The account as it stood at the end of a day. `orders` are those that its deposits name. */
+export const settleAccountAsAt = (
+  rows: readonly AccountRow[],
+  orders: readonly WorkOrder[],
+  day: string,
+  timeZone: string,
+) =>
+  settleAccount(
+    rows.filter(row => row.day <= day),
+    new Set(orders.filter(order => wasOpenOn(order, day, timeZone)).map(order => order.id)),
+  );
+
+export const owedOnSale = ({ debts }: Settlement, saleId: string) =>
+  debts.find(debt => debt.saleId === saleId)?.owed ?? 0;
+
+export const AGE_NAMES = ['0–30 days', '31–60 days', '61–90 days', 'Over 90 days'] as const;
+const AGE_LIMITS = [30, 60, 90, Infinity];
+
+/** What is owed in each of `AGE_NAMES` on a day. */
+export function ageDebts(debts: readonly Debt[], day: string): number[] {
+  const ages = AGE_LIMITS.map(() => 0);
+  for (const debt of debts) {
+    const age = daysBetween(debt.day, day);
+    ages[AGE_LIMITS.findIndex(limit => age <= limit)]! += debt.owed;
+  }
+  return ages;
+}

@@ -1,0 +1,29 @@
+import { addDays, addMonths, daysBetween, formatDay, type TimeStyle } from '../time';
+
+/** Shop days, both included. */
+export interface DayRange {
+  from: string;
+  to: string;
+}
+
+const monthStart = (day: string) => `${day.slice(0, 7)}-01`;
+
+/** The periods that a report offers, each from today's date. */
+export const REPORT_PERIODS = {
+  Today: today => ({ from: today, to: today }),
+  Yesterday: today => ({ from: addDays(today, -1), to: addDays(today, -1) }),
+  'Last 7 days': today => ({ from: addDays(today, -6), to: today }),
+  'This month': today => ({ from: monthStart(today), to: today }),
+  'Last month': today => ({ from: addMonths(monthStart(today), -1), to: addDays(monthStart(today), -1) }),
+  'This year': today => ({ from: `${today.slice(0, 4)}-01-01`, to: today }),
+  'Last 12 months': today => ({ from: addMonths(monthStart(today), -11), to: today }),
+} satisfies Record<string, (today: string) => DayRange>;
+
+export const daysIn = ({ from, to }: DayRange) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+/** "8 Jan 2027", or "1 Jan – 8 Jan 2027". */
+export const formatDayRange = ({ from, to }: DayRange, style: TimeStyle) =>
+  from === to
+    ? formatDay(to, style)
+    : `${formatDay(from, style, from.slice(0, 4) !== to.slice(0, 4))} – ${formatDay(to, style)}`;
