@@ -32,3 +32,11 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 
 export const dropDatabase = (url: string) =>
   runSql(siblingUrl(url, 'postgres'), `drop database if exists ${nameIn(url)} with (force)`);
+
+/** Ends every other connection to this one database. */
+export const cutConnections = (url: string) =>
+  runSql(
+    url,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = current_database() and pid <> pg_backend_pid() and backend_type = 'client backend'`,
+  );

@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect } from 'kysely';
-import { defaults, Pool, types } from 'pg';
+import { defaults, Pool, type PoolConfig, types } from 'pg';
 import { migrate } from './migrate';
 import type { Db, Tables } from './tables';
 
@@ -9,18 +9,27 @@ types.setTypeParser(types.builtins.INT8, Number);
 // As psql does. pg itself reads only $USER, which containers often lack.
 defaults.user ??= userInfo().username;
 
-/** Connects and brings the schema up to date. */
-export async function openDatabase(connectionString: string): Promise<Db> {
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+const TIME_OUTS: PoolConfig = {
+  statement_timeout: 20_000,
+  // An instance that freezes mid-push must not keep its shop locked.
+  idle_in_transaction_session_timeout: 20_000,
+  // For when PostgreSQL's own time-out cannot reach us.
+  query_timeout: 25_000,
+};
+
+function connect(config: PoolConfig): { db: Db; pool: Pool } {
+  const pool = new Pool({ connectionTimeoutMillis: 10_000, keepAlive: true, ...config });
   // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  try {
-    await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
-  return db;
+  return { pool, db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }) };
 }
+
+/** Brings the schema up to date, however long that takes, then connects with time-outs. */
+export async function openPool(connectionString: string) {
+  const { db } = connect({ connectionString });
+  await migrate(db).finally(() => db.destroy());
+  return connect({ connectionString, ...TIME_OUTS });
+}
+
+export const openDatabase = async (connectionString: string): Promise<Db> => (await openPool(connectionString)).db;

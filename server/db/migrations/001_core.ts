@@ -48,6 +48,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       tries integer not null
     );
 
+    create table rate_limits (
+      key varchar(255) primary key,
+      points integer not null default 0,
+      expire bigint
+    );
+
     -- No foreign keys on these two: every write to them holds its shop's row locked.
     create table records (
       shop_id uuid not null,
