@@ -1,1 +1,6 @@
+export * from './describe';
+export * from './details';
+export * from './findVehicles';
 export * from './plates';
+export * from './service';
+export * from '../customers';

@@ -1,0 +1,3 @@
+export * from './details';
+export * from './findCustomers';
+export * from './phones';

@@ -1,0 +1,12 @@
+import type { Customer } from '@baytill/domain';
+import type { RowProps } from '../list/Row';
+import { DuesPill } from './DuesPill';
+import { Initials } from './Initials';
+
+/** How every list shows a customer. */
+export const customerRow = ({ id, name, phone, email }: Customer): RowProps => ({
+  title: name,
+  detail: phone ?? email,
+  leading: <Initials name={name} />,
+  trailing: <DuesPill customerId={id} />,
+});

@@ -1,0 +1,24 @@
+import { arrangeFleet, normalisePlate, survivingVehicle, type Vehicle } from '@baytill/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../types';
+
+const NONE: readonly Vehicle[] = [];
+
+export const selectFleet = createSelector((state: RootState) => state.records.Vehicle, arrangeFleet);
+
+/** One vehicle, even if it is deleted. The id of a merged vehicle gives its survivor. */
+export const selectVehicle = (state: RootState, id: string | null | undefined) =>
+  survivingVehicle(state.records.Vehicle, id ?? '');
+
+/** The plate may be written in any way. */
+export const selectVehicleByPlate = (state: RootState, plate: string) =>
+  selectFleet(state).byPlate.get(normalisePlate(plate));
+
+export const selectCustomerVehicles = (state: RootState, customerId: string) =>
+  selectFleet(state).byOwner.get(customerId) ?? NONE;
+
+/** Every id that a vehicle's orders may name. A new array each time, so compare it with `shallowEqual`. */
+export function selectVehicleIds(state: RootState, vehicleId: string): string[] {
+  const id = selectVehicle(state, vehicleId)?.id ?? vehicleId;
+  return [id, ...(selectFleet(state).mergedIds.get(id) ?? [])];
+}
