@@ -34,6 +34,12 @@ export function openShiftId(shift: Shift | undefined): string {
   return shift.id;
 }
 
+export function assertUncharged(ticket: Sale | undefined): void {
+  if (ticket?.saleId) {
+    throw new RuleError('This ticket has already been charged on another device.');
+  }
+}
+
 /** A priced bill as a Sale with nothing paid: the part that tickets and finished sales share. */
 export const draftSale = (ctx: CommandContext, id: string, bill: Bill): Sale => ({
   ...newAuthored(ctx, id),
@@ -75,9 +81,7 @@ export function finishSale(ctx: CommandContext, charge: Charge): Change[] {
   if (!customer && (unpaid > 0 || tenders.some(({ tender }) => tender === 'on_account'))) {
     throw new RuleError('Choose a customer to put this on account.', 'customer');
   }
-  if (ticket?.saleId) {
-    throw new RuleError('This ticket has already been charged on another device.');
-  }
+  assertUncharged(ticket);
 
   const sale: Sale = {
     ...draft,

@@ -1,4 +1,6 @@
 export * from './bill';
+export * from './cart';
+export * from './cashEntry';
 export * from './discountForm';
 export * from './finishSale';
 export * from './lineForm';

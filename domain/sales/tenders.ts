@@ -42,6 +42,12 @@ export function takeTender(balance: number, { tender, offered, reference }: Offe
   return { tender, amount: offered, reference: reference || undefined };
 }
 
+/** An invoice uses its order's deposit before any other payment. What is left over becomes credit. */
+export function depositTenders(held: number, total: number): Tender[] {
+  const amount = Math.min(held, total);
+  return amount > 0 ? [{ tender: 'on_account', amount, fromDeposit: true }] : [];
+}
+
 /** What a receipt calls a payment. */
 export function tenderLabel(
   payment: Pick<Payment, 'tender' | 'fromDeposit'> & Partial<Pick<Payment, 'purpose'>>,
