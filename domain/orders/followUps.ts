@@ -14,11 +14,16 @@ export interface Warranty {
   untilOdometer: number | null;
 }
 
+export const returnedThousandths = (lineId: string, refunds: readonly Refund[]) =>
+  sumOf(
+    refunds.flatMap(refund => (refund.duplicateOf ? [] : refund.lines)),
+    line => (line.lineId === lineId ? thousandths(line.qty) : 0),
+  );
+
 /** Those of an invoice's lines, but for lines that were refunded whole. */
 export function warrantiesOf(sale: Sale, refunds: readonly Refund[]): Warranty[] {
-  const returned = refunds.flatMap(refund => (refund.duplicateOf ? [] : refund.lines));
   return sale.lines.flatMap(({ id, name, qty, warranty }) => {
-    const kept = thousandths(qty) > sumOf(returned, line => (line.lineId === id ? thousandths(line.qty) : 0));
+    const kept = thousandths(qty) > returnedThousandths(id, refunds);
     const untilDay = warranty?.months ? addMonths(sale.day, warranty.months) : null;
     const untilOdometer = warranty?.distance && sale.odometer != null ? sale.odometer + warranty.distance : null;
     return kept && sale.originId && (untilDay || untilOdometer)

@@ -45,7 +45,8 @@ export type Tax = z.infer<typeof taxSchema>;
 export const servicePackageSchema = z.object({
   ...f.deletable,
   name: f.name,
-  lines: z.array(billLineSchema).max(LIMITS.linesPerBill),
+  /** A line follows its item's price unless it has `ownPrice`. */
+  lines: z.array(billLineSchema.extend({ ownPrice: z.boolean().optional() })).max(LIMITS.linesPerBill),
 });
 export type ServicePackage = z.infer<typeof servicePackageSchema>;
 

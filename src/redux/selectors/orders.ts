@@ -1,5 +1,5 @@
-import { type Bill, type Job, orderBill, sortOrderLines, type WorkOrderLine } from '@baytill/domain';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { type Bill, type Job, orderBill, type PriceList, sortOrderLines, type WorkOrderLine } from '@baytill/domain';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectAll, selectById } from './records';
 
@@ -36,3 +36,11 @@ export function selectOrderBill(state: RootState, orderId: string): Bill | undef
   const job = selectJob(state, orderId);
   return job && billOf(job);
 }
+
+export const selectPriceList = createSelector(
+  (state: RootState) => state.records.Item,
+  (state: RootState) => state.records.Category,
+  (state: RootState) => state.records.Tax,
+  (state: RootState) => state.records.ModifierGroup,
+  (Item, Category, Tax, ModifierGroup): PriceList => ({ Item, Category, Tax, ModifierGroup }),
+);

@@ -1,0 +1,55 @@
+import { share, thousandths } from '../money';
+import { type BillLine, billLineSchema, type Records, type Refund, type Sale, type Shop } from '../records';
+import { RuleError } from '../RuleError';
+import { lineFromItem, lineTax } from '../sales/bill';
+import { returnedThousandths } from './followUps';
+
+/** The catalogue as it stands, by id. */
+export type PriceList = { [E in 'Item' | 'Category' | 'Tax' | 'ModifierGroup']: Record<string, Records[E]> };
+
+/** A one-off, an open price and an item that has left the catalogue keep the price that they had. */
+export function atTodaysPrice(source: BillLine, list: PriceList): BillLine {
+  const line = billLineSchema.parse(source);
+  const item = list.Item[line.itemId ?? ''];
+  if (!item || item.deleted) {
+    const tax = Object.values(list.Tax).filter(({ name, deleted }) => name === line.taxName && !deleted);
+    // Several rates may share a name, and then the line's own rate is the best guide.
+    return { ...line, itemId: null, tracksStock: undefined, ...(tax.length === 1 && lineTax(tax[0])) };
+  }
+  const options = item.modifierGroupIds.flatMap(id => list.ModifierGroup[id]?.options ?? []);
+  return {
+    ...line,
+    ...lineFromItem(line.id, item, { category: list.Category[item.categoryId ?? ''], tax: list.Tax[item.taxId ?? ''] }),
+    qty: line.qty,
+    unitPrice: item.price ?? line.unitPrice,
+    modifiers: line.modifiers.map(modifier => {
+      const named = options.filter(({ name }) => name === modifier.name);
+      return named.length === 1 ? named[0]! : modifier;
+    }),
+  };
+}
+
+/** The same work again. What was discounted or given free that time is charged in full. */
+export const repeatLine = (line: BillLine, list: PriceList): BillLine => ({
+  ...atTodaysPrice(line, list),
+  discount: null,
+  free: null,
+});
+
+/** Declined work as a later order takes it up. */
+export const carryLine = (line: BillLine, list: PriceList) => ({ ...repeatLine(line, list), carriedFromId: line.id });
+
+/** What was refunded of an invoice, at the prices that it charged. Each line takes its share of the bill's discount. */
+export function refundedLines(shop: Pick<Shop, 'taxInclusive'>, sale: Sale, refunds: readonly Refund[]): BillLine[] {
+  if (sale.taxInclusive !== shop.taxInclusive) {
+    throw new RuleError('“Prices include tax” has changed since this invoice, so its prices no longer apply.');
+  }
+  return sale.lines.flatMap(line => {
+    const sold = thousandths(line.qty);
+    const returned = Math.min(sold, returnedThousandths(line.id, refunds));
+    const off = share(line.lineDiscount + line.saleDiscount, returned, sold);
+    const asItWas = returned === sold && line.saleDiscount === 0;
+    const discount = asItWas ? line.discount : off > 0 ? { kind: 'amount' as const, value: off } : null;
+    return returned > 0 ? { ...line, qty: returned / 1000, discount } : [];
+  });
+}

@@ -1,0 +1,92 @@
+import {
+  formatDate,
+  lineRate,
+  repeatLine,
+  type Warranty,
+  warrantyEnd,
+  warrantyLasts,
+  type WorkOrderLine,
+} from '@baytill/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAppSelector, useShop, useToday } from '../../redux/hooks';
+import { selectPriceList } from '../../redux/selectors/orders';
+import { selectVehicle } from '../../redux/selectors/vehicles';
+import type { StackNavigation } from '../../types/routes';
+import { Loadable, Row, RowGroup, SectionTitle } from '..';
+import { LINE_ICONS } from '../lines';
+import { useFollowUps } from './useFollowUps';
+
+/** Those that still last at this odometer reading. */
+export function LiveWarranties({
+  warranties,
+  odometer,
+}: {
+  warranties: readonly Warranty[];
+  odometer?: number | null;
+}) {
+  const navigation = useNavigation<StackNavigation>();
+  const shop = useShop();
+  const today = useToday();
+  const live = warranties.filter(warranty => warrantyLasts(warranty, today, odometer));
+  return live.length === 0 ? null : (
+    <>
+      <SectionTitle title="Under warranty" />
+      <RowGroup>
+        {live.map(warranty => (
+          <Row
+            key={warranty.id}
+            icon="shield-checkmark-outline"
+            title={warranty.name}
+            detail={`Until ${warrantyEnd(warranty, shop)}`}
+            onPress={() => navigation.push('WorkOrder', { orderId: warranty.orderId })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+interface DeclinedWorkProps {
+  lines: readonly WorkOrderLine[];
+  /** What takes a line up. Without it, a row opens the order on which it was declined. */
+  action?(line: WorkOrderLine): ReactNode;
+}
+
+/** At today's prices, which are what the customer would now pay. */
+export function DeclinedWork({ lines, action }: DeclinedWorkProps) {
+  const navigation = useNavigation<StackNavigation>();
+  const shop = useShop();
+  const prices = useAppSelector(selectPriceList);
+  return lines.length === 0 ? null : (
+    <>
+      <SectionTitle title="Declined before" />
+      <RowGroup>
+        {lines.map(line => (
+          <Row
+            key={line.id}
+            icon={LINE_ICONS[line.type]}
+            title={line.name}
+            detail={`${lineRate(repeatLine(line, prices), shop)} · ${formatDate(line.createdAt, shop)}`}
+            trailing={action?.(line)}
+            onPress={action ? undefined : () => navigation.push('WorkOrder', { orderId: line.orderId })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function VehicleFollowUps({ vehicleId }: { vehicleId: string }) {
+  const odometer = useAppSelector(state => selectVehicle(state, vehicleId)?.odometer);
+  return (
+    <Loadable from={useFollowUps(vehicleId)} cards={0}>
+      {({ declined, warranties }) => (
+        <>
+          <DeclinedWork lines={declined} />
+          <LiveWarranties warranties={warranties} odometer={odometer} />
+        </>
+      )}
+    </Loadable>
+  );
+}
