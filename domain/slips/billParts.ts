@@ -1,0 +1,33 @@
+import { formatMoney, sumOf } from '../money';
+import type { BillLine, SaleLine, Shop } from '../records';
+import { discountText, lineNotes, lineRate, type PricedBill, taxByRate, taxLabel } from '../sales';
+import { detail, distance, row, type SlipPart, words } from './slip';
+
+function warrantyTerms({ warranty }: BillLine, shop: Shop): string {
+  const months = warranty?.months && `${warranty.months} ${warranty.months === 1 ? 'month' : 'months'}`;
+  const terms = [months, distance(warranty?.distance || null, shop)].filter(Boolean).join(' or ');
+  return terms && `Warranty for ${terms}`;
+}
+
+/** Each line at its full price with its discount beneath, so that the column adds up. */
+export const billLines = (shop: Shop, lines: readonly SaleLine[]): SlipPart =>
+  lines.flatMap(line => [
+    row(line.name, formatMoney(line.lineTotal + line.lineDiscount, shop), 'item'),
+    ...[lineRate(line, shop), ...lineNotes({ ...line, discount: null }, shop), warrantyTerms(line, shop)].map(detail),
+    line.discount && row(discountText(line.discount, shop), formatMoney(-line.lineDiscount, shop), 'detail'),
+  ]);
+
+export function billTotals(shop: Shop, bill: PricedBill): SlipPart {
+  const money = (minor: number) => formatMoney(minor, shop);
+  const offSale = sumOf(bill.lines, line => line.saleDiscount);
+  return [
+    bill.discount && row(discountText(bill.discount, shop), money(-offSale)),
+    row('Subtotal', money(bill.subtotal)),
+    ...taxByRate(bill).flatMap(rate => [
+      row(`${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, shop.locale)}`, money(rate.tax)),
+      rate.net !== bill.subtotal && detail(`on ${money(rate.net)}`),
+    ]),
+    bill.taxExempt && words('text', 'Exempt from tax'),
+    row('Total', money(bill.total), 'total'),
+  ];
+}

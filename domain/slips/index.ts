@@ -1,0 +1,6 @@
+export * from './lines';
+export * from './orderSlips';
+export * from './printer';
+export * from './receiptList';
+export * from './receiptSlip';
+export { asCopy, type RowLook, type Slip, type SlipBlock } from './slip';
