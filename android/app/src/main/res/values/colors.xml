@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#DA1C12</color>
+</resources>
