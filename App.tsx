@@ -23,7 +23,7 @@ export default function App({ devices, ref }: { devices: Devices } & Pick<ShellP
         <SafeAreaProvider>
           <StatusBar barStyle="light-content" />
           <Provider store={store}>
-            <CrashGuard>
+            <CrashGuard onCrash={error => devices.crashes.report(error, 'screen')}>
               <Shell ref={ref} onRestart={() => setBuilt(build())} />
             </CrashGuard>
           </Provider>

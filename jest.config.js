@@ -12,6 +12,7 @@ const phone = platform => ({
   transformIgnorePatterns: compile(
     '@?react-native',
     '@react-navigation',
+    '@sentry',
     '@reduxjs',
     'react-redux',
     'immer',

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Clock, DatePickerProps, DeviceIdentity, GradientProps, Keychain, Links, Network } from './basics';
+import type { CrashReporter } from './CrashReporter';
 import type { KeyValueStore } from './KeyValueStore';
 
 /** All that a phone provides. An entry point builds it and hands it to App. */
@@ -11,6 +12,7 @@ export interface Devices {
   identity(): Promise<DeviceIdentity>;
   randomBytes(count: number): Uint8Array;
   links: Links;
+  crashes: CrashReporter;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -3,13 +3,14 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import { getDeviceName, getModel, getUniqueId } from 'react-native-device-info';
 import type { Devices } from '../devices/Devices';
+import { createCrashReporter } from './crashReporter';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { DatePicker, Gradient } from './views';
 
 declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
 
-export const nativeDevices = ({ serverUrl }: { serverUrl: string }): Devices => ({
+export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sentryDsn?: string }): Devices => ({
   openStorage: createAsyncStorage,
   network: createNetwork(serverUrl),
   clock: Date,
@@ -17,6 +18,7 @@ export const nativeDevices = ({ serverUrl }: { serverUrl: string }): Devices => 
   identity: async () => ({ id: await getUniqueId(), name: (await getDeviceName()) || getModel() }),
   randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
   links: { open: url => Linking.openURL(url), openSettings: () => Linking.openSettings() },
+  crashes: createCrashReporter(sentryDsn),
   Gradient,
   DatePicker,
 });

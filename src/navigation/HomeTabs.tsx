@@ -1,5 +1,7 @@
 import { can } from '@baytill/domain';
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useDevices } from '../devices/useDevices';
 import { useAppSelector, useShop } from '../redux/hooks';
 import { selectAuthor } from '../redux/selectors/session';
 import type { TabRoutes } from '../types/routes';
@@ -14,6 +16,12 @@ const drawTabBar = (props: BottomTabBarProps) => <PillTabBar {...props} />;
 export function HomeTabs() {
   const { role } = useAppSelector(selectAuthor);
   const shop = useShop();
+  const { crashes } = useDevices();
+  useEffect(() => {
+    crashes.identify({ shopId: shop.id, role });
+    return () => crashes.identify({});
+  }, [crashes, shop.id, role]);
+
   return (
     <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
       {NAMES.map(name => {

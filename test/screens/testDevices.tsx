@@ -26,6 +26,7 @@ export function testDevices(): Devices {
     identity: async () => ({ id: 'test', name: 'Test phone' }),
     randomBytes,
     links: { open: async () => {}, openSettings: async () => {} },
+    crashes: { identify() {}, report() {} },
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: () => <View />,
   };

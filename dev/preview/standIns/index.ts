@@ -19,6 +19,8 @@ export const browserDevices = (): Devices => ({
   identity: async () => ({ id: 'browser-preview', name: innerWidth >= 768 ? 'Preview tablet' : 'Preview phone' }),
   randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
   links: { open: showLink, openSettings: () => showLink('app-settings:') },
+  // The browser's console already shows a crash, and the Sync screen a failure to sync.
+  crashes: { identify() {}, report() {} },
   Gradient,
   DatePicker,
 });

@@ -17,11 +17,15 @@ export function Breakdown({ title, message, onRetry }: { title: string; message:
   );
 }
 
-export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashGuard extends Component<{ children: ReactNode; onCrash(error: Error): void }, { crashed: boolean }> {
   state = { crashed: false };
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  componentDidCatch(error: Error) {
+    this.props.onCrash(error);
   }
 
   render() {
