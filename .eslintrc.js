@@ -31,6 +31,7 @@ module.exports = {
   rules: {
     'no-console': 'error',
     'react/react-in-jsx-scope': 'off',
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', { zones }],

@@ -1,4 +1,6 @@
+export * from './catalogue';
 export * from './command';
+export * from './customers';
 export * from './dues';
 export * from './indexes';
 export * from './limits';
@@ -6,6 +8,8 @@ export * from './money';
 export * from './numbering';
 export * from './orders';
 export * from './records';
+export * from './refunds';
+export * from './reports';
 export * from './roles';
 export * from './RuleError';
 export * from './sales';

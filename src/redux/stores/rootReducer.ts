@@ -1,14 +1,18 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { backend } from '../../services/backend';
+import { cartSlice } from '../slices/cartSlice';
+import { pairingsSlice, servingSlice } from '../slices/displaySlices';
+import { drawerSlice } from '../slices/drawerSlice';
 import { profileSlice } from '../slices/profileSlice';
 import { recordsReducer } from '../slices/recordsSlice';
 import { sessionSlice } from '../slices/sessionSlice';
 import { syncReducer } from '../slices/syncSlice';
+import { tendersSlice } from '../slices/tendersSlice';
 
 /** The small slices that redux-persist keeps. Records and the queue have their own atomic commit. */
-export const PERSISTED = [profileSlice] as const;
+export const PERSISTED = [profileSlice, drawerSlice, cartSlice, tendersSlice, pairingsSlice] as const;
 
-export const rootReducer = combineSlices(...PERSISTED, sessionSlice, backend, {
+export const rootReducer = combineSlices(...PERSISTED, sessionSlice, servingSlice, backend, {
   records: recordsReducer,
   sync: syncReducer,
 });
