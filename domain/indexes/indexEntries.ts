@@ -4,6 +4,7 @@ import { linkEntries } from './linkEntries';
 import { receiptEntries } from './receiptEntries';
 import { stockEntries } from './stockEntries';
 import type { IndexEntry } from './tables';
+import { totalEntries } from './totalEntries';
 
 /** Raise this with any change to what records put into indexes: devices then rebuild theirs. */
 export const INDEX_VERSION = 1;
@@ -14,4 +15,4 @@ export const INDEX_VERSION = 1;
  * old version's entries and adds the new one's.
  */
 export const indexEntries = (change: Change): IndexEntry[] =>
-  [linkEntries, receiptEntries, accountEntries, stockEntries].flatMap(entriesOf => entriesOf(change));
+  [linkEntries, receiptEntries, accountEntries, stockEntries, totalEntries].flatMap(entriesOf => entriesOf(change));

@@ -19,6 +19,7 @@ export function receiptEntries({ entity, record }: Change): IndexEntry[] {
       customerId: record.customerId ?? undefined,
       customerName: record.customerName ?? undefined,
       plate: record.plate ?? undefined,
+      saleId: entity === 'Refund' ? record.saleId : undefined,
       duplicate: record.duplicateOf ? true : undefined,
     });
   }
@@ -28,6 +29,7 @@ export function receiptEntries({ entity, record }: Change): IndexEntry[] {
       kind: record.purpose,
       at: record.createdAt,
       total: record.amount,
+      reversesId: record.reversesId ?? undefined,
       customerId: record.customerId ?? undefined,
     });
   }

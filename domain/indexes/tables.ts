@@ -12,6 +12,10 @@ export interface ReceiptRow {
   customerId?: string;
   customerName?: string;
   plate?: string;
+  /** The sale that a refund returns. */
+  saleId?: string;
+  /** The payment that a correction cancels. */
+  reversesId?: string;
   duplicate?: true;
 }
 
@@ -66,6 +70,12 @@ export interface Indexes {
   shiftMonths: true;
   /** By the month it opened in. */
   shifts: Shift;
+  /** By shift: its sales, payments and drawer. */
+  shiftTotals: Tally;
+  /** By day: its sales and payments, and its net by hour, type, tax rate and category. */
+  dayTotals: Tally;
+  /** By day: a row for each item sold. Apart from the totals, as it is far larger. */
+  dayItems: Tally;
   /** By item. */
   stock: StockMove;
 }

@@ -1,5 +1,6 @@
 import { addQty, share, sumOf, thousandths } from '../money';
 import { type Payment, recordFields, type Refund, type RefundLine, type Sale, type SaleLine } from '../records';
+import { costToShop } from '../reports/soldLines';
 import { RuleError } from '../RuleError';
 import { lineNet } from '../sales/bill';
 
@@ -49,9 +50,10 @@ function returnOf({ line, returned, left, earlier }: RefundableLine, qty: number
       0,
       share(whole, thousandths(addQty(returned, qty)), thousandths(line.qty)) - sumOf(earlier, done => done[field]),
     );
-  const { itemId, name, type, unit, categoryName, taxName, taxRateBp, unitCost, tracksStock } = line;
+  const { itemId, name, type, unit, categoryName, taxName, taxRateBp, tracksStock } = line;
   return {
-    ...{ itemId, name, type, unit, categoryName, taxName, taxRateBp, unitCost, tracksStock },
+    ...{ itemId, name, type, unit, categoryName, taxName, taxRateBp, tracksStock },
+    unitCost: costToShop(line),
     lineId: line.id,
     qty,
     amount: piece(lineNet(line, taxInclusive) + line.tax, 'amount'),

@@ -1,1 +1,4 @@
 export * from './periods';
+export * from './report';
+export * from './takings';
+export * from './tallies';

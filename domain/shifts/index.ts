@@ -1,1 +1,4 @@
+export * from './drawer';
+export * from './forms';
 export * from './openShift';
+export * from './summary';
