@@ -16,6 +16,7 @@ export * from './sales';
 export * from './search';
 export * from './shifts';
 export * from './shop';
+export * from './slips';
 export * from './stock';
 export * from './sync';
 export * from './time';

@@ -16,6 +16,7 @@
         <option value="dead">Dead Wi-Fi (says online)</option>
       </select>
       <a href="/mail" target="_blank">Inbox</a>
+      <a href="/printer" target="_blank">Paper</a>
       <output id="opened"></output>
     </aside>
     <script type="module" src="./main.tsx"></script>

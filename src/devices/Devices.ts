@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Clock, DatePickerProps, DeviceIdentity, GradientProps, Keychain, Links, Network } from './basics';
 import type { CrashReporter } from './CrashReporter';
 import type { KeyValueStore } from './KeyValueStore';
+import type { PrinterAddress, ReceiptPrinter } from './ReceiptPrinter';
 
 /** All that a phone provides. An entry point builds it and hands it to App. */
 export interface Devices {
@@ -13,6 +14,7 @@ export interface Devices {
   randomBytes(count: number): Uint8Array;
   links: Links;
   crashes: CrashReporter;
+  printer(address: PrinterAddress): ReceiptPrinter;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -6,6 +6,7 @@ import type { Devices } from '../devices/Devices';
 import { createCrashReporter } from './crashReporter';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
+import { printer } from './printer';
 import { DatePicker, Gradient } from './views';
 
 declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
@@ -19,6 +20,7 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
   links: { open: url => Linking.openURL(url), openSettings: () => Linking.openSettings() },
   crashes: createCrashReporter(sentryDsn),
+  printer,
   Gradient,
   DatePicker,
 });

@@ -27,6 +27,7 @@ export function testDevices(): Devices {
     randomBytes,
     links: { open: async () => {}, openSettings: async () => {} },
     crashes: { identify() {}, report() {} },
+    printer: () => ({ print: async () => {} }),
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: () => <View />,
   };

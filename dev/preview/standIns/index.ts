@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Devices } from '../../../src/devices/Devices';
 import { switchedNetwork } from './network';
+import { printer } from './printer';
 import { DatePicker, Gradient } from './views';
 
 /** A browser has no dialler or device settings, so the tool bar shows what a phone would open. */
@@ -21,6 +22,7 @@ export const browserDevices = (): Devices => ({
   links: { open: showLink, openSettings: () => showLink('app-settings:') },
   // The browser's console already shows a crash, and the Sync screen a failure to sync.
   crashes: { identify() {}, report() {} },
+  printer,
   Gradient,
   DatePicker,
 });

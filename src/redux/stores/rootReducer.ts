@@ -3,16 +3,18 @@ import { backend } from '../../services/backend';
 import { cartSlice } from '../slices/cartSlice';
 import { pairingsSlice, servingSlice } from '../slices/displaySlices';
 import { drawerSlice } from '../slices/drawerSlice';
+import { printerSlice } from '../slices/printerSlice';
 import { profileSlice } from '../slices/profileSlice';
+import { receiptDaysSlice } from '../slices/receiptDaysSlice';
 import { recordsReducer } from '../slices/recordsSlice';
 import { sessionSlice } from '../slices/sessionSlice';
 import { syncReducer } from '../slices/syncSlice';
 import { tendersSlice } from '../slices/tendersSlice';
 
 /** The small slices that redux-persist keeps. Records and the queue have their own atomic commit. */
-export const PERSISTED = [profileSlice, drawerSlice, cartSlice, tendersSlice, pairingsSlice] as const;
+export const PERSISTED = [profileSlice, drawerSlice, cartSlice, tendersSlice, pairingsSlice, printerSlice] as const;
 
-export const rootReducer = combineSlices(...PERSISTED, sessionSlice, servingSlice, backend, {
+export const rootReducer = combineSlices(...PERSISTED, sessionSlice, servingSlice, receiptDaysSlice, backend, {
   records: recordsReducer,
   sync: syncReducer,
 });

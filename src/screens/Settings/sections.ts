@@ -70,6 +70,13 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         route: 'Sync',
         needs: 'till',
       },
+      {
+        title: 'Printer',
+        detail: 'Receipt printer and cash drawer',
+        icon: 'print-outline',
+        route: 'Printer',
+        needs: 'till',
+      },
     ],
   },
 ];
