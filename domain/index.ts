@@ -7,6 +7,7 @@ export * from './limits';
 export * from './money';
 export * from './numbering';
 export * from './orders';
+export * from './plateScan';
 export * from './records';
 export * from './refunds';
 export * from './reports';

@@ -1,4 +1,5 @@
 // The general kit. Parts that belong to one subject, such as customers, are imported from their own folders.
+export * from './basics/BrandMark';
 export * from './basics/Button';
 export * from './basics/Card';
 export * from './basics/Chips';

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Breakdown, DialogHost } from '../components';
+import { BrandMark, Breakdown, DialogHost } from '../components';
 import { palette } from '../constants/palette';
 import { useAppSelector } from '../redux/hooks';
 import type { StackRoutes } from '../types/routes';
@@ -22,7 +22,11 @@ export interface ShellProps {
 export function Shell({ onRestart, ref }: ShellProps) {
   const { phase, message } = useAppSelector(state => state.session);
   if (phase === 'starting') {
-    return <View style={styles.launch} />;
+    return (
+      <View style={styles.launch}>
+        <BrandMark size={96} tone="onBrand" />
+      </View>
+    );
   }
   if (phase === 'failed') {
     return (
@@ -43,5 +47,5 @@ export function Shell({ onRestart, ref }: ShellProps) {
 }
 
 const styles = StyleSheet.create({
-  launch: { flex: 1, backgroundColor: palette.brand },
+  launch: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.brand },
 });
