@@ -14,3 +14,12 @@ export const selectSorted = <E extends NamedEntity>(state: RootState, entity: E)
 export const selectItems = (state: RootState) => selectSorted(state, 'Item');
 
 export const selectCategories = createSelector((state: RootState) => selectAll(state, 'Category'), sortCategories);
+
+/** How many items have each category, tax and modifier group, by its id. */
+export const selectItemCounts = createSelector(
+  (state: RootState) => selectAll(state, 'Item'),
+  items =>
+    items
+      .flatMap(item => [item.categoryId, item.taxId, ...item.modifierGroupIds])
+      .reduce((counts, id) => counts.set(id, (counts.get(id) ?? 0) + 1), new Map<unknown, number>()),
+);

@@ -1,0 +1,105 @@
+import { formatPercent, ITEM_TYPE_NAMES, moveCategory, type Records } from '@baytill/domain';
+import { type ComponentType, memo } from 'react';
+import { View } from 'react-native';
+import { IconButton, Pill, Row, Txt } from '../../../components';
+import { useAppSelector, useCommit, useMoney, useRecord, useShop } from '../../../redux/hooks';
+import { selectItemCounts } from '../../../redux/selectors/catalogue';
+import { selectAll } from '../../../redux/selectors/records';
+import { layout } from '../../../styles/layout';
+import type { CatalogueKind } from '../../../types/routes/catalogue';
+import { styles } from '../styles';
+
+interface KindProps<Kind extends CatalogueKind> {
+  record: Records[Kind];
+  title: string;
+  onPress(): void;
+}
+
+const phrases = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+const namesOf = (parts: readonly { name: string }[]) => parts.map(({ name }) => name).join(', ');
+
+function useItemCount(id: string): string {
+  const count = useAppSelector(state => selectItemCounts(state).get(id));
+  return count === 1 ? '1 item' : `${count ?? 'No'} items`;
+}
+
+const Stripe = ({ colour }: { colour?: string }) => (
+  <View style={[styles.stripe, colour !== undefined && { backgroundColor: colour }]} />
+);
+
+const Figure = ({ text }: { text: string }) => (
+  <Txt weight="bold" figures>
+    {text}
+  </Txt>
+);
+
+function ItemRow({ record: item, ...row }: KindProps<'Item'>) {
+  const money = useMoney();
+  const category = useRecord('Category', item.categoryId);
+  return (
+    <Row
+      {...row}
+      leading={<Stripe colour={category?.deleted ? undefined : category?.colour} />}
+      detail={phrases(ITEM_TYPE_NAMES[item.type], item.sku, item.unit && `per ${item.unit}`)}
+      trailing={item.price === null ? <Pill label="Open price" /> : <Figure text={money(item.price)} />}
+    />
+  );
+}
+
+function CategoryRow({ record: { id, name, colour }, ...row }: KindProps<'Category'>) {
+  const commit = useCommit();
+  const move = (step: -1 | 1) => () => commit((_, { state }) => moveCategory(selectAll(state, 'Category'), id, step));
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <Row {...row} leading={<Stripe colour={colour} />} detail={useItemCount(id)} trailing={null} />
+      </View>
+      <IconButton icon="arrow-up" label={`Move ${name} up`} onPress={move(-1)} />
+      <IconButton icon="arrow-down" label={`Move ${name} down`} onPress={move(1)} />
+    </View>
+  );
+}
+
+function ModifierGroupRow({ record: { id, required, multi, options }, ...row }: KindProps<'ModifierGroup'>) {
+  const rules = phrases(required ? 'Required' : 'Optional', multi && 'Multiple choice', useItemCount(id));
+  return <Row {...row} detail={`${rules}\n${namesOf(options)}`} />;
+}
+
+function DiscountRow({ record: { kind, value }, ...row }: KindProps<'Discount'>) {
+  const money = useMoney();
+  const { locale } = useShop();
+  return <Row {...row} trailing={<Figure text={kind === 'percent' ? formatPercent(value, locale) : money(value)} />} />;
+}
+
+function TaxRow({ record: { id, rateBp }, ...row }: KindProps<'Tax'>) {
+  const { locale, defaultTaxId } = useShop();
+  return (
+    <Row
+      {...row}
+      detail={phrases(id === defaultTaxId && 'Default', useItemCount(id))}
+      trailing={<Figure text={formatPercent(rateBp, locale)} />}
+    />
+  );
+}
+
+const PackageRow = ({ record, ...row }: KindProps<'ServicePackage'>) => <Row {...row} detail={namesOf(record.lines)} />;
+
+const ROWS: { [Kind in CatalogueKind]: ComponentType<KindProps<Kind>> } = {
+  Item: ItemRow,
+  Category: CategoryRow,
+  ModifierGroup: ModifierGroupRow,
+  Discount: DiscountRow,
+  Tax: TaxRow,
+  ServicePackage: PackageRow,
+};
+
+interface CatalogueRowProps {
+  kind: CatalogueKind;
+  record: Records[CatalogueKind];
+  onEdit(id: string): void;
+}
+
+export const CatalogueRow = memo(({ kind, record, onEdit }: CatalogueRowProps) => {
+  const KindRow = ROWS[kind] as ComponentType<KindProps<CatalogueKind>>;
+  return <KindRow record={record} title={record.name} onPress={() => onEdit(record.id)} />;
+});

@@ -1,0 +1,91 @@
+import { ITEM_TYPE_NAMES, ITEM_TYPES } from '@baytill/domain';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Card, ChipsField, FormScreen, SectionTitle, SwitchField, TextField, toast } from '../../components';
+import { CategoryDialog } from '../../components/catalogue/CategoryDialog';
+import { DeleteButton } from '../../components/catalogue/DeleteButton';
+import { TaxDialog } from '../../components/catalogue/TaxDialog';
+import { useAbandon } from '../../components/catalogue/useAbandon';
+import { layout } from '../../styles/layout';
+import type { RouteProps } from '../../types/routes';
+import { LinkField } from './components/LinkField';
+import { ModifierSection } from './components/ModifierSection';
+import { useItemEdit } from './hooks/useItemEdit';
+
+const TYPE_CHOICES = ITEM_TYPES.map(value => ({ value, label: ITEM_TYPE_NAMES[value] }));
+
+export function ItemEditScreen({ navigation, route }: RouteProps<'ItemEdit'>) {
+  const { id } = route.params;
+  const { shop, form, groups, categoryChoices, taxChoices, save } = useItemEdit(route.params);
+  const [openPrice, tracksStock] = useWatch({ control: form.control, name: ['openPrice', 'tracksStock'] });
+  const abandon = useAbandon(form);
+  return (
+    <FormScreen
+      title={id ? 'Edit item' : 'New item'}
+      form={form}
+      onSave={async fields => {
+        await save(fields);
+        toast.done(`${fields.name} saved`);
+        navigation.goBack();
+      }}
+      secondary={id ? <DeleteButton entity="Item" id={id} onDeleted={abandon} /> : null}
+    >
+      <Card style={layout.stack}>
+        <TextField form={form} name="name" label="Name" autoFocus={!id} />
+        <ChipsField form={form} name="type" label="Type" choices={TYPE_CHOICES} />
+        <LinkField form={form} name="categoryId" label="Category" choices={categoryChoices} Editor={CategoryDialog} />
+      </Card>
+      <SectionTitle title="Price and tax" />
+      <Card style={layout.stack}>
+        <View style={layout.pair}>
+          {!openPrice && (
+            <TextField
+              form={form}
+              name="price"
+              label="Price"
+              kind="decimal"
+              suffix={shop.currency}
+              hint={shop.taxInclusive ? 'With tax' : 'Before tax'}
+              style={layout.fill}
+            />
+          )}
+          <TextField
+            form={form}
+            name="unit"
+            label="Unit"
+            autoCapitalize="none"
+            placeholder="each"
+            hint="Such as h or L"
+            style={layout.fill}
+          />
+        </View>
+        <SwitchField form={form} name="openPrice" label="Open price" hint="Ask for the price at each sale." />
+        <LinkField form={form} name="taxId" label="Tax" choices={taxChoices} Editor={TaxDialog} />
+      </Card>
+      <SectionTitle title="Codes and stock" />
+      <Card style={layout.stack}>
+        <TextField form={form} name="sku" label="SKU" kind="code" />
+        <TextField form={form} name="barcode" label="Barcode" kind="code" />
+        <TextField
+          form={form}
+          name="cost"
+          label="Cost"
+          kind="decimal"
+          suffix={shop.currency}
+          hint="What you pay for one, before tax. Only owners see it."
+        />
+        <SwitchField form={form} name="tracksStock" label="Track stock" hint="Each sale lowers the level." />
+        {tracksStock && (
+          <TextField
+            form={form}
+            name="lowStock"
+            label="Low-stock level"
+            kind="decimal"
+            hint="At or below this, it counts as low."
+          />
+        )}
+      </Card>
+      <ModifierSection form={form} groups={groups} />
+    </FormScreen>
+  );
+}
