@@ -1,26 +1,37 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { openBus } from './bus/bus';
 import type { Config } from './config';
-import { openPool } from './db/connect';
+import { closeDatabase, openPool } from './db/connect';
 import { FEATURES } from './features';
 import { answerError } from './http/errors';
 import type { Services } from './http/feature';
+import { logSerializers } from './http/logging';
+import { describeRoutes } from './http/openApi';
 import { createRateLimit } from './http/rateLimit';
 import { acceptSockets } from './http/sockets';
 import { createMailer } from './mail/mailer';
 
-export async function buildServer(config: Config): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: config.LOG_LEVEL }, bodyLimit: 100_000 });
-  const running = new Set<Promise<unknown>>();
+/** They close with the app, once its requests and background work have finished. */
+async function openServices(app: FastifyInstance, config: Config): Promise<Services> {
+  const mailer = createMailer(config);
   const { db, pool } = await openPool(config.DATABASE_URL);
   const bus = await openBus(db, config.DATABASE_URL, app.log);
-  const services: Services = {
+  const running = new Set<Promise<unknown>>();
+  app.addHook('onClose', async () => {
+    await Promise.all(running);
+    mailer.close();
+    await bus.close();
+    await closeDatabase(db);
+  });
+  return {
     config,
     db,
     bus,
+    mailer,
     rateLimit: rule => createRateLimit(pool, rule),
-    mailer: createMailer(config),
     inBackground(work) {
       const watched = work
         .catch(err => app.log.error({ err }, 'Background work failed'))
@@ -28,19 +39,29 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
       running.add(watched);
     },
   };
+}
 
+export async function buildServer(config: Config): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: config.LOG_LEVEL, serializers: logSerializers },
+    trustProxy: config.TRUSTED_PROXY,
+    bodyLimit: 100_000,
+    requestTimeout: 120_000,
+    // Refusing the whole body would let one op block the rest of its push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'There is no such route.' }));
   app.decorateRequest('session');
-  app.addHook('onClose', async () => {
-    await Promise.all(running);
-    services.mailer.close();
-    await bus.close();
-    await db.destroy();
-  });
+
+  const services = await openServices(app, config);
+  await app.register(helmet);
+  await app.register(cors, { origin: config.CORS_ORIGINS, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await acceptSockets(app);
+  await describeRoutes(app);
   for (const feature of FEATURES) {
     await app.register(feature, services);
   }

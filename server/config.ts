@@ -1,22 +1,43 @@
 import { z } from 'zod';
 
-const needed = (what: string) => z.string(`is not set. It is ${what}.`).min(1, `is empty. It is ${what}.`);
+const needed = (shape: RegExp, what: string) => z.string(`is not set. It is ${what}.`).regex(shape, `must be ${what}.`);
+
+const list = (entry: z.ZodType<string, string>) =>
+  z
+    .string()
+    .default('')
+    .transform(text => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(entry));
+
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
+);
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must list origins, such as https://example.com.' })
+  .transform(url => new URL(url).origin);
+const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'silent'] as const;
 
 const settings = z.object({
-  DATABASE_URL: needed("PostgreSQL's address, such as postgres://baytill@localhost/baytill"),
-  SMTP_URL: needed("the mail server's address, such as smtps://user:password@mail.example.com"),
-  MAIL_FROM: needed('the sender of passcodes, such as "Baytill <no-reply@example.com>"'),
+  DATABASE_URL: needed(/^postgres(ql)?:\/\//, "PostgreSQL's address, such as postgres://baytill@localhost/baytill"),
+  SMTP_URL: needed(/^smtps?:\/\/./, "the mail server's address, such as smtps://user:password@mail.example.com"),
+  MAIL_FROM: needed(/.@./, 'the sender of passcodes, such as "Baytill <no-reply@example.com>"'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'silent']).default('info'),
+  PORT: z.coerce.number('must be a number from 0 to 65535.').int().min(0).max(65_535).default(4000),
+  TRUSTED_PROXY: list(proxy),
+  CORS_ORIGINS: list(origin),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}.`).default('info'),
 });
 
 export type Config = z.infer<typeof settings>;
 
+/** A setting that is left blank counts as not set. */
 function read<T>(schema: z.ZodType<T>, env: NodeJS.ProcessEnv): T {
-  const parsed = schema.safeParse(env);
+  const parsed = schema.safeParse(
+    Object.fromEntries(Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined])),
+  );
   if (!parsed.success) {
-    throw new Error(parsed.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}`).join('\n'));
+    throw new Error(parsed.error.issues.map(issue => `${String(issue.path[0])} ${issue.message}`).join('\n'));
   }
   return parsed.data;
 }

@@ -6,7 +6,7 @@ async function main(): Promise<void> {
   const config = readConfig(process.env);
   const app = await buildServer(config);
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close().catch(exitWith));
+    process.on(signal, () => app.close().catch(exitWith));
   }
   await app.listen({ host: config.HOST, port: config.PORT });
 }

@@ -1,2 +1,3 @@
 export * from './newShop';
 export * from './details';
+export * from './staff';

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import type { z } from 'zod';
 import { readDatabaseUrl } from '../config';
-import { openDatabase } from '../db/connect';
+import { closeDatabase, openDatabase } from '../db/connect';
 import type { Db } from '../db/tables';
 
 export interface AdminCommand {
@@ -14,9 +14,10 @@ export interface AdminCommand {
 export function readFlags<Schema extends z.ZodObject>(
   args: string[],
   schema: Schema,
+  allowPositionals = false,
 ): { flags: z.output<Schema>; positionals: string[] } {
   const options = Object.fromEntries(Object.keys(schema.shape).map(flag => [flag, { type: 'string' as const }]));
-  const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
+  const { values, positionals } = parseArgs({ args, options, allowPositionals });
   const parsed = schema.safeParse(values, {
     error: issue => (issue.input === undefined ? 'It is missing.' : undefined),
   });
@@ -28,5 +29,5 @@ export function readFlags<Schema extends z.ZodObject>(
 
 export async function withDatabase<T>(work: (db: Db) => Promise<T>): Promise<T> {
   const db = await openDatabase(readDatabaseUrl(process.env));
-  return work(db).finally(() => db.destroy());
+  return work(db).finally(() => closeDatabase(db));
 }

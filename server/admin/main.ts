@@ -1,8 +1,12 @@
 import { exitWith } from '../exitWith';
 import { createShopCommand } from '../shops/createShopCommand';
 import type { AdminCommand } from './adminCommand';
+import { afterRestoreCommand } from './afterRestore';
 
-const COMMANDS = new Map<string, AdminCommand>([['create-shop', createShopCommand]]);
+const COMMANDS = new Map<string, AdminCommand>([
+  ['create-shop', createShopCommand],
+  ['after-restore', afterRestoreCommand],
+]);
 
 async function main([name = '', ...args]: string[]): Promise<void> {
   const command = COMMANDS.get(name);

@@ -5,6 +5,7 @@ export interface DeviceClaim {
   id: string;
   installationId: string;
   name: string;
+  address: string;
 }
 
 // No vowels, so a prefix spells no word, and nothing that reads as another character.
@@ -24,15 +25,16 @@ export async function registerDevice(
   claim: DeviceClaim,
 ): Promise<{ id: string; prefix: string }> {
   const identity = { shop_id: shopId, hardware_id: claim.id, installation_id: claim.installationId };
+  const latest = { name: claim.name, address: claim.address };
   for (let attempt = 0; ; attempt++) {
     await db
       .insertInto('devices')
-      .values({ id: randomUUID(), ...identity, name: claim.name, prefix: derivePrefix(claim, attempt) })
+      .values({ id: randomUUID(), ...identity, ...latest, prefix: derivePrefix(claim, attempt) })
       .onConflict(conflict => conflict.doNothing())
       .execute();
     const device = await db
       .updateTable('devices')
-      .set({ name: claim.name })
+      .set(latest)
       .where(where => where.and(identity))
       .returning(['id', 'prefix'])
       .executeTakeFirst();

@@ -1,10 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { type Ability, abilityRefusal, type Pusher, type SignInReply } from '@baytill/domain';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+import { publish } from '../bus/publish';
 import type { Db } from '../db/tables';
 import { HttpError } from '../http/errors';
 import { readShop } from '../sync/recordStore';
 import { type DeviceClaim, registerDevice } from './registerDevice';
+
+const IDLE_DAYS = 90;
 
 export interface Session extends Pusher {
   deviceId: string;
@@ -20,6 +24,7 @@ declare module 'fastify' {
 
 export const newToken = () => randomBytes(32).toString('base64url');
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
+export const sessionTopic = (tokenHash: string) => `session:${tokenHash}`;
 
 export async function startSession(db: Db, userId: string, claim: DeviceClaim): Promise<SignInReply> {
   const user = await db
@@ -42,14 +47,44 @@ export async function startSession(db: Db, userId: string, claim: DeviceClaim): 
   };
 }
 
-export const findSession = (db: Db, token: string): Promise<Session | undefined> =>
+/** Sessions that still work, each with its user. */
+export const liveSessions = (db: Db) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['user_id as userId', 'shop_id as shopId', 'role', 'name as userName', 'device_id as deviceId'])
-    .where('token_hash', '=', hashToken(token))
     .where('removed_at', 'is', null)
+    .where('last_used_at', '>', sql<Date>`now() - make_interval(days => ${IDLE_DAYS})`);
+
+export async function findSession(db: Db, token: string): Promise<Session | undefined> {
+  const tokenHash = hashToken(token);
+  const session = await liveSessions(db)
+    .select(['user_id as userId', 'shop_id as shopId', 'role', 'name as userName', 'device_id as deviceId'])
+    .select(sql<boolean>`last_used_at < now() - interval '1 day'`.as('renew'))
+    .where('token_hash', '=', tokenHash)
     .executeTakeFirst();
+  if (session?.renew) {
+    await db
+      .updateTable('sessions')
+      .set({ last_used_at: sql`now()` })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return session;
+}
+
+/** Ends sessions, and closes their sockets on every instance. Call it outside a transaction. */
+export async function endSessions(
+  db: Db,
+  which: { token_hash: string } | { user_id: string } | { device_id: string } | 'all',
+): Promise<number> {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where(where => where.and(which === 'all' ? {} : which))
+    .returning('token_hash')
+    .execute();
+  ended.forEach(session => publish(db, sessionTopic(session.token_hash)));
+  return ended.length;
+}
 
 export const bearerToken = (request: FastifyRequest) =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';

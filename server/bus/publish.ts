@@ -4,13 +4,12 @@ import type { Db } from '../db/tables';
 export const CHANNEL = 'baytill';
 
 /** Messages that wait behind the send in flight. */
-const outboxes = new WeakMap<Db, Set<string>>();
+const outboxes = new WeakMap<Db, { waiting: Set<string>; drained: Promise<void> }>();
 
-async function drain(db: Db, outbox: Set<string>): Promise<void> {
-  outboxes.set(db, outbox);
-  while (outbox.size > 0) {
-    const batch = [...outbox];
-    outbox.clear();
+async function drain(db: Db, waiting: Set<string>): Promise<void> {
+  while (waiting.size > 0) {
+    const batch = [...waiting];
+    waiting.clear();
     // A message is only a hint, so losing one must not fail the work that it announces.
     await sql`select pg_notify(${CHANNEL}, unnest(${batch}::text[]))`.execute(db).catch(() => {});
   }
@@ -25,8 +24,11 @@ export function publish(db: Db, topic: string, message = ''): void {
   const payload = JSON.stringify([topic, message]);
   const outbox = outboxes.get(db);
   if (outbox) {
-    outbox.add(payload);
+    outbox.waiting.add(payload);
   } else {
-    drain(db, new Set([payload]));
+    const waiting = new Set([payload]);
+    outboxes.set(db, { waiting, drained: drain(db, waiting) });
   }
 }
+
+export const allPublished = async (db: Db) => outboxes.get(db)?.drained;

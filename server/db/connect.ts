@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect } from 'kysely';
 import { defaults, Pool, type PoolConfig, types } from 'pg';
+import { allPublished } from '../bus/publish';
 import { migrate } from './migrate';
 import type { Db, Tables } from './tables';
 
@@ -13,12 +14,15 @@ const TIME_OUTS: PoolConfig = {
   statement_timeout: 20_000,
   // An instance that freezes mid-push must not keep its shop locked.
   idle_in_transaction_session_timeout: 20_000,
-  // For when PostgreSQL's own time-out cannot reach us.
-  query_timeout: 25_000,
 };
 
 function connect(config: PoolConfig): { db: Db; pool: Pool } {
-  const pool = new Pool({ connectionTimeoutMillis: 10_000, keepAlive: true, ...config });
+  const pool = new Pool({
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...config,
+  });
   // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
@@ -33,3 +37,5 @@ export async function openPool(connectionString: string) {
 }
 
 export const openDatabase = async (connectionString: string): Promise<Db> => (await openPool(connectionString)).db;
+
+export const closeDatabase = (db: Db) => allPublished(db).then(() => db.destroy());

@@ -2,7 +2,7 @@ import type { Entity, Role } from '@baytill/domain';
 import type { ColumnType, Generated, Kysely } from 'kysely';
 
 export interface Tables {
-  shops: { id: string; seq: Generated<number>; epoch: string; created_at: Generated<Date> };
+  shops: { id: string; seq: Generated<number>; epoch: string; retail_id: string | null; created_at: Generated<Date> };
   users: {
     id: string;
     shop_id: string;
@@ -19,10 +19,14 @@ export interface Tables {
     installation_id: string;
     name: string;
     prefix: string;
+    /** The network that it was last heard from. */
+    address: string;
     last_sync_at: Date | null;
+    pending: Generated<number>;
+    failed: Generated<number>;
   };
   sessions: { token_hash: string; user_id: string; device_id: string; last_used_at: Generated<Date> };
-  passcodes: { user_id: string; salt: string; hash: string; expires_at: Date; tries: number };
+  passcodes: { user_id: string; asker: string; salt: string; hash: string; expires_at: Date; tries: number };
   records: {
     shop_id: string;
     entity: Entity;

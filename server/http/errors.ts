@@ -12,6 +12,14 @@ export class HttpError extends Error {
   }
 }
 
+function reasonFor(error: FastifyError, request: FastifyRequest): string {
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return `This request is limited to ${request.routeOptions.bodyLimit / 1000} KB.`;
+  }
+  const [invalid] = error.validation ?? [];
+  return invalid ? `${invalid.instancePath.slice(1) || error.validationContext}: ${invalid.message}` : error.message;
+}
+
 /** Every error leaves as `{ message }`. */
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   if (error instanceof HttpError) {
@@ -19,7 +27,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   }
   const status = error instanceof RuleError ? 400 : (error.statusCode ?? 500);
   if (status < 500) {
-    return reply.code(status).send({ message: error.message });
+    return reply.code(status).send({ message: reasonFor(error, request) });
   }
   request.log.error({ err: error }, 'Request failed');
   return reply.code(500).send({ message: 'Something went wrong on the server. Try again.' });

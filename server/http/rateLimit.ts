@@ -16,6 +16,7 @@ export interface RateLimit {
   spend(key: string): Promise<void>;
   /** Takes back a try that proved honest. */
   refund(key: string): Promise<void>;
+  reset(key: string): Promise<unknown>;
 }
 
 function tooMany({ msBeforeNext }: RateLimiterRes): HttpError {
@@ -47,6 +48,7 @@ export function createRateLimit(pool: Pool, { name, tries, minutes }: RateRule):
     async refund(key) {
       await limiter.reward(stored(key));
     },
+    reset: key => limiter.delete(stored(key)),
   };
 }
 

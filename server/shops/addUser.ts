@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Role, RuleError } from '@baytill/domain';
+import { type Role, RuleError, type User } from '@baytill/domain';
 import type { Db } from '../db/tables';
 import { writeRecords } from '../sync/recordStore';
 
@@ -12,7 +12,13 @@ export interface NewUser {
   authSubject?: string;
 }
 
-/** Makes the account and the record that devices see. Call it inside `withShopLock`. */
+/** What devices see of an account. It carries a change of role to them, and holds no e-mail. */
+export const writeUserRecord = (trx: Db, shopId: string, { id, name, role, deleted }: Omit<User, 'updatedAt'>) =>
+  writeRecords(trx, shopId, [
+    { entity: 'User', record: { id, name, role, deleted, updatedAt: new Date().toISOString() } },
+  ]);
+
+/** Makes the account and its record. Call it inside `withShopLock`. */
 export async function addUser(trx: Db, shopId: string, { email, name, role, authSubject }: NewUser): Promise<string> {
   const id = randomUUID();
   const added = await trx
@@ -24,8 +30,6 @@ export async function addUser(trx: Db, shopId: string, { email, name, role, auth
   if (!added) {
     throw new RuleError(`${email} already has an account.`, 'email');
   }
-  await writeRecords(trx, shopId, [
-    { entity: 'User', record: { id, name, role, updatedAt: new Date().toISOString() } },
-  ]);
+  await writeUserRecord(trx, shopId, { id, name, role });
   return id;
 }

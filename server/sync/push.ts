@@ -1,5 +1,6 @@
-import { type IncomingOp, judgePush, type OpResult, type Pusher, readOps, type ShopRecords } from '@baytill/domain';
+import { type IncomingOp, judgePush, type OpResult, readOps, type ShopRecords } from '@baytill/domain';
 import { sql } from 'kysely';
+import type { Session } from '../auth/sessions';
 import type { Db } from '../db/tables';
 import { findRecords, withShopLock, writeRecords } from './recordStore';
 
@@ -14,13 +15,14 @@ const shopRecords = (trx: Db, shopId: string): ShopRecords => ({
 });
 
 /** One transaction stores the records and the ids of the ops that wrote them, so a replay changes nothing. */
-export function applyPush(db: Db, pusher: Pusher, ops: readonly IncomingOp[]): Promise<OpResult[]> {
+export function applyPush(db: Db, pusher: Session, ops: readonly IncomingOp[]): Promise<OpResult[]> {
   const { shopId } = pusher;
   const groups = readOps(ops);
-  return withShopLock(db, shopId, async trx => {
+  async function store(trx: Db) {
     const { results, writes, newlyAccepted } = await judgePush(groups, pusher, shopRecords(trx, shopId), Date.now());
     await writeRecords(trx, shopId, writes);
     await sql`insert into accepted_ops (shop_id, id) select ${shopId}, unnest(${newlyAccepted}::uuid[])`.execute(trx);
     return results;
-  });
+  }
+  return withShopLock(db, shopId, store, pusher.deviceId);
 }

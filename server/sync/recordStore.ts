@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { type Change, type Held, linksOf, type Shop, type Wanted } from '@baytill/domain';
 import { sql } from 'kysely';
+import { publish } from '../bus/publish';
 import type { Db } from '../db/tables';
+
+export const changesTopic = (shopId: string) => `changes:${shopId}`;
 
 export async function findRecords(
   db: Db,
@@ -25,12 +28,21 @@ export async function readShop(db: Db, shopId: string): Promise<Shop> {
 /**
  * Runs `work` in a transaction that holds the shop's sequence row. Writers of
  * one shop therefore commit in sequence order, and a reader's cursor skips nothing.
+ * Once it commits, the shop's devices are told to pull, all but the one that wrote.
  */
-export const withShopLock = <T>(db: Db, shopId: string, work: (trx: Db) => Promise<T>): Promise<T> =>
-  db.transaction().execute(async trx => {
+export async function withShopLock<T>(
+  db: Db,
+  shopId: string,
+  work: (trx: Db) => Promise<T>,
+  writerDeviceId?: string,
+): Promise<T> {
+  const result = await db.transaction().execute(async trx => {
     await trx.selectFrom('shops').select('seq').where('id', '=', shopId).forNoKeyUpdate().executeTakeFirstOrThrow();
     return work(trx);
   });
+  publish(db, changesTopic(shopId), writerDeviceId);
+  return result;
+}
 
 /** Stores records under the shop's next sequence numbers. Call it inside `withShopLock`. */
 export async function writeRecords(

@@ -6,6 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key,
       seq bigint not null default 0,
       epoch uuid not null,
+      retail_id text unique,
       created_at timestamptz not null default now()
     );
 
@@ -28,7 +29,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       installation_id text not null,
       name text not null,
       prefix text not null,
+      address text not null,
       last_sync_at timestamptz,
+      pending integer not null default 0,
+      failed integer not null default 0,
       unique (shop_id, hardware_id, installation_id),
       unique (shop_id, prefix)
     );
@@ -39,13 +43,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       device_id uuid not null references devices,
       last_used_at timestamptz not null default now()
     );
+    create index sessions_user on sessions (user_id);
+    create index sessions_device on sessions (device_id);
 
     create table passcodes (
-      user_id uuid primary key references users,
+      user_id uuid not null references users,
+      asker text not null,
       salt text not null,
       hash text not null,
       expires_at timestamptz not null,
-      tries integer not null
+      tries integer not null,
+      primary key (user_id, asker)
     );
 
     create table rate_limits (

@@ -1,0 +1,19 @@
+import type { FastifyError, FastifyRequest } from 'fastify';
+
+/** From Node, pg and nodemailer. Their messages and other fields quote rows and addresses. */
+const SAFE_FIELDS = ['code', 'syscall', 'table', 'constraint', 'routine', 'command', 'responseCode'];
+
+/** Logs are built from these allow-lists alone, so they hold no passcode, token or customer data. */
+export const logSerializers = {
+  req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url, ip: request.ip }),
+  err: (error: FastifyError) => ({
+    ...Object.fromEntries(Object.entries(error).filter(([field]) => SAFE_FIELDS.includes(field))),
+    type: error.constructor.name,
+    message: '[withheld]',
+    stack:
+      error.stack
+        ?.replace(error.message, '')
+        .match(/^ +at .*/gm)
+        ?.join('\n') ?? '',
+  }),
+};
