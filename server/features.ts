@@ -1,6 +1,8 @@
 import { authRoutes } from './auth/routes';
+import { deviceRoutes } from './devices/routes';
 import type { Feature } from './http/feature';
 import { healthRoute } from './http/health';
+import { staffRoutes } from './staff/routes';
 import { syncRoutes } from './sync/routes';
 
-export const FEATURES: Feature[] = [healthRoute, authRoutes, syncRoutes];
+export const FEATURES: Feature[] = [healthRoute, authRoutes, syncRoutes, deviceRoutes, staffRoutes];
