@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { decimalMark, type MoneyStyle } from '../money';
+import { decimalMark, formatMoney, type MoneyStyle } from '../money';
 
 /** The round sums that people hand over, in whole units. */
 const USUAL_STEPS = [1, 5, 10, 20, 50, 100];
@@ -29,11 +29,18 @@ export function quickCash(due: number, { currency, currencyDigits }: Omit<MoneyS
 /** The keypad's text after a digit, the decimal mark or `delete`. A key that would not leave an amount does nothing. */
 export function pressKey(text: string, key: string, { locale, currencyDigits }: Omit<MoneyStyle, 'currency'>): string {
   if (key === 'delete') {
-    return text.replace(/[.,]?\d?$/, '');
+    return text.slice(0, -1);
   }
   const mark = decimalMark(locale);
   const next = `0${text}${key}`.replace(/^0+(?=\d)/, '');
   const [whole = '', fraction = '', ...extra] = next.split(mark);
   const fits = fraction.length <= currencyDigits && Number(whole) * 10 ** currencyDigits <= LIMITS.price;
   return fits && extra.length === 0 ? next : text;
+}
+
+/** The keypad's text as money, with no more decimals than were keyed: "$1,200", then "$1,200.", then "$1,200.5". */
+export function formatKeyed(text: string, style: MoneyStyle): string {
+  const [whole = ''] = text.split(decimalMark(style.locale));
+  const money = formatMoney(Number(whole), { ...style, currencyDigits: 0 });
+  return money.replace(/\p{N}(?=\P{N}*$)/u, lastDigit => lastDigit + text.slice(whole.length));
 }

@@ -1,11 +1,10 @@
-import { type BillLine, createSearch, type Item, sortByName } from '@baytill/domain';
-import { type ReactNode, useCallback, useMemo } from 'react';
-import { useAll } from '../../redux/hooks';
+import { type BillLine, type Item, searchItems } from '@baytill/domain';
+import { type ReactNode, useCallback } from 'react';
+import { useAppSelector } from '../../redux/hooks';
+import { selectItems } from '../../redux/selectors/catalogue';
 import { Divider, Money, PickerDialog, Row, Txt } from '..';
 import { LINE_ICONS } from './icons';
 import { useNewLine } from './useNewLine';
-
-const searchItems = createSearch<Item>(item => [item.name, item.sku, item.barcode]);
 
 export const ItemPrice = ({ price }: Pick<Item, 'price'>) =>
   price === null ? (
@@ -32,8 +31,7 @@ interface ItemPickerProps {
 
 /** Finds an item or takes a one-off, and closes once `onLine` has succeeded. */
 export function ItemPicker({ onLine, onClose, extra }: ItemPickerProps) {
-  const all = useAll('Item');
-  const items = useMemo(() => sortByName(all), [all]);
+  const items = useAppSelector(selectItems);
   const { addItem, addOneOff, dialog } = useNewLine(async line => {
     await onLine(line);
     onClose();

@@ -1,4 +1,4 @@
-import { type BillLine, billLineForm, ITEM_TYPES, taxLabel } from '@baytill/domain';
+import { type BillLine, billLineForm, ITEM_TYPE_NAMES, ITEM_TYPES, taxLabel } from '@baytill/domain';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
@@ -10,7 +10,7 @@ import { Button, ChipsField, FormDialog, TextField, useZodForm } from '..';
 import { DiscountFields } from './DiscountFields';
 import { ModifierField } from './ModifierField';
 
-const TYPES = ITEM_TYPES.map(value => ({ value, label: value[0]!.toUpperCase() + value.slice(1) }));
+const TYPES = ITEM_TYPES.map(value => ({ value, label: ITEM_TYPE_NAMES[value] }));
 
 interface LineDialogProps<Line> {
   line: Line;

@@ -1,0 +1,71 @@
+import { checkBill, formatTime, parkTicket, RuleError, ticketLines } from '@baytill/domain';
+import { newId } from '../../devices/newId';
+import { selectCartBill, selectPartPayment } from '../selectors/checkout';
+import { selectById } from '../selectors/records';
+import { selectShop } from '../selectors/session';
+import { type Cart, cartEmptied, cartReplaced } from '../slices/cartSlice';
+import type { AppThunk, RootState } from '../types';
+import { commit } from './commit';
+
+/** Changes the cart, unless the result could not be sold. */
+export const editCart =
+  (edit: (cart: Cart) => Partial<Cart>): AppThunk<void> =>
+  (dispatch, getState, { devices }) => {
+    const { cart } = getState();
+    const next = { ...cart, saleId: cart.saleId ?? newId(devices), ...edit(cart) };
+    checkBill(selectShop(getState()), next);
+    dispatch(cartReplaced(next));
+  };
+
+function assertNothingTaken(state: RootState): void {
+  if (selectPartPayment(state, { kind: 'cart' })) {
+    throw new RuleError('The sale in the cart is partly paid. Finish it, or remove its payments, first.');
+  }
+}
+
+/** A ticket that the cart came from stays parked as it was. */
+export const clearCart = (): AppThunk<void> => (dispatch, getState) => {
+  assertNothingTaken(getState());
+  dispatch(cartEmptied());
+};
+
+/** What the cart would be parked as. */
+export const suggestedTicketName = (state: RootState, now: number) =>
+  selectById(state, 'Sale', state.cart.ticketId)?.ticketName ??
+  selectCartBill(state).customer?.name ??
+  `Ticket ${formatTime(now, selectShop(state))}`;
+
+export const parkCart =
+  (name: string): AppThunk =>
+  async dispatch => {
+    await dispatch(
+      commit(async (ctx, { read, state }) => {
+        assertNothingTaken(state);
+        const ticket = await read.record('Sale', state.cart.ticketId);
+        return parkTicket(ctx, { ...selectCartBill(state), id: state.cart.saleId!, name, ticket });
+      }),
+    );
+    dispatch(cartEmptied());
+  };
+
+/** Brings a ticket into the cart. A sale in progress is parked first, and its name is returned. */
+export const reopenTicket =
+  (ticketId: string, now: number): AppThunk<Promise<string | undefined>> =>
+  async (dispatch, getState, { devices }) => {
+    const { cart } = getState();
+    if (cart.ticketId === ticketId && cart.lines.length > 0) {
+      return undefined;
+    }
+    assertNothingTaken(getState());
+    const parkedAs = cart.lines.length > 0 ? suggestedTicketName(getState(), now) : undefined;
+    if (parkedAs) {
+      await dispatch(parkCart(parkedAs));
+    }
+    const ticket = selectById(getState(), 'Sale', ticketId);
+    if (!ticket) {
+      throw new RuleError('This ticket has just been charged or voided on another device.');
+    }
+    const { discount, customerId } = ticket;
+    dispatch(cartReplaced({ saleId: newId(devices), ticketId, lines: ticketLines(ticket), discount, customerId }));
+    return parkedAs;
+  };

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { fonts, GUTTER, radius, shadows, TARGET } from '../../constants/metrics';
+import { palette } from '../../constants/palette';
+
+const outlined = { borderWidth: 1.5, borderColor: palette.border, backgroundColor: palette.card };
+
+export const styles = StyleSheet.create({
+  page: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: 12, gap: 12 },
+  tight: { paddingVertical: 6, gap: 6 },
+  panes: { flexDirection: 'row', paddingVertical: 28, gap: 28 },
+  entry: { flexGrow: 1, gap: 8 },
+  entryTight: { gap: 5 },
+  entryPane: { flexGrow: 0, width: 356 },
+  removable: { marginVertical: -6, marginRight: -14, gap: 0 },
+  besideRemove: { paddingRight: TARGET - 14 },
+  tender: {
+    ...outlined,
+    flex: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    borderRadius: radius.button,
+    borderColor: palette.borderStrong,
+  },
+  tenderInline: { flexDirection: 'row' },
+  tenderChosen: { borderColor: palette.brand, backgroundColor: palette.brandTint },
+  box: { ...outlined, minHeight: TARGET, paddingHorizontal: 16, borderRadius: radius.input },
+  amountBox: { minHeight: 54, boxShadow: shadows.card },
+  invalid: { borderColor: palette.brand },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    textAlign: 'right',
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    color: palette.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  amount: { fontFamily: fonts.bold, fontSize: 24, fontVariant: ['tabular-nums'] },
+  keypad: { flexGrow: 1, maxHeight: 280, gap: 6 },
+  keyRow: { flexGrow: 1, flexDirection: 'row', gap: 8 },
+  key: {
+    flex: 1,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+    backgroundColor: palette.well,
+  },
+  mainAction: { flex: 2 },
+});
