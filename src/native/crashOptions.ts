@@ -2,10 +2,10 @@ import type { ErrorEvent, Exception, ReactNativeOptions, StackFrame } from '@sen
 
 const ifCode = (name: string | undefined) => (name && /^[\w$.#<>]+$/.test(name) ? name : undefined);
 
-// A message of several lines can be mistaken for frames, so only places in the bundle are kept.
+// A message of several lines can be mistaken for frames, so only those with a file, line and column are kept.
 const placesInCode = (frames: StackFrame[] = []): StackFrame[] =>
   frames
-    .filter(frame => /^app:\/\/\/[\w.]+bundle$/.test(frame.filename ?? '') && frame.colno !== undefined)
+    .filter(frame => /^app:\/\/\/[\w.]+$/.test(frame.filename ?? '') && frame.colno !== undefined)
     .map(({ filename, lineno, colno, in_app, function: name }) => ({
       filename,
       lineno,
