@@ -16,6 +16,8 @@ import { selectOrderBill } from './orders';
 import { selectById } from './records';
 import { selectShop } from './session';
 
+export const CART: Payable = { kind: 'cart' };
+
 const priced = weakMapMemoize(priceBill);
 
 export const selectCartBill = createSelector(

@@ -1,6 +1,6 @@
-import { checkBill, formatTime, parkTicket, RuleError, ticketLines } from '@baytill/domain';
+import { type BillLine, checkBill, formatTime, parkTicket, RuleError, ticketLines, voidTicket } from '@baytill/domain';
 import { newId } from '../../devices/newId';
-import { selectCartBill, selectPartPayment } from '../selectors/checkout';
+import { CART, selectCartBill, selectPartPayment } from '../selectors/checkout';
 import { selectById } from '../selectors/records';
 import { selectShop } from '../selectors/session';
 import { type Cart, cartEmptied, cartReplaced } from '../slices/cartSlice';
@@ -17,8 +17,23 @@ export const editCart =
     dispatch(cartReplaced(next));
   };
 
+/** Returns the way to put the line back, which does nothing once that sale has left the cart. */
+export const removeCartLine =
+  (line: BillLine): AppThunk<() => void> =>
+  (dispatch, getState) => {
+    const { saleId, lines: before } = getState().cart;
+    const at = before.findIndex(({ id }) => id === line.id);
+    const others = () => getState().cart.lines.filter(({ id }) => id !== line.id);
+    dispatch(editCart(() => ({ lines: others() })));
+    return () => {
+      if (getState().cart.saleId === saleId) {
+        dispatch(editCart(() => ({ lines: [...others().slice(0, at), line, ...others().slice(at)] })));
+      }
+    };
+  };
+
 function assertNothingTaken(state: RootState): void {
-  if (selectPartPayment(state, { kind: 'cart' })) {
+  if (selectPartPayment(state, CART)) {
     throw new RuleError('The sale in the cart is partly paid. Finish it, or remove its payments, first.');
   }
 }
@@ -46,6 +61,19 @@ export const parkCart =
       }),
     );
     dispatch(cartEmptied());
+  };
+
+export const discardTicket =
+  (ticketId: string): AppThunk =>
+  async (dispatch, getState) => {
+    const inCart = getState().cart.ticketId === ticketId;
+    if (inCart) {
+      assertNothingTaken(getState());
+    }
+    await dispatch(commit((_ctx, { state }) => voidTicket(selectById(state, 'Sale', ticketId))));
+    if (inCart) {
+      dispatch(cartEmptied());
+    }
   };
 
 /** Brings a ticket into the cart. A sale in progress is parked first, and its name is returned. */

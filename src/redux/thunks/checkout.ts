@@ -13,6 +13,7 @@ import { newId } from '../../devices/newId';
 import type { Reader } from '../../storage/Reader';
 import type { Payable } from '../../types/routes/counter';
 import {
+  CART,
   type Checkout,
   selectCartBill,
   selectCheckout,
@@ -94,7 +95,7 @@ export const finishPayment =
 
 /** Forgets a cart or tenders that were recorded just before the app last stopped. */
 export const forgetRecorded = (): AppThunk => async (dispatch, getState) => {
-  const cart = { id: getState().cart.saleId, payable: { kind: 'cart' } } as const;
+  const cart = { id: getState().cart.saleId, payable: CART };
   for (const work of [cart, ...selectPartPayments(getState())]) {
     if (await dispatch(readStored(read => isRecorded(read, work)))) {
       dispatch(paymentRecorded(work.payable));

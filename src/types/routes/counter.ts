@@ -8,4 +8,6 @@ export type Payable =
 export type CounterRoutes = {
   /** Prompts Open Shift first where none is open. */
   Payment: Payable;
+  Cart: undefined;
+  OpenTickets: undefined;
 };

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useAppSelector, useRecord } from '../../redux/hooks';
+import { selectCartBill } from '../../redux/selectors/checkout';
+import { Button, IconButton, Notice, Row, SectionTitle } from '..';
+import { CustomerPicker } from '../customers/CustomerPicker';
+import { customerRow } from '../customers/customerRow';
+import { useCart } from './useCart';
+
+/** The ticket's name and its customer. */
+export function CartHead() {
+  const cart = useCart();
+  const { customer } = useAppSelector(selectCartBill);
+  const ticketId = useAppSelector(state => state.cart.ticketId);
+  const ticket = useRecord('Sale', ticketId);
+  const [picking, setPicking] = useState(false);
+  const row = customer && customerRow(customer);
+  return (
+    <>
+      <SectionTitle title={ticket?.ticketName ?? 'Ticket'}>
+        {!customer && <Button kind="link" label="Add customer" onPress={() => setPicking(true)} />}
+      </SectionTitle>
+      {ticketId !== undefined && !ticket && (
+        <Notice message="This ticket has been charged or voided on another device.">
+          <Button kind="link" label="Sell again" onPress={cart.leaveTicket} />
+        </Notice>
+      )}
+      {row && (
+        <Row
+          {...row}
+          trailing={
+            <>
+              {row.trailing}
+              <IconButton
+                icon="close-circle"
+                tone="muted"
+                label="Remove customer"
+                onPress={() => cart.setCustomer(null)}
+              />
+            </>
+          }
+        />
+      )}
+      {picking && <CustomerPicker onPick={({ id }) => cart.setCustomer(id)} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

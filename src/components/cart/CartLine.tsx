@@ -1,0 +1,62 @@
+import { addQty, type BillLine, formatNumber, lineNotes, type SaleLine } from '@baytill/domain';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '../../constants/metrics';
+import { palette } from '../../constants/palette';
+import { useMoney, useShop } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
+import { IconButton, Money, Tap, Txt } from '..';
+import { useCart } from './useCart';
+
+interface CartLineProps {
+  line: BillLine;
+  /** As this customer pays for it. */
+  priced: SaleLine;
+  /** Puts the amount above the stepper, where there is no room beside it. */
+  narrow: boolean;
+  onEdit(line: BillLine): void;
+}
+
+export function CartLine({ line, priced, narrow, onEdit }: CartLineProps) {
+  const shop = useShop();
+  const money = useMoney();
+  const cart = useCart();
+  const { name, qty, unit } = line;
+  const step = (by: number) => cart.replace({ ...line, qty: addQty(qty, by) });
+  const notes = lineNotes(priced, shop);
+  const each = `${money(priced.unitPrice)} ${unit ? `per ${unit}` : 'each'}`;
+  return (
+    <View style={[layout.row, styles.line]}>
+      <Tap onPress={() => onEdit(line)} aria-label={`Edit ${name}`} style={styles.words}>
+        <Txt weight="semibold" numberOfLines={2}>
+          {name}
+        </Txt>
+        <Txt size={14} tone="muted" numberOfLines={3}>
+          {(qty === 1 && notes.length > 0 ? notes : [each, ...notes]).join(' · ')}
+        </Txt>
+      </Tap>
+      <View style={narrow ? styles.stacked : layout.row}>
+        <View style={styles.stepper}>
+          {qty > 1 ? (
+            <IconButton filled icon="remove" tone="ink" label={`One less ${name}`} onPress={() => step(-1)} />
+          ) : (
+            <IconButton filled icon="trash-outline" label={`Remove ${name}`} onPress={() => cart.remove(line)} />
+          )}
+          <Txt weight="bold" align="center" figures style={styles.qty}>
+            {formatNumber(qty, shop.locale)}
+          </Txt>
+          <IconButton filled icon="add" tone="ink" label={`One more ${name}`} onPress={() => step(1)} />
+        </View>
+        <Money amount={priced.lineTotal} style={styles.amount} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: 8, borderBottomWidth: 1, borderColor: palette.border },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  qty: { minWidth: 28, paddingHorizontal: 4 },
+  amount: { minWidth: 64 },
+});

@@ -1,0 +1,33 @@
+import { takeTender } from '@baytill/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useAppSelector, useMoney } from '../../redux/hooks';
+import { CART, selectCheckout } from '../../redux/selectors/checkout';
+import { selectCurrentShift } from '../../redux/selectors/shifts';
+import { layout } from '../../styles/layout';
+import { Button } from '..';
+import { useFinishPayment } from '../payments/useFinishPayment';
+import { useShiftGate } from '../shifts/useShiftGate';
+
+export function ChargeButtons() {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const finishPayment = useFinishPayment();
+  const { ensureShift, shiftPrompt } = useShiftGate();
+  const checkout = useAppSelector(state => selectCheckout(state, CART));
+  const inShift = useAppSelector(state => selectCurrentShift(state) !== undefined);
+  const empty = checkout.bill?.lines.length === 0;
+  const due = Math.max(0, checkout.due);
+
+  const charge = async () => (await ensureShift()) && !empty && navigation.navigate('Payment', CART);
+  const exactCash = async () =>
+    (await ensureShift()) &&
+    finishPayment(checkout, due > 0 ? takeTender(due, { tender: 'cash', offered: due }, false) : undefined);
+
+  return (
+    <>
+      <Button kind="secondary" label="Exact cash" disabled={empty} onPress={exactCash} />
+      <Button label={`Charge ${money(due)}`} disabled={empty && inShift} onPress={charge} style={layout.fill} />
+      {shiftPrompt}
+    </>
+  );
+}

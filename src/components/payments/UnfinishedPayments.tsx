@@ -1,0 +1,38 @@
+import { sumOf } from '@baytill/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../../constants/metrics';
+import { useAppDispatch, useAppSelector, useCan, useMoney, useRecord } from '../../redux/hooks';
+import { selectPartPayments } from '../../redux/selectors/checkout';
+import type { PartPayment } from '../../redux/slices/tendersSlice';
+import { forgetRecorded } from '../../redux/thunks/checkout';
+import { layout } from '../../styles/layout';
+import { Button, Notice, toast } from '..';
+
+function Reminder({ payable, customerId, tenders }: PartPayment) {
+  const navigation = useNavigation();
+  const taken = useMoney()(sumOf(tenders, ({ amount }) => amount));
+  const customer = useRecord('Customer', customerId);
+  const allowed = useCan(payable.kind === 'cart' ? 'counter' : 'desk');
+  return (
+    <View style={[layout.column, styles.reminder]}>
+      <Notice icon="wallet-outline" message={`${taken} taken${customer ? ` from ${customer.name}` : ''}, not finished`}>
+        {allowed && <Button kind="link" label="Resume" onPress={() => navigation.navigate('Payment', payable)} />}
+      </Notice>
+    </View>
+  );
+}
+
+/** Keeps money that is in no record yet in sight, on every tab. */
+export function UnfinishedPayments() {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(forgetRecorded()).catch(toast.problem);
+  }, [dispatch]);
+  return useAppSelector(selectPartPayments).map(part => <Reminder key={part.id} {...part} />);
+}
+
+const styles = StyleSheet.create({
+  reminder: { paddingHorizontal: GUTTER, paddingTop: 8 },
+});

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { Screen, useIsWide } from '../../components';
+import { CartView } from '../../components/cart/CartView';
+import { ChargeButtons } from '../../components/cart/ChargeButtons';
+import { ParkButton } from '../../components/cart/ParkButton';
+import { layout } from '../../styles/layout';
+import type { RouteProps } from '../../types/routes';
+
+export function CartScreen({ navigation }: RouteProps<'Cart'>) {
+  const footer = (
+    <>
+      <ParkButton onParked={navigation.goBack} />
+      <ChargeButtons />
+    </>
+  );
+  return (
+    <Screen title="Cart" footer={footer} scroll={false}>
+      <View style={[layout.fill, layout.column, layout.padded]}>
+        <CartView narrow={!useIsWide()} />
+      </View>
+    </Screen>
+  );
+}

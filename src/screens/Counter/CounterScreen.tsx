@@ -1,0 +1,66 @@
+import { formatNearTime } from '@baytill/domain';
+import { useWindowDimensions, View } from 'react-native';
+import { Card, TabScreen, useIsWide } from '../../components';
+import { CartView } from '../../components/cart/CartView';
+import { ChargeButtons } from '../../components/cart/ChargeButtons';
+import { ParkButton } from '../../components/cart/ParkButton';
+import { useAppSelector, useNow, useShop } from '../../redux/hooks';
+import { selectCurrentShift } from '../../redux/selectors/shifts';
+import { layout } from '../../styles/layout';
+import { CartButton } from './components/CartButton';
+import { CounterLinks } from './components/CounterLinks';
+import { ItemGrid } from './components/ItemGrid';
+import { styles } from './styles';
+
+/** From this width the links fit beside the title, and a cart line fits on one row. */
+const ROOMY = 1000;
+
+function useShiftCaption() {
+  const shop = useShop();
+  const now = useNow();
+  const shift = useAppSelector(selectCurrentShift);
+  return shift
+    ? `Shift open since ${formatNearTime(shift.openedAt, now, shop).replace('Today ', '')}`
+    : 'No shift open';
+}
+
+export function CounterScreen() {
+  const { width } = useWindowDimensions();
+  const wide = useIsWide();
+  const roomy = width >= ROOMY;
+  const paneWidth = roomy ? 424 : 368;
+  const linksRow = (
+    <View style={[layout.row, styles.links]}>
+      <CounterLinks />
+    </View>
+  );
+  const phoneActions = (
+    <>
+      <CartButton />
+      <ChargeButtons />
+    </>
+  );
+  return (
+    <TabScreen
+      title="Counter"
+      caption={useShiftCaption()}
+      actions={roomy && <CounterLinks />}
+      below={!roomy && linksRow}
+      footer={!wide && phoneActions}
+      scroll={false}
+    >
+      <View style={styles.panes}>
+        <ItemGrid width={wide ? width - paneWidth : width} />
+        {wide && (
+          <Card style={[styles.cartPane, { width: paneWidth }]}>
+            <CartView narrow={!roomy} />
+            <View style={layout.row}>
+              <ParkButton />
+              <ChargeButtons />
+            </View>
+          </Card>
+        )}
+      </View>
+    </TabScreen>
+  );
+}

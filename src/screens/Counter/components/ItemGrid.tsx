@@ -1,0 +1,47 @@
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { Chips, IconButton, SearchBox } from '../../../components';
+import { useCart } from '../../../components/cart/useCart';
+import { useNewLine } from '../../../components/lines';
+import { LIST_WINDOW } from '../../../constants/metrics';
+import { layout } from '../../../styles/layout';
+import { useItemFinder } from '../hooks/useItemFinder';
+import { styles } from '../styles';
+import { ItemTile } from './ItemTile';
+import { NoItems } from './NoItems';
+
+const NARROWEST_TILE = 180;
+
+export function ItemGrid({ width }: { width: number }) {
+  const { items, categories, categoryId, showCategory, query, setQuery } = useItemFinder();
+  const { addItem, addOneOff, dialog } = useNewLine(useCart().add);
+  const columns = Math.max(2, Math.floor(width / NARROWEST_TILE / useWindowDimensions().fontScale));
+  const choices = [{ value: null, label: 'All' }, ...categories.map(({ id, name }) => ({ value: id, label: name }))];
+  const oneOff = () => addOneOff(query.trim());
+  return (
+    <View style={layout.fill}>
+      <View style={styles.finder}>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <SearchBox value={query} onChange={setQuery} placeholder="Item name or SKU" />
+          </View>
+          <IconButton filled icon="create-outline" tone="ink" label="One-off line" onPress={oneOff} />
+        </View>
+        {categories.length > 0 && <Chips choices={choices} value={categoryId} onChange={showCategory} />}
+      </View>
+      <FlatList
+        {...LIST_WINDOW}
+        key={`${columns} ${categoryId}`}
+        numColumns={columns}
+        initialNumToRender={7}
+        maxToRenderPerBatch={4}
+        data={items}
+        renderItem={({ item }) => <ItemTile item={item} columns={columns} onPress={addItem} />}
+        ListEmptyComponent={<NoItems query={query.trim()} inCategory={categoryId !== null} onOneOff={oneOff} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.grid}
+      />
+      {dialog}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { type Item, sumOf } from '@baytill/domain';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card, Txt } from '../../../components';
+import { ItemPrice } from '../../../components/lines';
+import { palette } from '../../../constants/palette';
+import { useAppSelector, useRecord } from '../../../redux/hooks';
+import { layout } from '../../../styles/layout';
+import { styles } from '../styles';
+import { Count } from './Count';
+
+interface ItemTileProps {
+  item: Item;
+  columns: number;
+  onPress(item: Item): unknown;
+}
+
+export const ItemTile = memo(({ item, columns, onPress }: ItemTileProps) => {
+  const category = useRecord('Category', item.categoryId);
+  const inCart = useAppSelector(state => sumOf(state.cart.lines, line => (line.itemId === item.id ? line.qty : 0)));
+  const borderLeftColor = category && !category.deleted ? category.colour : palette.borderStrong;
+  return (
+    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <Card onPress={() => onPress(item)} style={[styles.tile, { borderLeftColor }]}>
+        <View style={styles.tileHead}>
+          <Txt weight="semibold" numberOfLines={3} style={layout.fill}>
+            {item.name}
+          </Txt>
+          <Count value={inCart} />
+        </View>
+        <View style={[layout.wrap, styles.tileFoot]}>
+          <ItemPrice price={item.price} />
+        </View>
+      </Card>
+    </View>
+  );
+});

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { GUTTER, radius } from '../../constants/metrics';
+import { palette } from '../../constants/palette';
+
+const HALF_GAP = 5;
+
+export const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  cartPane: { marginVertical: GUTTER, marginRight: GUTTER, paddingTop: 6 },
+  links: { marginTop: -8, marginBottom: -8 },
+  finder: { paddingHorizontal: GUTTER, paddingTop: GUTTER, gap: 6 },
+  grid: { paddingHorizontal: GUTTER - HALF_GAP, paddingTop: 3, paddingBottom: GUTTER },
+  cell: { padding: HALF_GAP },
+  tile: {
+    flexGrow: 1,
+    minHeight: 92,
+    paddingVertical: 12,
+    paddingHorizontal: 12,
+    justifyContent: 'space-between',
+    borderLeftWidth: 5,
+  },
+  tileHead: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  tileFoot: { justifyContent: 'flex-end', rowGap: 0 },
+  count: {
+    minWidth: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radius.round,
+    backgroundColor: palette.brand,
+  },
+  cartButton: {
+    width: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    borderWidth: 1.5,
+    borderColor: palette.brandRing,
+    backgroundColor: palette.brandTint,
+  },
+  cartCount: { position: 'absolute', top: -8, right: -8 },
+});
