@@ -7,7 +7,7 @@ import { startStack } from './stack/startStack';
 const say = (...lines: string[]) => process.stdout.write(`${lines.join('\n')}\n`);
 
 async function main(): Promise<void> {
-  const stack = await startStack({ databaseUrl: devDatabaseUrl(), port: 4000, previewPort: 5173 });
+  const stack = await startStack({ databaseUrl: devDatabaseUrl(), port: 4000, previewPort: 5173, printerPort: 9100 });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => stack.stop().finally(() => process.exit(0)));
   }
@@ -16,6 +16,7 @@ async function main(): Promise<void> {
     '',
     `Baytill     ${stack.previewUrl}`,
     `Mail        ${stack.previewUrl}/mail`,
+    `Printer     ${stack.previewUrl}/printer (in Settings, enter ${stack.printer.host} and port ${stack.printer.port})`,
     `Server      ${stack.serverUrl}`,
     '',
     'Test logins. Passcodes appear here and on the mail page.',

@@ -1,28 +1,33 @@
 import getPort from 'get-port';
 import { mailPage } from './mailPage';
 import { startPreview } from './previewServer';
+import { paperPage, printBridge } from './printerPages';
 import { type BackendOptions, startBackend } from './startBackend';
+import { startTcpPrinter } from './tcpPrinter';
 
-/** All that `npm run dev` and the browser tests run: the backend, and the preview in front of it. */
+/** All that `npm run dev` and the browser tests run: the backend, a printer, and the preview in front of them. */
 export async function startStack({
   previewPort,
+  printerPort,
   builtIn,
   ...options
-}: BackendOptions & { previewPort?: number; builtIn?: string }) {
+}: BackendOptions & { previewPort?: number; printerPort?: number; builtIn?: string }) {
   const port = await getPort({ port: previewPort });
   const backend = await startBackend(options);
+  const printer = await startTcpPrinter(await getPort({ port: printerPort }));
   const preview = await startPreview({
     port,
     builtIn,
     serverUrl: backend.serverUrl,
-    pages: { '/mail': mailPage(backend.mail) },
+    pages: { '/mail': mailPage(backend.mail), '/printer': paperPage(printer), '/print-bridge': printBridge() },
   });
   return {
     ...backend,
+    printer,
     previewUrl: preview.url,
     async stop() {
       await preview.stop();
-      await backend.stop();
+      await Promise.all([printer.stop(), backend.stop()]);
     },
   };
 }

@@ -1,19 +1,18 @@
 import { formatMoney, sumOf } from '../money';
-import type { BillLine, SaleLine, Shop } from '../records';
+import { warrantyTerm } from '../orders';
+import type { SaleLine, Shop } from '../records';
 import { discountText, lineNotes, lineRate, type PricedBill, taxByRate, taxLabel } from '../sales';
-import { detail, distance, row, type SlipPart, words } from './slip';
-
-function warrantyTerms({ warranty }: BillLine, shop: Shop): string {
-  const months = warranty?.months && `${warranty.months} ${warranty.months === 1 ? 'month' : 'months'}`;
-  const terms = [months, distance(warranty?.distance || null, shop)].filter(Boolean).join(' or ');
-  return terms && `Warranty for ${terms}`;
-}
+import { detail, row, type SlipPart, words } from './slip';
 
 /** Each line at its full price with its discount beneath, so that the column adds up. */
 export const billLines = (shop: Shop, lines: readonly SaleLine[]): SlipPart =>
   lines.flatMap(line => [
     row(line.name, formatMoney(line.lineTotal + line.lineDiscount, shop), 'item'),
-    ...[lineRate(line, shop), ...lineNotes({ ...line, discount: null }, shop), warrantyTerms(line, shop)].map(detail),
+    ...[
+      lineRate(line, shop),
+      ...lineNotes({ ...line, discount: null }, shop),
+      line.warranty && `Warranty for ${warrantyTerm(line.warranty, shop)}`,
+    ].map(detail),
     line.discount && row(discountText(line.discount, shop), formatMoney(-line.lineDiscount, shop), 'detail'),
   ]);
 

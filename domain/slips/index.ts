@@ -1,3 +1,4 @@
+export * from './forms';
 export * from './lines';
 export * from './orderSlips';
 export * from './printer';

@@ -1,5 +1,67 @@
 import type { ReceiptRow } from '../indexes';
-import { compareText } from '../search';
+import { type MoneyStyle, parseAmount } from '../money';
+import { compareText, createSearch, foldText } from '../search';
 
 export const newestReceipts = (rows: Record<string, ReceiptRow>): ReceiptRow[] =>
   Object.values(rows).sort((a, b) => compareText(b.at, a.at));
+
+export interface ReceiptDay {
+  day: string;
+  /** Newest first. */
+  rows: readonly ReceiptRow[];
+}
+
+const searchRows = createSearch<ReceiptRow>(row => [row.number, row.customerName, row.plate]);
+
+/** Does a day's share of the first search ahead of it, so that years of days never hold the screen at once. */
+export const readyForSearch = ({ rows }: ReceiptDay) => searchRows(rows, 'any');
+
+/** By number, customer, plate or amount: exact numbers and amounts, then the rest, each in the order of `days`. */
+export function findReceipts(days: readonly ReceiptDay[], query: string, style: MoneyStyle): ReceiptRow[] {
+  const typed = parseAmount(query, { locale: style.locale, digits: style.currencyDigits, signed: true });
+  const amount = Math.abs(typed ?? NaN);
+  const folded = foldText(query);
+  const digitsOnly = /^\d+$/.test(query.trim());
+  // "86" may be a number, part of a plate, or 86 and some cents. "86.20" can only be an amount.
+  const onlyAnAmount = typed !== null && /\d[.,]|\p{Sc}/u.test(query);
+  const span = digitsOnly ? 10 ** style.currencyDigits : 1;
+  const tail = `-${folded}`;
+  const hasNumber = ({ number = '' }: ReceiptRow) =>
+    number.endsWith(tail) || (number.length === folded.length + 1 && foldText(number) === folded);
+
+  const exact: ReceiptRow[] = [];
+  const rest: ReceiptRow[] = [];
+  for (const { rows } of days) {
+    const byText = new Set(onlyAnAmount ? [] : searchRows(rows, query));
+    for (const row of rows) {
+      const over = Math.abs(row.total) - amount;
+      if (byText.has(row) || (over >= 0 && over < span)) {
+        (over === 0 || hasNumber(row) ? exact : rest).push(row);
+      }
+    }
+  }
+  return exact.concat(rest);
+}
+
+export type ReceiptMark = 'Refunded' | 'Part refunded' | 'Corrected';
+
+/** Tells what has become of a receipt. `days` must reach from today back to that receipt's. */
+export function receiptMarks(days: readonly Pick<ReceiptDay, 'rows'>[]): (row: ReceiptRow) => ReceiptMark | undefined {
+  const refunded = new Map<string, number>();
+  const corrected = new Set<string>();
+  for (const { rows } of days) {
+    for (const { saleId, reversesId, total, duplicate } of rows) {
+      if (saleId && !duplicate) {
+        refunded.set(saleId, (refunded.get(saleId) ?? 0) - total);
+      } else if (reversesId) {
+        corrected.add(reversesId);
+      }
+    }
+  }
+  return ({ id, total }) => {
+    if (refunded.has(id)) {
+      return refunded.get(id)! < total ? 'Part refunded' : 'Refunded';
+    }
+    return corrected.has(id) ? 'Corrected' : undefined;
+  };
+}

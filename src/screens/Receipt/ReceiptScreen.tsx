@@ -1,0 +1,72 @@
+import { isFullyRefunded, type Receipt, receiptSlip, receiptTitle } from '@baytill/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+import { Button, Screen } from '../../components';
+import { SlipView } from '../../components/receipts/SlipView';
+import { WaitingScreen } from '../../components/receipts/WaitingScreen';
+import { useAppSelector, useCan, useShop, useStored } from '../../redux/hooks';
+import { selectHistoryLoaded } from '../../redux/selectors/sync';
+import { readReceipt } from '../../storage/receipts';
+import { layout } from '../../styles/layout';
+import type { RouteProps } from '../../types/routes';
+import { Outcome } from './components/Outcome';
+import { ReceiptMenu } from './components/ReceiptMenu';
+import { Standing } from './components/Standing';
+import { useReceiptPrinting } from './hooks/useReceiptPrinting';
+import { useWayOn } from './hooks/useWayOn';
+import { styles } from './styles';
+
+const hasMoreToRefund = (receipt: Receipt) =>
+  receipt.kind === 'sale' &&
+  receipt.record.lines.length > 0 &&
+  !isFullyRefunded({ sale: receipt.record, refunds: receipt.refunds });
+
+function ReceiptView({ receipt, fresh }: { receipt: Receipt; fresh: boolean }) {
+  const navigation = useNavigation();
+  const shop = useShop();
+  const slip = useMemo(() => receiptSlip(shop, receipt), [shop, receipt]);
+  const printing = useReceiptPrinting(receipt, slip, fresh);
+  const wayOn = useWayOn(receipt);
+  const refund = useCan('manage') && hasMoreToRefund(receipt) && (
+    <Button
+      kind="danger"
+      icon="arrow-undo-outline"
+      label="Refund"
+      onPress={() => navigation.navigate('Refund', { saleId: receipt.record.id })}
+      style={!fresh && layout.fill}
+    />
+  );
+  return (
+    <Screen
+      title={receiptTitle(receipt)}
+      actions={<ReceiptMenu receipt={receipt} />}
+      footer={
+        <>
+          {!fresh && refund}
+          <Button {...printing} kind={fresh ? 'secondary' : 'primary'} icon="print-outline" style={layout.fill} />
+          {fresh && <Button {...wayOn} style={layout.fill} />}
+        </>
+      }
+    >
+      <View style={styles.paper}>
+        {fresh && <Outcome receipt={receipt} />}
+        <Standing receipt={receipt} />
+        <SlipView slip={slip} />
+        {fresh && refund}
+      </View>
+    </Screen>
+  );
+}
+
+export function ReceiptScreen({ route }: RouteProps<'Receipt'>) {
+  const { kind, id, fresh = false } = route.params;
+  const loading = useStored(useCallback(read => readReceipt(read, kind, id), [kind, id]));
+  // Until all history is here, an old sale may lack its payments and refunds.
+  const whole = useAppSelector(selectHistoryLoaded) || fresh;
+  return loading.data && whole ? (
+    <ReceiptView key={id} receipt={loading.data} fresh={fresh} />
+  ) : (
+    <WaitingScreen title="Receipt" from={loading} />
+  );
+}

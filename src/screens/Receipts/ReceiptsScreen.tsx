@@ -1,0 +1,77 @@
+import { formatDay, formatNearDay } from '@baytill/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, DateDialog, EmptyState, IconButton, ListScreen, Notice, SectionTitle, Txt } from '../../components';
+import { ReceiptListRow } from '../../components/receipts/ReceiptListRow';
+import { WaitingScreen } from '../../components/receipts/WaitingScreen';
+import { useShop, useToday } from '../../redux/hooks';
+import { type DayHeading, useReceiptList } from './hooks/useReceiptList';
+import { styles } from './styles';
+
+function Day({ id, count }: DayHeading) {
+  return (
+    <View style={styles.day}>
+      <SectionTitle title={formatNearDay(id, useToday(), useShop())}>
+        <Txt size={14} tone="muted">
+          {count === 1 ? '1 receipt' : `${count} receipts`}
+        </Txt>
+      </SectionTitle>
+    </View>
+  );
+}
+
+export function ReceiptsScreen() {
+  const shop = useShop();
+  const list = useReceiptList();
+  const [picking, setPicking] = useState(false);
+  if (list.loading.error) {
+    return <WaitingScreen title="Receipts" from={list.loading} />;
+  }
+  const notice =
+    list.from && !list.searching ? (
+      <Notice mood="info" icon="calendar-outline" message={`${formatDay(list.from, shop)} and before`}>
+        <Button kind="link" label="Show newest" onPress={() => list.startFrom()} />
+      </Notice>
+    ) : (
+      !list.historyLoaded && <Notice mood="info" message="Past receipts are still arriving on this device." />
+    );
+  return (
+    <>
+      <ListScreen
+        key={list.from}
+        title="Receipts"
+        actions={
+          <IconButton icon="calendar-outline" label="Go to a day" tone="onBrand" onPress={() => setPicking(true)} />
+        }
+        search={{ ...list.search, placeholder: 'Number, name, plate or amount' }}
+        header={notice}
+        entries={list.entries}
+        loading={!list.loading.data || !list.historyLoaded}
+        onEndReached={list.showMore}
+        renderRow={entry =>
+          entry.kind === 'day' ? (
+            <Day {...entry} />
+          ) : (
+            <ReceiptListRow row={entry} showDay={list.searching} mark={list.markOf(entry)} />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title={list.from ? 'No receipts that far back' : 'No receipts yet'}
+            message="Charge a sale or invoice a work order, and its receipt is kept here."
+          />
+        }
+      />
+      {picking && (
+        <DateDialog
+          title="Go to a day"
+          mode="date"
+          value={list.from}
+          onPick={list.startFrom}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { findReceipts, type ReceiptDay, receiptMarks, type ReceiptRow } from '@baytill/domain';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useStore } from 'react-redux';
+import { useAppSelector, useShop, useStored } from '../../../redux/hooks';
+import { selectHistoryLoaded } from '../../../redux/selectors/sync';
+import type { RootState } from '../../../redux/types';
+import { receiptHistory } from '../../../storage/receiptHistory';
+
+const DAYS_A_PAGE = 20;
+
+export interface DayHeading {
+  kind: 'day';
+  /** The day. */
+  id: string;
+  count: number;
+}
+
+const withHeading = ({ day, rows }: ReceiptDay): (DayHeading | ReceiptRow)[] => [
+  { kind: 'day', id: day, count: rows.length },
+  ...rows,
+];
+
+/** The newest `count` days. While more are being read, those already read stay in view. */
+function useReceiptDays(count: number) {
+  const store = useStore<RootState>();
+  const [readDays] = useState(receiptHistory);
+  const loading = useStored(
+    useCallback(
+      read => {
+        const { receiptDays, records } = store.getState();
+        return readDays(read, { count, writes: receiptDays, customers: records.Customer });
+      },
+      [store, readDays, count],
+    ),
+  );
+  const [shown, setShown] = useState({ all: [] as string[], days: [] as ReceiptDay[] });
+  if (loading.data && loading.data !== shown) {
+    setShown(loading.data);
+  }
+  return { ...shown, loading };
+}
+
+export function useReceiptList() {
+  const shop = useShop();
+  const [typed, setTyped] = useState('');
+  const [count, setCount] = useState(DAYS_A_PAGE);
+  const [from, setFrom] = useState<string>();
+  const query = useDeferredValue(typed.trim());
+  const { all, days, loading } = useReceiptDays(query ? Infinity : count);
+  const reading = !loading.data;
+
+  const entries = useMemo(() => {
+    if (query) {
+      return reading ? [] : findReceipts(days, query, shop);
+    }
+    return days.slice(0, count).flatMap(day => (from && day.day > from ? [] : withHeading(day)));
+  }, [days, query, reading, count, from, shop]);
+
+  return {
+    entries,
+    markOf: useMemo(() => receiptMarks(days), [days]),
+    search: { value: typed, onChange: setTyped },
+    searching: query !== '',
+    loading,
+    historyLoaded: useAppSelector(selectHistoryLoaded),
+    from,
+    /** Starts the list at a day, or at the newest again. */
+    startFrom(day?: string) {
+      setTyped('');
+      setFrom(day);
+      setCount(all.filter(later => day && later > day).length + DAYS_A_PAGE);
+    },
+    showMore() {
+      if (!query && !reading && count < all.length) {
+        setCount(count + DAYS_A_PAGE);
+      }
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { type Payment, type Receipt, type ReceiptRow, recordsOf, standingPayments } from '@baytill/domain';
+import { readAccount, readSaleStanding } from './accounts';
+import type { Reader } from './Reader';
+
+export async function readStanding(read: Reader, saleId: string) {
+  return readSaleStanding(read, found(await read.record('Sale', saleId)));
+}
+
+function found<T>(record: T | undefined): T {
+  if (!record) {
+    throw new Error('This receipt has not reached this device yet. Connect, and it will sync.');
+  }
+  return record;
+}
+
+async function saleReceipt(read: Reader, id: string): Promise<Receipt> {
+  const { sale, payments, refunds, stillOwed } = await readStanding(read, id);
+  const own = payments.filter(({ purpose }) => purpose !== 'refund');
+  return { kind: 'sale', record: sale, payments: standingPayments(own), refunds, owed: stillOwed };
+}
+
+async function refundReceipt(read: Reader, id: string): Promise<Receipt> {
+  const record = found(await read.record('Refund', id));
+  return { kind: 'refund', record, payments: standingPayments(recordsOf(await read.children([id]), 'Payment')) };
+}
+
+/** Each tender against dues is a payment of its own. Those taken in one go share a receipt. */
+async function takenWith(read: Reader, payment: Payment): Promise<Payment[]> {
+  const rows = standingPayments(Object.values(await read.index('account', payment.customerId!)));
+  const others = rows.filter(
+    ({ id, at, kind }) => at === payment.createdAt && kind === payment.purpose && id !== payment.id,
+  );
+  return recordsOf(await read.records(others.map(({ id }) => ({ entity: 'Payment', id }))), 'Payment');
+}
+
+async function accountReceipt(read: Reader, id: string): Promise<Receipt> {
+  const record = found(await read.record('Payment', id));
+  const followers = recordsOf(await read.children([id]), 'Payment');
+  const corrected = followers.some(({ reversesId }) => reversesId === id);
+  return {
+    kind: 'account',
+    record,
+    payments: corrected || record.reversesId ? [record] : [record, ...(await takenWith(read, record))],
+    order: await read.record('WorkOrder', record.orderId),
+    dues: record.purpose === 'dues' ? (await readAccount(read, record.customerId!)).dues : undefined,
+    correction: corrected ? { replacementId: followers.find(({ replacesId }) => replacesId === id)?.id } : undefined,
+  };
+}
+
+const READERS = { sale: saleReceipt, refund: refundReceipt, dues: accountReceipt, deposit: accountReceipt };
+
+export async function readReceipt(read: Reader, kind: ReceiptRow['kind'], id: string): Promise<Receipt> {
+  const receipt = await READERS[kind](read, id);
+  return { ...receipt, customer: await read.record('Customer', receipt.record.customerId) };
+}
