@@ -15,6 +15,10 @@
         <option value="offline">Offline</option>
         <option value="dead">Dead Wi-Fi (says online)</option>
       </select>
+      <select id="camera" aria-label="Preview camera">
+        <option value="allowed">Camera on</option>
+        <option value="denied">Camera denied</option>
+      </select>
       <a href="/mail" target="_blank">Inbox</a>
       <a href="/printer" target="_blank">Paper</a>
       <output id="opened"></output>

@@ -51,3 +51,6 @@ body {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+#tools select {
+  min-width: 0;
+}

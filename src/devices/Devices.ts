@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Clock, DatePickerProps, DeviceIdentity, GradientProps, Keychain, Links, Network } from './basics';
+import type { Camera } from './Camera';
 import type { CrashReporter } from './CrashReporter';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PrinterAddress, ReceiptPrinter } from './ReceiptPrinter';
@@ -15,6 +16,7 @@ export interface Devices {
   links: Links;
   crashes: CrashReporter;
   printer(address: PrinterAddress): ReceiptPrinter;
+  camera: Camera;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import { getDeviceName, getModel, getUniqueId } from 'react-native-device-info';
 import type { Devices } from '../devices/Devices';
+import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
@@ -21,6 +22,7 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   links: { open: url => Linking.openURL(url), openSettings: () => Linking.openSettings() },
   crashes: createCrashReporter(sentryDsn),
   printer,
+  camera,
   Gradient,
   DatePicker,
 });

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Txt } from '../components';
+import { UnfinishedPayments } from '../components/payments/UnfinishedPayments';
 import { shadows } from '../constants/metrics';
 import { BRAND_GRADIENT, palette } from '../constants/palette';
 import { useDevices } from '../devices/useDevices';
@@ -14,6 +15,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { Gradient } = useDevices();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <UnfinishedPayments />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { label, icon } = TAB_DETAILS[route.name as keyof TabRoutes];

@@ -28,6 +28,7 @@ export function testDevices(): Devices {
     links: { open: async () => {}, openSettings: async () => {} },
     crashes: { identify() {}, report() {} },
     printer: () => ({ print: async () => {} }),
+    camera: { requestAccess: async () => true, hasAccess: async () => true, TextReader: () => <View /> },
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: () => <View />,
   };

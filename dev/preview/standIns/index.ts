@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Devices } from '../../../src/devices/Devices';
+import { scriptedCamera } from './camera';
 import { switchedNetwork } from './network';
 import { printer } from './printer';
 import { DatePicker, Gradient } from './views';
@@ -23,6 +24,7 @@ export const browserDevices = (): Devices => ({
   // The browser's console already shows a crash, and the Sync screen a failure to sync.
   crashes: { identify() {}, report() {} },
   printer,
+  camera: scriptedCamera(document.querySelector('#camera')!),
   Gradient,
   DatePicker,
 });
