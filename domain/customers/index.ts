@@ -1,3 +1,4 @@
+export * from './deleteCustomer';
 export * from './details';
 export * from './findCustomers';
 export * from './phones';

@@ -12,7 +12,7 @@ export function dialString(phone: string): string {
 /** A number, or the start of one, without its country code or trunk prefix: what all ways of writing it share. */
 export function nationalDigits(phone: string, locale: string): string {
   const dialled = dialString(phone).replace(/^00/, '+');
-  const reader = new AsYouType(locale.split('-').find(isSupportedCountry));
+  const reader = new AsYouType(locale.split('-').find(part => isSupportedCountry(part)));
   reader.input(dialled);
   // A shop's locale need not be its country's, and most countries' trunk prefix is a zero.
   return (reader.getNumber()?.nationalNumber ?? dialled).replace(/^[+0]+/, '');

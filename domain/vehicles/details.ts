@@ -85,3 +85,11 @@ export function saveVehicle(
     },
   ];
 }
+
+/** Its orders and receipts stay, under their customer. */
+export function deleteVehicle(vehicle: Vehicle, hasOpenOrder: boolean): Change[] {
+  if (hasOpenOrder) {
+    throw new RuleError(`${vehicle.plate} has an open work order. Invoice or cancel it first.`);
+  }
+  return [{ entity: 'Vehicle', record: { ...vehicle, deleted: true } }];
+}

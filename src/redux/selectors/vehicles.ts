@@ -1,6 +1,7 @@
-import { arrangeFleet, normalisePlate, survivingVehicle, type Vehicle } from '@baytill/domain';
+import { arrangeFleet, dueForService, normalisePlate, survivingVehicle, type Vehicle } from '@baytill/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
+import { selectAll } from './records';
 
 const NONE: readonly Vehicle[] = [];
 
@@ -22,3 +23,18 @@ export function selectVehicleIds(state: RootState, vehicleId: string): string[] 
   const id = selectVehicle(state, vehicleId)?.id ?? vehicleId;
   return [id, ...(selectFleet(state).mergedIds.get(id) ?? [])];
 }
+
+/** The ids of the vehicles that have an open order. */
+export const selectInWorkshop = createSelector(
+  (state: RootState) => state.records.Vehicle,
+  (state: RootState) => selectAll(state, 'WorkOrder'),
+  (byId, orders): ReadonlySet<string> =>
+    new Set(orders.flatMap(order => survivingVehicle(byId, order.vehicleId)?.id ?? [])),
+);
+
+export const selectDueForService = createSelector(
+  (state: RootState) => selectFleet(state).listed,
+  selectInWorkshop,
+  (_: RootState, today: string) => today,
+  dueForService,
+);

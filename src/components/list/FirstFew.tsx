@@ -1,0 +1,42 @@
+import { Fragment, type ReactNode, useState } from 'react';
+import { Card } from '../basics/Card';
+import { Icon } from '../basics/Icon';
+import { Txt } from '../basics/Txt';
+import { Row, RowGroup } from './Row';
+
+const AT_FIRST = 5;
+const EACH_TIME = 25;
+
+interface FirstFewProps<Entry> {
+  entries: readonly Entry[];
+  renderRow(entry: Entry): ReactNode;
+  /** Said when there are none. */
+  none?: string;
+}
+
+/** One of several lists on a screen: its first rows, and more on request. */
+export function FirstFew<Entry extends { id: string }>({ entries, renderRow, none }: FirstFewProps<Entry>) {
+  const [shown, setShown] = useState(AT_FIRST);
+  const left = entries.length - shown;
+  return entries.length === 0 ? (
+    <Card>
+      <Txt size={14} tone="muted">
+        {none}
+      </Txt>
+    </Card>
+  ) : (
+    <RowGroup>
+      {entries.slice(0, shown).map(entry => (
+        <Fragment key={entry.id}>{renderRow(entry)}</Fragment>
+      ))}
+      {left > 0 && (
+        <Row
+          title={`Show more (${left})`}
+          tone="brand"
+          trailing={<Icon name="chevron-down" tone="brand" />}
+          onPress={() => setShown(shown + EACH_TIME)}
+        />
+      )}
+    </RowGroup>
+  );
+}
