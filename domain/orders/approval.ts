@@ -12,17 +12,25 @@ export const APPROVAL_WAYS: Record<Approval['how'], string> = {
   message: 'By message',
 };
 
-export const approvalForm = z.object({
-  by: typed.required('Enter who gave the answer.'),
-  how: approvalSchema.shape.how,
-  /** The customer's answer, by line id. */
-  decisions: z.record(z.string(), workOrderLineSchema.shape.state),
-});
-export type CustomerAnswer = z.output<typeof approvalForm>;
+/** A `final` answer, as before an invoice, leaves no line proposed. */
+export const approvalForm = (final: boolean) =>
+  z.object({
+    by: typed.required('Enter who gave the answer.'),
+    how: approvalSchema.shape.how,
+    /** By line id. */
+    decisions: z.record(
+      z.string(),
+      workOrderLineSchema.shape.state.refine(state => !final || state !== 'proposed', 'Choose one.'),
+    ),
+  });
+export type CustomerAnswer = z.output<ReturnType<typeof approvalForm>>;
+
+export const answerLines = (lines: Job['lines'], decisions: CustomerAnswer['decisions']) =>
+  lines.map(line => ({ ...line, state: decisions[line.id] ?? line.state }));
 
 /** Marks each line as answered, and notes who agreed to what total. A flat refusal approves nothing. */
 export function recordApproval(ctx: CommandContext, job: Job, { by, how, decisions }: CustomerAnswer): Change[] {
-  const lines = job.lines.map(line => ({ ...line, state: decisions[line.id] ?? line.state }));
+  const lines = answerLines(job.lines, decisions);
   const answered = lines
     .filter((line, index) => line.state !== job.lines[index]!.state)
     .flatMap(({ id, state }) => editOrderLine(ctx, job, id, { state }));

@@ -1,5 +1,5 @@
-import { sumOf, thousandths } from '../money';
 import type { Refund, Sale, WorkOrder, WorkOrderLine } from '../records';
+import { refundableLines } from '../refunds/preview';
 import { addMonths } from '../time';
 import { sortOrderLines } from './job';
 
@@ -14,19 +14,12 @@ export interface Warranty {
   untilOdometer: number | null;
 }
 
-export const returnedThousandths = (lineId: string, refunds: readonly Refund[]) =>
-  sumOf(
-    refunds.flatMap(refund => (refund.duplicateOf ? [] : refund.lines)),
-    line => (line.lineId === lineId ? thousandths(line.qty) : 0),
-  );
-
 /** Those of an invoice's lines, but for lines that were refunded whole. */
 export function warrantiesOf(sale: Sale, refunds: readonly Refund[]): Warranty[] {
-  return sale.lines.flatMap(({ id, name, qty, warranty }) => {
-    const kept = thousandths(qty) > returnedThousandths(id, refunds);
+  return refundableLines({ sale, refunds }).flatMap(({ line: { id, name, warranty }, left }) => {
     const untilDay = warranty?.months ? addMonths(sale.day, warranty.months) : null;
     const untilOdometer = warranty?.distance && sale.odometer != null ? sale.odometer + warranty.distance : null;
-    return kept && sale.originId && (untilDay || untilOdometer)
+    return left > 0 && sale.originId && (untilDay || untilOdometer)
       ? { id, name, orderId: sale.originId, orderNumber: sale.orderNumber ?? '', untilDay, untilOdometer }
       : [];
   });

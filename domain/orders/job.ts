@@ -25,10 +25,11 @@ export const orderBill = ({ order, lines, customer }: Job): Bill => ({
 
 export const proposedLines = ({ lines }: Pick<Job, 'lines'>) => lines.filter(line => line.state === 'proposed');
 
-/** A missing order counts as closed, since only open ones are held in memory. */
-export function assertOpenOrder(order: WorkOrder | undefined): asserts order is WorkOrder {
-  if (!order || !isOpenOrder(order)) {
-    throw new RuleError('This order has been invoiced or cancelled, so it cannot change.');
+export const ORDER_CLOSED = 'This order has been invoiced or cancelled, so it cannot change.';
+
+export function assertOpenOrder(order: WorkOrder): void {
+  if (!isOpenOrder(order)) {
+    throw new RuleError(ORDER_CLOSED);
   }
 }
 

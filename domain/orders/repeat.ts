@@ -1,8 +1,8 @@
 import { share, thousandths } from '../money';
 import { type BillLine, billLineSchema, type Records, type Refund, type Sale, type Shop } from '../records';
+import { refundableLines } from '../refunds/preview';
 import { RuleError } from '../RuleError';
 import { lineFromItem, lineTax } from '../sales/bill';
-import { returnedThousandths } from './followUps';
 
 /** The catalogue as it stands, by id. */
 export type PriceList = { [E in 'Item' | 'Category' | 'Tax' | 'ModifierGroup']: Record<string, Records[E]> };
@@ -44,12 +44,10 @@ export function refundedLines(shop: Pick<Shop, 'taxInclusive'>, sale: Sale, refu
   if (sale.taxInclusive !== shop.taxInclusive) {
     throw new RuleError('“Prices include tax” has changed since this invoice, so its prices no longer apply.');
   }
-  return sale.lines.flatMap(line => {
-    const sold = thousandths(line.qty);
-    const returned = Math.min(sold, returnedThousandths(line.id, refunds));
-    const off = share(line.lineDiscount + line.saleDiscount, returned, sold);
-    const asItWas = returned === sold && line.saleDiscount === 0;
+  return refundableLines({ sale, refunds }).flatMap(({ line, returned, left }) => {
+    const off = share(line.lineDiscount + line.saleDiscount, thousandths(returned), thousandths(line.qty));
+    const asItWas = left === 0 && line.saleDiscount === 0;
     const discount = asItWas ? line.discount : off > 0 ? { kind: 'amount' as const, value: off } : null;
-    return returned > 0 ? { ...line, qty: returned / 1000, discount } : [];
+    return returned > 0 ? { ...line, qty: returned, discount } : [];
   });
 }

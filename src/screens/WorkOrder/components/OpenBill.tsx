@@ -1,0 +1,84 @@
+import { addOrderLines, carryLine, proposedLines, type WorkOrder, type WorkOrderLine } from '@baytill/domain';
+import { BillRow, Button, Loadable, Row, RowGroup, SectionTitle, TotalsCard } from '../../../components';
+import { LineList, QuotedLines } from '../../../components/orders/LineList';
+import { useFollowUps } from '../../../components/orders/useFollowUps';
+import { DeclinedWork } from '../../../components/orders/VehicleFollowUps';
+import { selectPriceList } from '../../../redux/selectors/orders';
+import { useJobCommit } from '../hooks/useJobCommit';
+import { styles } from '../styles';
+import type { OrderProps } from '../types';
+
+function DeclinedBefore({ order }: { order: WorkOrder }) {
+  const change = useJobCommit(order.id);
+  const takeUp = (line: WorkOrderLine) =>
+    change((ctx, job, { state }) =>
+      job.lines.some(({ carriedFromId }) => carriedFromId === line.id)
+        ? []
+        : addOrderLines(ctx, job, [carryLine(line, selectPriceList(state))]),
+    );
+  const button = (line: WorkOrderLine) => (
+    <Button
+      kind="secondary"
+      label="Add"
+      aria-label={`Add ${line.name}`}
+      onPress={() => takeUp(line)}
+      style={styles.takeUp}
+    />
+  );
+  return (
+    <Loadable from={useFollowUps(order.vehicleId)} cards={0}>
+      {({ declined }) => <DeclinedWork lines={declined.filter(line => line.orderId !== order.id)} action={button} />}
+    </Loadable>
+  );
+}
+
+export function OpenBill({ view, show }: OrderProps) {
+  const { order, customer, bill, deposit } = view;
+  const proposed = proposedLines(view);
+  const declined = view.lines.filter(line => line.state === 'declined');
+  const add = () => show({ name: 'add' });
+  const edit = (lineId: string) => show({ name: 'line', lineId });
+  const left = bill.total - deposit;
+  return (
+    <>
+      <SectionTitle title="Labour and parts">
+        <Button kind="link" label="+ Add" aria-label="Add a line" onPress={add} style={styles.titleLink} />
+      </SectionTitle>
+      {bill.lines.length > 0 ? (
+        <LineList lines={bill.lines} onPress={edit} />
+      ) : (
+        <RowGroup>
+          <Row icon="add" title="Nothing to bill yet" detail="Add labour, parts or a package" onPress={add} />
+        </RowGroup>
+      )}
+      <TotalsCard bill={bill}>
+        {deposit > 0 && (
+          <>
+            <BillRow label="Deposit held" amount={deposit} tone="good" />
+            <BillRow label={left < 0 ? 'Left over as credit' : 'Left to pay'} amount={Math.abs(left)} tone="ink" />
+          </>
+        )}
+      </TotalsCard>
+      {proposed.length > 0 && (
+        <>
+          <SectionTitle title="Proposed">
+            <Button
+              kind="link"
+              label="Record answer"
+              onPress={() => show({ name: 'approval' })}
+              style={styles.titleLink}
+            />
+          </SectionTitle>
+          <QuotedLines unbilled lines={proposed} customer={customer} onPress={edit} />
+        </>
+      )}
+      {declined.length > 0 && (
+        <>
+          <SectionTitle title="Declined" />
+          <QuotedLines unbilled lines={declined} customer={customer} onPress={edit} />
+        </>
+      )}
+      <DeclinedBefore order={order} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { discountText } from '@baytill/domain';
+import { useNavigation } from '@react-navigation/native';
+import { MoreMenu, type Tone } from '../../../components';
+import { useShop } from '../../../redux/hooks';
+import { useOrderSteps } from '../hooks/useOrderSteps';
+import type { OrderProps } from '../types';
+
+export function OrderMenu({ view, show, tone }: OrderProps & { tone: Tone }) {
+  const { order } = view;
+  const navigation = useNavigation();
+  const shop = useShop();
+  const { invoice, cancel } = useOrderSteps({ view, show });
+  return (
+    <MoreMenu
+      title="Work order"
+      tone={tone}
+      actions={[
+        order.status !== 'completed' && { icon: 'flash-outline', title: 'Invoice now', onPress: invoice },
+        view.lines.length > 0 && {
+          icon: 'checkmark-done-outline',
+          title: 'Record approval',
+          onPress: () => show({ name: 'approval' }),
+        },
+        {
+          icon: 'pricetag-outline',
+          title: 'Discount',
+          detail: order.discount && discountText(order.discount, shop),
+          onPress: () => show({ name: 'discount' }),
+        },
+        {
+          icon: 'wallet-outline',
+          title: 'Take a deposit',
+          onPress: () => navigation.navigate('Payment', { kind: 'deposit', orderId: order.id }),
+        },
+        { icon: 'close-circle-outline', title: 'Cancel order', tone: 'bad', onPress: cancel },
+      ]}
+    />
+  );
+}

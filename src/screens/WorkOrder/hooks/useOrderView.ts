@@ -1,0 +1,59 @@
+import {
+  type Job,
+  orderBill,
+  priceBill,
+  type PricedBill,
+  recordsOf,
+  type Refund,
+  type Sale,
+  sortOrderLines,
+  sumOf,
+} from '@baytill/domain';
+import { useCallback, useMemo } from 'react';
+import { type Loading, useAppSelector, useShop, useStored } from '../../../redux/hooks';
+import { selectOrderDeposit } from '../../../redux/selectors/dues';
+import { selectJob } from '../../../redux/selectors/orders';
+import type { Reader } from '../../../storage/Reader';
+
+export interface OrderView extends Job {
+  /** The invoice's own figures, once there is one. */
+  bill: PricedBill;
+  deposit: number;
+  sale?: Sale;
+  refunds: readonly Refund[];
+}
+
+type StoredOrder = Omit<OrderView, 'bill'>;
+
+/** Any order from storage. Null if it has not reached this device. */
+export async function readOrder(read: Reader, orderId: string): Promise<StoredOrder | null> {
+  const order = await read.record('WorkOrder', orderId);
+  if (!order) {
+    return null;
+  }
+  const parts = await read.children(order.saleId ? [orderId, order.saleId] : [orderId]);
+  return {
+    order,
+    lines: sortOrderLines(recordsOf(parts, 'WorkOrderLine')),
+    customer: await read.record('Customer', order.customerId),
+    deposit: sumOf(recordsOf(parts, 'Payment'), payment => (payment.purpose === 'deposit' ? payment.amount : 0)),
+    sale: await read.record('Sale', order.saleId),
+    refunds: recordsOf(parts, 'Refund'),
+  };
+}
+
+/** An open order comes from memory at once, and a closed one from storage. */
+export function useOrderView(orderId: string): Loading<OrderView | null> {
+  const shop = useShop();
+  const job = useAppSelector(state => selectJob(state, orderId));
+  const deposit = useAppSelector(state => selectOrderDeposit(state, orderId));
+  const open = job !== undefined;
+  const stored = useStored(useCallback(async read => (open ? null : readOrder(read, orderId)), [open, orderId]));
+  const data = useMemo(() => {
+    const found: StoredOrder | null | undefined = job ? { ...job, deposit, refunds: [] } : stored.data;
+    // Pricing an invoiced order afresh could show figures that were never charged.
+    const invoiceMissing = found?.order.saleId && !found.sale;
+    return invoiceMissing ? null : found && { ...found, bill: found.sale ?? priceBill(shop, orderBill(found)) };
+  }, [job, deposit, stored.data, shop]);
+  return { ...stored, data };
+}
