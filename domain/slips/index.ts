@@ -4,4 +4,5 @@ export * from './orderSlips';
 export * from './printer';
 export * from './receiptList';
 export * from './receiptSlip';
+export * from './shiftSlip';
 export { asCopy, type RowLook, type Slip, type SlipBlock } from './slip';

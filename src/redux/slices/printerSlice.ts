@@ -1,4 +1,4 @@
-import type { PrinterSettings } from '../../../domain/slips';
+import type { PrinterSettings } from '@baytill/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** The printer that this device uses, if it has one. */
