@@ -4,5 +4,13 @@ import type { Feature } from './http/feature';
 import { healthRoute } from './http/health';
 import { staffRoutes } from './staff/routes';
 import { syncRoutes } from './sync/routes';
+import { vehicleCatalogueRoutes } from './vehicleCatalogue/routes';
 
-export const FEATURES: Feature[] = [healthRoute, authRoutes, syncRoutes, deviceRoutes, staffRoutes];
+export const FEATURES: Feature[] = [
+  healthRoute,
+  authRoutes,
+  syncRoutes,
+  deviceRoutes,
+  staffRoutes,
+  vehicleCatalogueRoutes,
+];

@@ -39,6 +39,7 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         route: 'Shifts',
         needs: 'till',
       },
+      { title: 'Customers', detail: 'Find, add and edit', icon: 'people-outline', route: 'Customers', needs: 'till' },
     ],
   },
   {
