@@ -1,7 +1,9 @@
-import { discountText } from '@baytill/domain';
+import { discountText, estimateSlip, jobCardSlip } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { MoreMenu, type Tone } from '../../../components';
-import { useShop } from '../../../redux/hooks';
+import { usePrint } from '../../../components/receipts/usePrint';
+import { useAppSelector, useRecord, useShop } from '../../../redux/hooks';
+import { selectVehicle } from '../../../redux/selectors/vehicles';
 import { useOrderSteps } from '../hooks/useOrderSteps';
 import type { OrderProps } from '../types';
 
@@ -10,6 +12,9 @@ export function OrderMenu({ view, show, tone }: OrderProps & { tone: Tone }) {
   const navigation = useNavigation();
   const shop = useShop();
   const { invoice, cancel } = useOrderSteps({ view, show });
+  const print = usePrint();
+  const vehicle = useAppSelector(state => selectVehicle(state, order.vehicleId));
+  const printed = { ...view, vehicle, technician: useRecord('Technician', order.technicianId) };
   return (
     <MoreMenu
       title="Work order"
@@ -32,6 +37,8 @@ export function OrderMenu({ view, show, tone }: OrderProps & { tone: Tone }) {
           title: 'Take a deposit',
           onPress: () => navigation.navigate('Payment', { kind: 'deposit', orderId: order.id }),
         },
+        { icon: 'print-outline', title: 'Print job card', onPress: () => print(jobCardSlip(shop, printed)) },
+        { icon: 'document-text-outline', title: 'Print estimate', onPress: () => print(estimateSlip(shop, printed)) },
         { icon: 'close-circle-outline', title: 'Cancel order', tone: 'bad', onPress: cancel },
       ]}
     />
