@@ -1,3 +1,20 @@
+import { CustomerDetailScreen } from '../../screens/CustomerDetail/CustomerDetailScreen';
+import { CustomerEditScreen } from '../../screens/CustomerEdit/CustomerEditScreen';
+import { CustomersScreen } from '../../screens/Customers/CustomersScreen';
+import { ServiceDeskScreen } from '../../screens/ServiceDesk/ServiceDeskScreen';
+import { ServiceDueScreen } from '../../screens/ServiceDue/ServiceDueScreen';
+import { VehicleDetailScreen } from '../../screens/VehicleDetail/VehicleDetailScreen';
+import { VehicleEditScreen } from '../../screens/VehicleEdit/VehicleEditScreen';
 import type { Area } from '../../types/routes';
 
-export const desk: Area = { screens: {} };
+export const desk: Area = {
+  tabs: { ServiceDesk: ServiceDeskScreen },
+  screens: {
+    Customers: { component: CustomersScreen, needs: 'till' },
+    CustomerEdit: { component: CustomerEditScreen, needs: 'till' },
+    CustomerDetail: { component: CustomerDetailScreen, needs: 'till' },
+    VehicleEdit: { component: VehicleEditScreen, needs: 'desk' },
+    VehicleDetail: { component: VehicleDetailScreen, needs: 'desk' },
+    ServiceDue: { component: ServiceDueScreen, needs: 'desk' },
+  },
+};

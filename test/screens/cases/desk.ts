@@ -1,3 +1,25 @@
+import { sampleCustomer, sampleDebt, sampleVehicle, sampleVisit } from '../../support/deskSamples';
+import { sampleShift } from '../../support/samples';
 import type { ScreenCases } from '../ScreenCase';
 
-export const desk: ScreenCases = {};
+export const desk: ScreenCases = {
+  ServiceDesk(script) {
+    sampleVisit(script, sampleVehicle(script), 8000, { complaint: 'Brakes squeal' });
+    return { shows: 'Brakes squeal' };
+  },
+  Customers: script => ({ shows: sampleCustomer(script).name }),
+  CustomerEdit: script => ({ params: { customerId: sampleCustomer(script).id }, shows: 'Edit Customer' }),
+  CustomerDetail(script) {
+    const { sale } = sampleDebt(script, sampleShift(script), sampleVehicle(script), 4000);
+    return { params: { customerId: sale.customerId }, shows: 'Invoiced' };
+  },
+  VehicleEdit: script => ({ params: { plate: sampleVehicle(script).plate }, shows: /^Already registered/ }),
+  VehicleDetail(script) {
+    const { sale } = sampleDebt(script, sampleShift(script), sampleVehicle(script, { colour: '' }), 4000);
+    return { params: { vehicleId: sale.vehicleId }, shows: 'Invoiced' };
+  },
+  ServiceDue(script) {
+    sampleVehicle(script, { nextService: { day: '2026-01-01' } });
+    return { shows: 'Overdue' };
+  },
+};

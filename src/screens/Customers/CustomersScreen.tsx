@@ -1,0 +1,43 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { Button, EmptyState, ListScreen, Row } from '../../components';
+import { customerRow } from '../../components/customers/customerRow';
+import { useCustomerSearch } from '../../components/customers/useCustomerSearch';
+import { useAppSelector } from '../../redux/hooks';
+import { selectWorkingSetLoaded } from '../../redux/selectors/sync';
+import { layout } from '../../styles/layout';
+import type { RouteProps } from '../../types/routes';
+
+export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const find = useCustomerSearch();
+  return (
+    <ListScreen
+      title="Customers"
+      search={{ value: typed, onChange: setTyped, placeholder: 'Name or phone' }}
+      loading={!useAppSelector(selectWorkingSetLoaded)}
+      entries={useMemo(() => find(query), [find, query])}
+      renderRow={customer => (
+        <Row
+          {...customerRow(customer)}
+          onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title="Add your first customer"
+          message="Their vehicles, work orders and dues are kept together here."
+        />
+      }
+      footer={
+        <Button
+          label="New Customer"
+          icon="person-add-outline"
+          onPress={() => navigation.navigate('CustomerEdit', { query: typed.trim() })}
+          style={layout.fill}
+        />
+      }
+    />
+  );
+}
