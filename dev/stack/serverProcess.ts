@@ -9,7 +9,11 @@ export interface ServerProcess {
 }
 
 /** Runs the production entry point in a process of its own, and waits until it answers. */
-export async function startServerProcess(port: number, settings: Record<string, string>): Promise<ServerProcess> {
+export async function startServerProcess(
+  port: number,
+  settings: Record<string, string>,
+  onOutput?: (text: string) => void,
+): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
     cwd: path.join(__dirname, '../..'),
     env: {
@@ -19,8 +23,9 @@ export async function startServerProcess(port: number, settings: Record<string, 
       PORT: String(port),
       ...settings,
     },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: onOutput ? 'pipe' : ['ignore', 'inherit', 'inherit'],
   });
+  [child.stdout, child.stderr].forEach(stream => stream?.on('data', chunk => onOutput?.(String(chunk))));
   const exited = once(child, 'exit');
   const url = `http://127.0.0.1:${port}`;
   while (

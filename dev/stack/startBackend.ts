@@ -18,7 +18,8 @@ export async function startBackend({ databaseUrl, port: preferred, settings }: B
   const db = await openDatabase(databaseUrl);
   const mail = await startMailCatcher();
   const port = await getPort({ port: preferred });
-  const launch = (at: number) => startServerProcess(at, { DATABASE_URL: databaseUrl, SMTP_URL: mail.url, ...settings });
+  const launch = (at: number, more?: Record<string, string>, onOutput?: (text: string) => void) =>
+    startServerProcess(at, { DATABASE_URL: databaseUrl, SMTP_URL: mail.url, ...settings, ...more }, onOutput);
   let server = await launch(port);
 
   return {
@@ -31,7 +32,8 @@ export async function startBackend({ databaseUrl, port: preferred, settings }: B
       server = await launch(port);
     },
     /** One more server on the same database. The caller stops it. */
-    startInstance: async () => launch(await getPort()),
+    startInstance: async (more?: Record<string, string>, onOutput?: (text: string) => void) =>
+      launch(await getPort(), more, onOutput),
     async stop() {
       await server.stop();
       await Promise.all([mail.stop(), db.destroy()]);

@@ -16,7 +16,7 @@ export type StaffMember = z.infer<typeof staffMemberSchema>;
 export const isLastOwner = (staff: readonly StaffMember[], member: StaffMember) =>
   member.role === 'owner' && !staff.some(other => other.role === 'owner' && other.id !== member.id);
 
-export const LAST_OWNER_STAYS = 'A shop needs an owner. Make someone else an owner first.';
+export const LAST_OWNER_STAYS = 'The only owner cannot step down or be removed. Make someone else an owner first.';
 
 /** One installation of the app, as the server last heard of it. */
 export const shopDeviceSchema = z.object({

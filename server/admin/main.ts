@@ -1,3 +1,4 @@
+import { loadAccountsCommand } from '../accounts/loadAccountsCommand';
 import { exitWith } from '../exitWith';
 import { createShopCommand } from '../shops/createShopCommand';
 import type { AdminCommand } from './adminCommand';
@@ -5,6 +6,7 @@ import { afterRestoreCommand } from './afterRestore';
 
 const COMMANDS = new Map<string, AdminCommand>([
   ['create-shop', createShopCommand],
+  ['load-accounts', loadAccountsCommand],
   ['after-restore', afterRestoreCommand],
 ]);
 

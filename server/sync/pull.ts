@@ -1,53 +1,60 @@
 import type { PullReply } from '@baytill/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { type Cursor, decodeCursor, encodeCursor } from './cursor';
 
-const PAGE = 1000;
+const PAGE_RECORDS = 1000;
+const PAGE_BYTES = 2_000_000;
 
-interface Page {
-  rows: { id: string; entity: string; seq: number; json: string }[];
-  next: Cursor;
-  hasMore: boolean;
+interface Row {
+  id: string;
+  entity: string;
+  seq: number;
+  json: string;
 }
 
-async function readPage(db: Db, shopId: string, cursor: Cursor): Promise<Page> {
-  const records = db
-    .selectFrom('records')
-    .select(['id', 'entity', 'seq', sql<string>`body::text`.as('json')])
-    .where('shop_id', '=', shopId);
+const COLUMNS = sql`id, entity, seq, body::text as json`;
 
+/** Records in sequence order, up to the one that fills a page. `stoppedAt` is set if there may be more. */
+async function walk(db: Db, shopId: string, which: RawBuilder<unknown>, order = sql`seq`) {
+  const { rows } = await sql<Row & { total: number }>`
+    select ${COLUMNS}, total from (
+      select *, sum(bytes) over (order by ${order} rows unbounded preceding) as total
+      from records where shop_id = ${shopId} and ${which} order by ${order} limit ${PAGE_RECORDS}
+    ) page where total - bytes < ${PAGE_BYTES} order by ${order}
+  `.execute(db);
+  const last = rows.at(-1);
+  const isFull = last && (rows.length === PAGE_RECORDS || last.total >= PAGE_BYTES);
+  return { rows, stoppedAt: isFull ? last.seq : undefined };
+}
+
+async function readPage(
+  db: Db,
+  shopId: string,
+  cursor: Cursor,
+): Promise<{ rows: Row[]; next: Cursor; hasMore: boolean }> {
   if (cursor.stage === 'working_set') {
-    const rows = await records
-      .where(sql<boolean>`working`)
-      .where('seq', '>', cursor.at)
-      .orderBy('seq')
-      .limit(PAGE)
-      .execute();
+    const { rows, stoppedAt } = await walk(db, shopId, sql`working and seq > ${cursor.at}`);
     const orderIds = rows.filter(row => row.entity === 'WorkOrder').map(row => row.id);
-    const ofOrders = orderIds.length > 0 ? await records.where('link', 'in', orderIds).execute() : [];
-    const next: Cursor =
-      rows.length === PAGE ? { ...cursor, at: rows.at(-1)!.seq } : { ...cursor, stage: 'history', at: cursor.head + 1 };
-    return { rows: [...rows, ...ofOrders], next, hasMore: true };
+    const ofOrders = await sql<Row>`
+      select ${COLUMNS} from records where shop_id = ${shopId} and link = any(${orderIds}::text[])
+    `.execute(db);
+    const next: Cursor = stoppedAt
+      ? { ...cursor, at: stoppedAt }
+      : { ...cursor, stage: 'history', at: cursor.head + 1 };
+    return { rows: [...rows, ...ofOrders.rows], next, hasMore: true };
   }
 
-  const live = await records.where('seq', '>', cursor.live).orderBy('seq').limit(PAGE).execute();
-  const next = { ...cursor, live: live.at(-1)?.seq ?? cursor.live };
-  const room = PAGE - live.length;
-  if (cursor.stage === 'live' || room === 0) {
-    return { rows: live, next, hasMore: room === 0 };
+  const live = await walk(db, shopId, sql`seq > ${cursor.live}`);
+  const next = { ...cursor, live: live.rows.at(-1)?.seq ?? cursor.live };
+  if (cursor.stage === 'live' || live.stoppedAt) {
+    return { rows: live.rows, next, hasMore: Boolean(live.stoppedAt) };
   }
-  const history = await records
-    .where(sql<boolean>`not working`)
-    .where('seq', '<', cursor.at)
-    .orderBy('seq', 'desc')
-    .limit(room)
-    .execute();
-  const hasMore = history.length === room;
+  const { rows, stoppedAt } = await walk(db, shopId, sql`not working and seq < ${cursor.at}`, sql`seq desc`);
   return {
-    rows: [...live, ...history],
-    next: hasMore ? { ...next, at: history.at(-1)!.seq } : { ...next, stage: 'live', at: 0, head: 0 },
-    hasMore,
+    rows: [...live.rows, ...rows],
+    next: stoppedAt ? { ...next, at: stoppedAt } : { ...next, stage: 'live', at: 0, head: 0 },
+    hasMore: Boolean(stoppedAt),
   };
 }
 
@@ -59,7 +66,9 @@ export async function pullPage(db: Db, shopId: string, since: string | undefined
     .select(['epoch', 'seq'])
     .where('id', '=', shopId)
     .executeTakeFirstOrThrow();
-  const cursor: Cursor = given?.epoch === epoch ? given : { epoch, live: seq, stage: 'working_set', at: 0, head: seq };
+  // A cursor from before a restore, or past the end, would skip changes.
+  const holds = given?.epoch === epoch && given.live <= seq;
+  const cursor: Cursor = holds ? given : { epoch, live: seq, stage: 'working_set', at: 0, head: seq };
   const { rows, next, hasMore } = await readPage(db, shopId, cursor);
   const rest: Omit<PullReply, 'changes'> = {
     cursor: encodeCursor(next),

@@ -8,6 +8,9 @@ export interface CallFailure {
   status?: number;
 }
 
+export const isUnreachable = (error: unknown) =>
+  (error as CallFailure | undefined)?.name === 'RequestError' && !(error as CallFailure).status;
+
 /** What the store must hand its thunks for these calls to work. */
 export interface BackendAccess {
   /** Sends the signed-in user's token, and ends their session on a 401. */

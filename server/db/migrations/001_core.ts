@@ -73,6 +73,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       entity text collate "C" not null,
       link text collate "C",
       body json not null,
+      bytes integer not null generated always as (octet_length(body::text)) stored,
       primary key (shop_id, id, entity)
     );
     create index records_seq on records (shop_id, seq);

@@ -1,3 +1,4 @@
 export type StaffRoutes = {
   Staff: undefined;
+  Devices: undefined;
 };

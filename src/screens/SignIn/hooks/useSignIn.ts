@@ -3,13 +3,10 @@ import { messageOf } from '../../../components';
 import { useDevices } from '../../../devices/useDevices';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { signIn } from '../../../redux/thunks/session';
-import type { CallFailure } from '../../../services/backend';
+import { isUnreachable } from '../../../services/backend';
 import { useReachServerQuery, useRequestPasscodeMutation } from '../../../services/signInService';
 
 const OFFLINE = 'Connect once to sign in.';
-
-const isUnreachable = (error: unknown) =>
-  (error as CallFailure | undefined)?.name === 'RequestError' && !(error as CallFailure).status;
 
 export function useSignIn() {
   const dispatch = useAppDispatch();
