@@ -20,7 +20,7 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
     links: [
       {
         title: 'Catalogue',
-        detail: 'Items, categories, discounts and taxes',
+        detail: 'Items, discounts and taxes',
         icon: 'pricetags-outline',
         route: 'Catalogue',
         needs: 'manage',
@@ -54,9 +54,23 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
       },
       {
         title: 'Receipt header',
-        detail: 'The words above and below each receipt',
+        detail: 'Your words on each receipt',
         icon: 'document-text-outline',
         route: 'ReceiptText',
+        needs: 'manage',
+      },
+      {
+        title: 'Staff',
+        detail: 'Who can sign in, and their roles',
+        icon: 'id-card-outline',
+        route: 'Staff',
+        needs: 'manage',
+      },
+      {
+        title: 'Devices',
+        detail: 'Last sync, and lost devices',
+        icon: 'phone-portrait-outline',
+        route: 'Devices',
         needs: 'manage',
       },
     ],
@@ -66,7 +80,7 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
     links: [
       {
         title: 'Sync',
-        detail: 'What is waiting to reach the server',
+        detail: 'What is waiting to be sent',
         icon: 'cloud-outline',
         route: 'Sync',
         needs: 'till',
