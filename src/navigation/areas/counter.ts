@@ -1,5 +1,7 @@
 import { CartScreen } from '../../screens/Cart/CartScreen';
 import { CounterScreen } from '../../screens/Counter/CounterScreen';
+import { CustomerDisplayScreen } from '../../screens/CustomerDisplay/CustomerDisplayScreen';
+import { DisplayPairingScreen } from '../../screens/DisplayPairing/DisplayPairingScreen';
 import { OpenTicketsScreen } from '../../screens/OpenTickets/OpenTicketsScreen';
 import { PaymentScreen } from '../../screens/Payment/PaymentScreen';
 import type { Area } from '../../types/routes';
@@ -8,6 +10,8 @@ export const counter: Area = {
   tabs: { Counter: CounterScreen },
   screens: {
     Cart: { component: CartScreen, needs: 'counter' },
+    CustomerDisplay: { component: CustomerDisplayScreen, needs: 'signed_out' },
+    DisplayPairing: { component: DisplayPairingScreen, needs: 'till' },
     OpenTickets: { component: OpenTicketsScreen, needs: 'counter' },
     Payment: { component: PaymentScreen, needs: 'till' },
   },

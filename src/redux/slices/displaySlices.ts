@@ -8,7 +8,7 @@ interface Pairings {
   /** The display that this till sends its sales to. */
   asTill?: string;
   /** The till that this device is the display of. Its credential is in the keychain. */
-  asDisplay?: string;
+  asDisplay?: { pairId: string; shopName: string };
 }
 
 export const pairingsSlice = createSlice({

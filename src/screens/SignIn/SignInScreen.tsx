@@ -1,7 +1,8 @@
 import { ScrollView, View } from 'react-native';
-import { Card, Frame, Icon, Notice, Txt, useHeaderInsets } from '../../components';
+import { BrandMark, Card, Frame, Notice, Txt, useHeaderInsets } from '../../components';
 import { BRAND_GRADIENT } from '../../constants/palette';
 import { useDevices } from '../../devices/useDevices';
+import { DisplayLink } from './components/DisplayLink';
 import { EmailStep } from './components/EmailStep';
 import { PasscodeStep } from './components/PasscodeStep';
 import { useSignIn } from './hooks/useSignIn';
@@ -17,7 +18,7 @@ export function SignInScreen() {
         <Gradient colours={BRAND_GRADIENT} style={[styles.hero, insets]}>
           <View style={styles.brand}>
             <View style={styles.mark}>
-              <Icon name="car-sport" size={42} tone="brand" />
+              <BrandMark size={46} />
             </View>
             <Txt size={28} weight="bold" tone="onBrand">
               Baytill
@@ -35,6 +36,7 @@ export function SignInScreen() {
             {flow.problem ? <Notice mood="bad" icon="alert-circle-outline" message={flow.problem} /> : null}
             {flow.sent ? <PasscodeStep flow={flow} /> : <EmailStep flow={flow} />}
           </Card>
+          <DisplayLink />
         </View>
       </ScrollView>
     </Frame>

@@ -8,6 +8,8 @@ export const counter: ScreenCases = {
     return { shows: '$6.00' };
   },
   Cart: () => ({ shows: 'The cart is empty' }),
+  CustomerDisplay: () => ({ shows: 'Pairing code' }),
+  DisplayPairing: () => ({ shows: /^No connection to the server/ }),
   OpenTickets(script) {
     script.run(ctx => parkTicket(ctx, { id: ctx.newId(), name: 'Blue van', lines: [sampleLine(1120)] }));
     return { shows: 'Blue van' };

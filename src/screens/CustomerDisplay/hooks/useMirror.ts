@@ -1,0 +1,20 @@
+import type { DisplaySale } from '@baytill/domain';
+import { useEffect, useState } from 'react';
+import { useConfirm } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { stopBeingDisplay, watchTill } from '../../../redux/thunks/display';
+
+const UNPAIR = {
+  title: 'Unpair this display?',
+  message: 'Pairing it again takes a new code from the till.',
+  yes: 'Unpair',
+};
+
+export function useMirror() {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { pairId, shopName } = useAppSelector(state => state.pairings.asDisplay) ?? {};
+  const [sale, setSale] = useState<DisplaySale>();
+  useEffect(() => (pairId ? dispatch(watchTill(pairId, setSale)) : undefined), [dispatch, pairId]);
+  return { shopName, sale, unpair: async () => (await confirm(UNPAIR)) && dispatch(stopBeingDisplay()) };
+}
