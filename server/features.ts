@@ -1,5 +1,6 @@
 import { authRoutes } from './auth/routes';
 import { deviceRoutes } from './devices/routes';
+import { displayRoutes } from './display/routes';
 import type { Feature } from './http/feature';
 import { healthRoute } from './http/health';
 import { staffRoutes } from './staff/routes';
@@ -13,4 +14,5 @@ export const FEATURES: Feature[] = [
   deviceRoutes,
   staffRoutes,
   vehicleCatalogueRoutes,
+  displayRoutes,
 ];

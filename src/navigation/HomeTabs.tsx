@@ -1,6 +1,7 @@
 import { can } from '@baytill/domain';
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { DisplayFeed } from '../components/display/DisplayFeed';
 import { useDevices } from '../devices/useDevices';
 import { useAppSelector, useShop } from '../redux/hooks';
 import { selectAuthor } from '../redux/selectors/session';
@@ -23,14 +24,17 @@ export function HomeTabs() {
   }, [crashes, shop.id, role]);
 
   return (
-    <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
-      {NAMES.map(name => {
-        const component = TABS[name];
-        return (
-          component &&
-          can(role, TAB_DETAILS[name].needs, shop) && <Tabs.Screen key={name} name={name} component={component} />
-        );
-      })}
-    </Tabs.Navigator>
+    <>
+      <DisplayFeed />
+      <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+        {NAMES.map(name => {
+          const component = TABS[name];
+          return (
+            component &&
+            can(role, TAB_DETAILS[name].needs, shop) && <Tabs.Screen key={name} name={name} component={component} />
+          );
+        })}
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -92,6 +92,13 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         route: 'Printer',
         needs: 'till',
       },
+      {
+        title: 'Customer display',
+        detail: 'Show the sale on a second device',
+        icon: 'tv-outline',
+        route: 'DisplayPairing',
+        needs: 'till',
+      },
     ],
   },
 ];
