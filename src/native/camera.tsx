@@ -44,6 +44,8 @@ function Picture({ output, torch, onStarted, onFailure, onScreenRotation }: Pict
       // Even "off" fails on a camera that has no torch or has not started.
       torchMode={hasTorch ? torchMode : undefined}
       resizeMode="cover"
+      // Android's faster surface cannot be clipped to round corners.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       onStarted={started}

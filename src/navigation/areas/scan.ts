@@ -1,3 +1,4 @@
+import { PlateScanScreen } from '../../screens/PlateScan/PlateScanScreen';
 import type { Area } from '../../types/routes';
 
-export const scan: Area = { screens: {} };
+export const scan: Area = { screens: { PlateScan: { component: PlateScanScreen, needs: 'desk' } } };

@@ -1,3 +1,5 @@
 import type { ScreenCases } from '../ScreenCase';
 
-export const scan: ScreenCases = {};
+export const scan: ScreenCases = {
+  PlateScan: () => ({ shows: 'Hold the plate inside the frame' }),
+};

@@ -1,0 +1,47 @@
+import { findVehicles, MOST_PLATE_SUGGESTIONS, normalisePlate, type PlateMatch, type Vehicle } from '@baytill/domain';
+import { useState } from 'react';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectPlateMatcher } from '../../../redux/selectors/plateScan';
+import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
+import { selectFleet } from '../../../redux/selectors/vehicles';
+
+/** A plate that has not opened a vehicle, with those that it may be. */
+export interface PlateOffer {
+  plate: string;
+  isKnown: boolean;
+  vehicles: Vehicle[];
+}
+
+const WHOLE_VIEW = { x: 0, y: 0, width: 1, height: 1 };
+
+export function usePlateScan(open: (vehicle: Vehicle) => void) {
+  const fleet = useAppSelector(selectFleet);
+  const match = useAppSelector(selectPlateMatcher);
+  const [typed, setTyped] = useState('');
+  const [seen, setSeen] = useState<PlateMatch>();
+
+  const vehiclesOf = (plates: string[]) => plates.flatMap(plate => fleet.byPlate.get(plate) ?? []);
+  const openPlate = (plate: string) => vehiclesOf([normalisePlate(plate)]).forEach(open);
+  const offerOf = (plate: string, vehicles: readonly Vehicle[]): PlateOffer => ({
+    plate,
+    isKnown: fleet.byPlate.has(normalisePlate(plate)),
+    vehicles: vehicles.slice(0, MOST_PLATE_SUGGESTIONS),
+  });
+
+  function typedOffer(): PlateOffer {
+    const containing = findVehicles(fleet, typed, []);
+    // People mistake O for 0 as cameras do.
+    const near = match([{ text: normalisePlate(typed), ...WHOLE_VIEW }]);
+    const resembling = vehiclesOf(near.open ? [near.open] : near.suggestions);
+    return offerOf(typed.trim().toUpperCase(), containing.length > 0 ? containing : resembling);
+  }
+
+  return {
+    loading: !useAppSelector(selectWorkingSetLoaded),
+    typed,
+    setTyped,
+    submitTyped: () => openPlate(typed),
+    takeMatch: (found: PlateMatch) => (found.open ? openPlate(found.open) : setSeen(found)),
+    offer: normalisePlate(typed) ? typedOffer() : seen && offerOf(seen.read, vehiclesOf(seen.suggestions)),
+  };
+}
