@@ -31,9 +31,9 @@ function LivePicture({ subject, children }: ViewfinderProps) {
 
   if (camera.failed) {
     return (
-        <Notice icon="videocam-off-outline" message={`The camera is not working. Type the ${subject} instead.`}>
-          <Button kind="link" label="Try again" onPress={() => setCamera({})} />
-        </Notice>
+      <Notice icon="videocam-off-outline" message={`The camera is not working. Type the ${subject} instead.`}>
+        <Button kind="link" label="Try again" onPress={() => setCamera({})} />
+      </Notice>
     );
   }
   return (
@@ -67,14 +67,14 @@ export function Viewfinder(props: ViewfinderProps) {
   }
   if (allowed === false) {
     return (
-        <Card>
-          <Row
-            icon="videocam-off-outline"
-            title="Camera access is off"
-            detail={`Type the ${props.subject}, or allow the camera in this device's settings.`}
-          />
-          <Button kind="secondary" icon="settings-outline" label="Open device settings" onPress={links.openSettings} />
-        </Card>
+      <Card>
+        <Row
+          icon="videocam-off-outline"
+          title="Camera access is off"
+          detail={`Type the ${props.subject}, or allow the camera in this device's settings.`}
+        />
+        <Button kind="secondary" icon="settings-outline" label="Open device settings" onPress={links.openSettings} />
+      </Card>
     );
   }
   return allowed && inView ? <LivePicture {...props} /> : <View style={styles.picture} />;

@@ -3,7 +3,16 @@ import { GUTTER, radius, TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 
 export const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 4 / 3, maxHeight: 320, borderRadius: radius.header, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: palette.ink },
+  picture: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    maxHeight: 320,
+    borderRadius: radius.header,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: palette.ink,
+  },
   // Its shadow dims the rest of the picture.
   guide: {
     borderRadius: radius.card,

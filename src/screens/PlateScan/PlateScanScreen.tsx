@@ -18,13 +18,28 @@ export function PlateScanScreen({ navigation }: RouteProps<'PlateScan'>) {
       footer={
         newPlate && (
           <>
-            <Button kind="secondary" label="Quick check-in" onPress={() => navigation.replace('CheckIn', newPlate)} style={layout.fill} />
-            <Button label="Register vehicle" onPress={() => navigation.replace('VehicleEdit', newPlate)} style={layout.fill} />
+            <Button
+              kind="secondary"
+              label="Quick check-in"
+              onPress={() => navigation.replace('CheckIn', newPlate)}
+              style={layout.fill}
+            />
+            <Button
+              label="Register vehicle"
+              onPress={() => navigation.replace('VehicleEdit', newPlate)}
+              style={layout.fill}
+            />
           </>
         )
       }
     >
-      <SearchBox placeholder="Type the plate" autoCapitalize="characters" value={typed} onChange={setTyped} onSubmitEditing={submitTyped} />
+      <SearchBox
+        placeholder="Type the plate"
+        autoCapitalize="characters"
+        value={typed}
+        onChange={setTyped}
+        onSubmitEditing={submitTyped}
+      />
       {/* Typing takes the camera's room, to keep its matches above the keyboard. */}
       <Viewfinder subject="plate" hidden={typed !== ''}>
         {(picture, framing) => <PlateReader {...picture} framing={framing} onMatch={takeMatch} />}
