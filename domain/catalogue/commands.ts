@@ -4,7 +4,7 @@ import { RuleError } from '../RuleError';
 import { editShop } from '../shop';
 import { sortCategories } from './listing';
 
-export type CatalogueEntity = 'Item' | 'Category' | 'ModifierGroup' | 'Discount' | 'Tax';
+export type CatalogueEntity = 'Item' | 'Category' | 'ModifierGroup' | 'Discount' | 'Tax' | 'ServicePackage';
 
 type Fields<E extends CatalogueEntity> = Omit<Records[E], 'id' | 'updatedAt' | 'deleted'>;
 

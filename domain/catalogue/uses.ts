@@ -48,7 +48,7 @@ function billsWith(all: All, id: string): string[] {
   ];
 }
 
-const USES: Record<CatalogueEntity, { find(all: All, id: string): string[]; outcome: string }> = {
+const USES: Partial<Record<CatalogueEntity, { find(all: All, id: string): string[]; outcome: string }>> = {
   Item: { find: billsWith, outcome: 'Those lines stay as they are.' },
   Discount: { find: billsWith, outcome: 'It still applies there.' },
   Category: {
@@ -67,9 +67,10 @@ const USES: Record<CatalogueEntity, { find(all: All, id: string): string[]; outc
 
 /** What the owner should know before deleting a record: what uses it, and what will become of that. */
 export function deletionWarning({ entity, record }: Change<CatalogueEntity>, shop: Shop, all: All): string {
-  const uses = USES[entity].find(all, record.id);
+  const { find, outcome } = USES[entity] ?? {};
+  const uses = find?.(all, record.id) ?? [];
   return [
-    uses.length > 0 && `It is used by ${uses.join(' and ')}. ${USES[entity].outcome}`,
+    uses.length > 0 && `It is used by ${uses.join(' and ')}. ${outcome}`,
     shop.defaultTaxId === record.id && 'New items will have no default tax.',
     'Past sales do not change.',
   ]

@@ -1,7 +1,7 @@
-import type { CatalogueKind } from '../../types/routes/catalogue';
+import type { CatalogueEntity } from '@baytill/domain';
 import type { IconName } from '../basics/Icon';
 
-export const KINDS: Record<CatalogueKind, { title: string; noun: string; icon: IconName; purpose: string }> = {
+export const KINDS: Record<CatalogueEntity, { title: string; noun: string; icon: IconName; purpose: string }> = {
   Item: { title: 'Items', noun: 'item', icon: 'cube-outline', purpose: 'Parts, accessories, services and labour' },
   Category: {
     title: 'Categories',

@@ -1,14 +1,12 @@
-import { type Records, sortByName, sortCategories } from '@baytill/domain';
+import { type CatalogueEntity, type Records, sortByName, sortCategories } from '@baytill/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectAll } from './records';
 
-type NamedEntity = 'Item' | 'ModifierGroup' | 'Discount' | 'Tax' | 'ServicePackage';
-
 const byName = weakMapMemoize(sortByName);
 
 /** The live records of one kind, by name. The same array until one changes. */
-export const selectSorted = <E extends NamedEntity>(state: RootState, entity: E): readonly Records[E][] =>
+export const selectSorted = <E extends CatalogueEntity>(state: RootState, entity: E): readonly Records[E][] =>
   byName(selectAll(state, entity));
 
 export const selectItems = (state: RootState) => selectSorted(state, 'Item');

@@ -1,13 +1,12 @@
-import { formatNumber } from '@baytill/domain';
+import { type CatalogueEntity, formatNumber } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Icon, Pill, Row } from '../../../components';
 import { KINDS } from '../../../components/catalogue/kinds';
 import { useAll, useShop } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
-import type { CatalogueKind } from '../../../types/routes/catalogue';
 
-export function KindRow({ kind }: { kind: CatalogueKind }) {
+export function KindRow({ kind }: { kind: CatalogueEntity }) {
   const navigation = useNavigation();
   const { locale } = useShop();
   const count = useAll(kind).length;

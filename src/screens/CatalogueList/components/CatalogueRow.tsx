@@ -1,4 +1,4 @@
-import { formatPercent, ITEM_TYPE_NAMES, moveCategory, type Records } from '@baytill/domain';
+import { type CatalogueEntity, formatPercent, ITEM_TYPE_NAMES, moveCategory, type Records } from '@baytill/domain';
 import { type ComponentType, memo } from 'react';
 import { View } from 'react-native';
 import { IconButton, Pill, Row, Txt } from '../../../components';
@@ -6,10 +6,9 @@ import { useAppSelector, useCommit, useMoney, useRecord, useShop } from '../../.
 import { selectItemCounts } from '../../../redux/selectors/catalogue';
 import { selectAll } from '../../../redux/selectors/records';
 import { layout } from '../../../styles/layout';
-import type { CatalogueKind } from '../../../types/routes/catalogue';
 import { styles } from '../styles';
 
-interface KindProps<Kind extends CatalogueKind> {
+interface KindProps<Kind extends CatalogueEntity> {
   record: Records[Kind];
   title: string;
   onPress(): void;
@@ -84,7 +83,7 @@ function TaxRow({ record: { id, rateBp }, ...row }: KindProps<'Tax'>) {
 
 const PackageRow = ({ record, ...row }: KindProps<'ServicePackage'>) => <Row {...row} detail={namesOf(record.lines)} />;
 
-const ROWS: { [Kind in CatalogueKind]: ComponentType<KindProps<Kind>> } = {
+const ROWS: { [Kind in CatalogueEntity]: ComponentType<KindProps<Kind>> } = {
   Item: ItemRow,
   Category: CategoryRow,
   ModifierGroup: ModifierGroupRow,
@@ -94,12 +93,12 @@ const ROWS: { [Kind in CatalogueKind]: ComponentType<KindProps<Kind>> } = {
 };
 
 interface CatalogueRowProps {
-  kind: CatalogueKind;
-  record: Records[CatalogueKind];
+  kind: CatalogueEntity;
+  record: Records[CatalogueEntity];
   onEdit(id: string): void;
 }
 
 export const CatalogueRow = memo(({ kind, record, onEdit }: CatalogueRowProps) => {
-  const KindRow = ROWS[kind] as ComponentType<KindProps<CatalogueKind>>;
+  const KindRow = ROWS[kind] as ComponentType<KindProps<CatalogueEntity>>;
   return <KindRow record={record} title={record.name} onPress={() => onEdit(record.id)} />;
 });

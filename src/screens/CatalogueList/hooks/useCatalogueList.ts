@@ -1,13 +1,12 @@
-import { createSearch, type Item, type Records, searchItems } from '@baytill/domain';
+import { type CatalogueEntity, createSearch, type Item, type Records, searchItems } from '@baytill/domain';
 import { useMemo, useState } from 'react';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectCategories, selectSorted } from '../../../redux/selectors/catalogue';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
-import type { CatalogueKind } from '../../../types/routes/catalogue';
 
-const searchNames = createSearch<Records[CatalogueKind]>(record => [record.name]);
+const searchNames = createSearch<Records[CatalogueEntity]>(record => [record.name]);
 
-export function useCatalogueList(kind: CatalogueKind) {
+export function useCatalogueList(kind: CatalogueEntity) {
   const all = useAppSelector(state => (kind === 'Category' ? selectCategories(state) : selectSorted(state, kind)));
   const categories = useAppSelector(selectCategories);
   const [query, setQuery] = useState('');
