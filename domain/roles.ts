@@ -1,4 +1,4 @@
-import { type Change, isAgainstDues, isDeleted, isFinishedSale, type Role, type Shop } from './records';
+import { type AnyRecord, type Change, type Entity, isAgainstDues, isDeleted, isFinishedSale, type Role, type Shop } from './records';
 
 /**
  * - till: find or add a customer, take payment, receipts, this device's shift
@@ -42,7 +42,7 @@ function abilityToWrite({ entity, record }: Change): Ability | null {
       if (record.amount < 0 || record.purpose === 'refund' || record.reversesId || record.replacesId) {
         return 'manage';
       }
-      return isAgainstDues(record) || record.purpose === 'left_unpaid' ? 'desk' : 'till';
+      return isAgainstDues(record) || record.purpose === 'left_unpaid' || record.fromDeposit ? 'desk' : 'till';
     case 'Shift':
       return record.abandoned ? 'manage' : 'till';
     case 'CashMovement':
@@ -65,8 +65,31 @@ const REFUSALS: Record<Ability, string> = {
 export const abilityRefusal = (role: Role, ability: Ability, shop: Pick<Shop, 'staffCover'>) =>
   can(role, ability, shop) ? null : REFUSALS[ability];
 
-/** Why this role may not write this record, or null if it may. */
-export function writeRefusal(role: Role, change: Change, shop: Pick<Shop, 'staffCover'>): string | null {
-  const ability = abilityToWrite(change);
-  return ability ? abilityRefusal(role, ability, shop) : 'Staff are changed in Settings, with a connection.';
+/** Set when a record is made. Changing one would move a float, a number or a line behind the owner's back. */
+const SET_ONCE: Partial<Record<Entity, string[]>> = {
+  Shift: ['prefix', 'userId', 'openedAt', 'day', 'openingFloat'],
+  WorkOrder: ['prefix', 'number'],
+  WorkOrderLine: ['orderId'],
+  Photo: ['orderId'],
+};
+
+function abilityToReplace(stored: AnyRecord, { entity, record }: Change): Ability | null {
+  const [was, is]: Record<string, unknown>[] = [stored, record];
+  if (SET_ONCE[entity]?.some(field => was![field] !== is![field])) {
+    return 'manage';
+  }
+  // Anyone's real close replaces a shift that the owner gave up on.
+  return entity === 'Shift' ? 'till' : abilityToWrite({ entity, record: stored } as Change);
+}
+
+/** Why this role may not write this record over the `stored` one, or null if it may. */
+export function writeRefusal(
+  role: Role,
+  change: Change,
+  shop: Pick<Shop, 'staffCover'>,
+  stored?: AnyRecord,
+): string | null {
+  const refusalOf = (ability: Ability | null) =>
+    ability ? abilityRefusal(role, ability, shop) : 'Staff are changed in Settings, with a connection.';
+  return refusalOf(abilityToWrite(change)) ?? (stored ? refusalOf(abilityToReplace(stored, change)) : null);
 }

@@ -1,6 +1,11 @@
+export { PAYMENTS_DO_NOT_ADD_UP } from './actionProblem';
+export { withMergedVehicles } from './conflicts/plates';
 export * from './judgePush';
-export * from './links';
+export { type Links, linksOf } from './links';
+export * from './lostActions';
 export * from './protocol';
 export * from './readOps';
 export * from './settle';
-export * from './stamp';
+export type { ShopRecords, Wanted } from './ShopView';
+export { opsFor, restamped, stampAfter } from './stamp';
+export { wantedBy } from './wantedBy';

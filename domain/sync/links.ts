@@ -2,6 +2,7 @@ import { accountRow } from '../indexes/accountEntries';
 import { isOpenRecord } from '../indexes/linkEntries';
 import { isResident } from '../indexes/workingSet';
 import type { Change } from '../records';
+import { isSaleTender } from './actionProblem';
 
 /** How the server finds a record other than by its id. */
 export interface Links {
@@ -13,14 +14,16 @@ export interface Links {
   working: boolean;
 }
 
-function linkOf({ entity, record }: Change): string | null | undefined {
+export function linkOf({ entity, record }: Change): string | null | undefined {
   switch (entity) {
     case 'Vehicle':
       return record.plateNorm;
     case 'WorkOrderLine':
     case 'Photo':
-    case 'Payment':
       return record.orderId;
+    case 'Payment':
+      // A sale's own tenders always arrive with it, so nothing has to look for them.
+      return isSaleTender(record) ? record.orderId : (record.saleId ?? record.orderId);
     case 'Sale':
       return record.originId;
     case 'Refund':
@@ -30,7 +33,7 @@ function linkOf({ entity, record }: Change): string | null | undefined {
   }
 }
 
-function customerOf(change: Change): string | null | undefined {
+export function customerOf(change: Change): string | null | undefined {
   if (change.entity === 'Payment' || change.entity === 'Adjustment') {
     return accountRow(change) && change.record.customerId;
   }

@@ -22,6 +22,13 @@ export interface PushReply {
   results: OpResult[];
 }
 
+/** What a device tells the server with each pull, for the owner's list of devices. */
+export interface PullRequest {
+  since?: string;
+  pending: number;
+  failed: number;
+}
+
 export interface PullReply {
   /** May hold entities that this version does not know. A device stores those too. */
   changes: Change[];

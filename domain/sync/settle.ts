@@ -4,6 +4,7 @@ import { type Change, isFinishedSale } from '../records';
 export type Held = Change & { opId: string };
 
 export const recordKey = (entity: string, id: string) => `${entity}:${id}`;
+export const changeKey = ({ entity, record }: Change) => recordKey(entity, record.id);
 
 const EDITABLE = 0;
 /** Cancelled, void or abandoned: yields only to a charge or a real close. */
@@ -30,6 +31,19 @@ function finality({ entity, record }: Change): number {
   }
 }
 
+/** Whether `held` stands against `incoming` whatever their stamps say. */
+export function isLockedAgainst(held: Change, incoming: Change): boolean {
+  const was = finality(held);
+  return was !== EDITABLE && finality(incoming) <= was;
+}
+
+const stampOf = ({ record }: Change) => Date.parse(record.updatedAt);
+
+/** Whether `incoming` is more final than `held`, or a later edit of it. */
+export const supersedes = (incoming: Change, held: Change, winsTie = false) =>
+  !isLockedAgainst(held, incoming) &&
+  (finality(incoming) > EDITABLE || stampOf(incoming) + Number(winsTie) > stampOf(held));
+
 /** Fields that only the server sets. */
 const MARKS = ['mergedInto', 'duplicateOf', 'notBilled', 'currencyLocked', 'delivery'];
 
@@ -51,16 +65,11 @@ function withMarksOf(held: Held | undefined, incoming: Held, updatedAt: string):
  * stamps say. Otherwise the last write wins, with ties broken by op id.
  */
 export function settle(held: Held | undefined, incoming: Held, now: number): Held {
-  const heldAt = held ? Date.parse(held.record.updatedAt) : -Infinity;
-  const claimedAt = Date.parse(incoming.record.updatedAt);
-  // A stamp from the future comes back to now, yet stays after the edit that it followed.
-  const at = Math.min(claimedAt, Math.max(now, heldAt + 1));
-  if (held) {
-    const [was, is] = [finality(held), finality(incoming)];
-    const later = at > heldAt || (at === heldAt && incoming.opId > held.opId);
-    if (!(is > was || (was === EDITABLE && later))) {
-      return held;
-    }
+  if (held && !supersedes(incoming, held, incoming.opId > held.opId)) {
+    return held;
   }
-  return withMarksOf(held, incoming, at === claimedAt ? incoming.record.updatedAt : new Date(at).toISOString());
+  // A stamp from the future comes back to now, yet stays after the edit that it followed.
+  const latest = Math.max(now, held ? stampOf(held) + 1 : 0);
+  const updatedAt = stampOf(incoming) > latest ? new Date(latest).toISOString() : incoming.record.updatedAt;
+  return withMarksOf(held, incoming, updatedAt);
 }

@@ -1,9 +1,24 @@
+import { stockMoves } from '../indexes/stockEntries';
 import { type AnyRecord, type Change, isDeleted } from '../records';
 import type { SyncOp } from './protocol';
 
 /** An edit must be later than the version that it started from, whatever this device's clock says. */
 export const stampAfter = (previous: AnyRecord | undefined, now: string) =>
   new Date(Math.max(Date.parse(now), previous ? Date.parse(previous.updatedAt) + 1 : 0)).toISOString();
+
+/** Stock goes by each record's own time, so a count dated ahead would swallow every sale made until then. */
+export const movesStockAfter = (change: Change, time: number) =>
+  'createdAt' in change.record && Date.parse(change.record.createdAt) > time && stockMoves(change).size > 0;
+
+/** A queued op as if it had been made no later than `time`. The same op where it was. */
+export function restamped(op: SyncOp, time: string): SyncOp {
+  const record = op.payload;
+  if (Date.parse(record.updatedAt) <= Date.parse(time)) {
+    return op;
+  }
+  const early = movesStockAfter({ entity: op.entity, record } as Change, Date.parse(time));
+  return { ...op, payload: { ...record, updatedAt: time, ...(early && { createdAt: time }) }, clientTime: time };
+}
 
 /** The ops that carry one action's records. */
 export function opsFor(changes: readonly Change[], newId: () => string): SyncOp[] {

@@ -1,0 +1,50 @@
+import type { Change, Vehicle } from '../../records';
+import type { ShopView } from '../ShopView';
+import type { Written } from './Written';
+
+const takesNewPlate = ({ entity, record, before }: Written) =>
+  entity === 'Vehicle' && (before?.plateNorm !== record.plateNorm || before.deleted === true);
+
+/**
+ * Of the vehicles that have one plate, the first to have had it stands and the rest are merged into it.
+ * So correcting a mistyped plate, or deleting one of the two, parts them again.
+ */
+export async function mergePlates(
+  view: ShopView,
+  { record, before }: Written<'Vehicle'>,
+  action: readonly Written[],
+): Promise<void> {
+  const plates = [...new Set([record.plateNorm, before?.plateNorm ?? record.plateNorm])];
+  await view.load({ links: plates });
+  const rank = ({ id, mergedInto }: Vehicle) =>
+    (action.some(change => change.record.id === id && takesNewPlate(change)) ? 2 : 0) + (mergedInto ? 1 : 0);
+  for (const plate of plates) {
+    const holders = view.linked('Vehicle', plate).filter(vehicle => !vehicle.deleted);
+    const [first] = holders.sort((a, b) => rank(a) - rank(b));
+    holders.forEach(({ id }) => view.amend('Vehicle', id, { mergedInto: id === first!.id ? undefined : first!.id }));
+  }
+}
+
+/**
+ * Carries a vehicle's new plate, new owner or deletion to those known to be merged into it.
+ * The server would otherwise take the edit for a sign that they are different cars.
+ */
+export function withMergedVehicles(changes: readonly Change[], vehicles: Readonly<Record<string, Vehicle>>): Change[] {
+  const followers = changes.flatMap(({ entity, record }): Change[] => {
+    const was = vehicles[record.id];
+    if (entity !== 'Vehicle' || !was) {
+      return [];
+    }
+    const edits = {
+      ...(record.plateNorm !== was.plateNorm && { plate: record.plate, plateNorm: record.plateNorm }),
+      ...(record.customerId !== was.customerId && { customerId: record.customerId }),
+      ...(record.deleted && { deleted: true }),
+    };
+    return Object.keys(edits).length === 0
+      ? []
+      : Object.values(vehicles)
+          .filter(other => other.mergedInto === record.id && !other.deleted)
+          .map(other => ({ entity, record: { ...other, ...edits } }));
+  });
+  return [...changes, ...followers];
+}
