@@ -1,4 +1,13 @@
-import { type AnyRecord, type Change, type Entity, isAgainstDues, isDeleted, isFinishedSale, type Role, type Shop } from './records';
+import {
+  type AnyRecord,
+  type Change,
+  type Entity,
+  isAgainstDues,
+  isDeleted,
+  isFinishedSale,
+  type Role,
+  type Shop,
+} from './records';
 
 /**
  * - till: find or add a customer, take payment, receipts, this device's shift

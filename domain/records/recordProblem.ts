@@ -6,6 +6,8 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export const withoutUnstorable = (text: string) => text.split(UNSTORABLE).join('');
 
+const LONGEST_LIST = 500;
+
 /** Covers the fields that no schema names, which newer apps may add. */
 function jsonProblem(value: unknown, depth: number): string | null {
   if (typeof value === 'string') {
@@ -23,6 +25,9 @@ function jsonProblem(value: unknown, depth: number): string | null {
   if (depth > LIMITS.nesting) {
     return `Nesting is limited to ${LIMITS.nesting} levels`;
   }
+  if (Array.isArray(value) && value.length > LONGEST_LIST) {
+    return `A list is limited to ${LONGEST_LIST} entries`;
+  }
   for (const [key, child] of Object.entries(value)) {
     const problem = jsonProblem(key, depth) ?? jsonProblem(child, depth + 1);
     if (problem) {
@@ -32,12 +37,20 @@ function jsonProblem(value: unknown, depth: number): string | null {
   return null;
 }
 
+const sizeProblem = (payload: unknown) =>
+  JSON.stringify(payload ?? null).length > LIMITS.recordBytes ? `A record is limited to ${LIMITS.recordBytes / 1000} KB` : null;
+
+function schemaProblem(entity: Entity, payload: unknown): string | null {
+  const issue = SCHEMAS[entity].safeParse(payload).error?.issues[0];
+  return issue ? [issue.path.join('.'), issue.message].filter(Boolean).join(': ') : null;
+}
+
 /**
  * Why a payload is not a valid record, or null if it is. Callers store the
  * payload as it came, so fields that this version does not know survive.
  */
 export function recordProblem(entity: Entity, payload: unknown): string | null {
-  const issue = SCHEMAS[entity].safeParse(payload).error?.issues[0];
-  const problem = issue ? [issue.path.join('.'), issue.message].filter(Boolean).join(': ') : jsonProblem(payload, 1);
+  // The limits come first, as a schema builds an issue for every bad entry of a huge list.
+  const problem = jsonProblem(payload, 1) ?? sizeProblem(payload) ?? schemaProblem(entity, payload);
   return problem && `Not a valid ${entity}. ${problem}`;
 }

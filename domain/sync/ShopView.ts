@@ -77,7 +77,7 @@ export class ShopView {
     const held = this.held(entity, id)!;
     const record: Record<string, unknown> = held.record;
     if (Object.entries(fields).some(([field, value]) => record[field] !== value)) {
-      this.put({ ...held, record: { ...record, ...fields } } as Held);
+      this.put({ ...held, record: { ...record, ...fields } } as unknown as Held);
     }
   }
 

@@ -31,10 +31,15 @@ export function actionProblem(
     );
   const sales = recordsOf(changes, 'Sale').filter(sale => isFinishedSale(sale) && isNew('Sale', sale.id));
   const addsUp =
-    sales.every(({ id, paid, total }) => tendered(id, 'sale') === paid && tendered(id, 'left_unpaid') === total - paid) &&
-    recordsOf(changes, 'Refund').every(({ id, total }) => !isNew('Refund', id) || tendered(id, 'refund') + total === 0) &&
+    sales.every(
+      ({ id, paid, total }) => tendered(id, 'sale') === paid && tendered(id, 'left_unpaid') === total - paid,
+    ) &&
+    recordsOf(changes, 'Refund').every(
+      ({ id, total }) => !isNew('Refund', id) || tendered(id, 'refund') + total === 0,
+    ) &&
     payments.every(
-      payment => !isSaleTender(payment) || sales.some(({ id }) => id === payment.saleId) || !isNew('Payment', payment.id),
+      payment =>
+        !isSaleTender(payment) || sales.some(({ id }) => id === payment.saleId) || !isNew('Payment', payment.id),
     );
   return addsUp ? null : PAYMENTS_DO_NOT_ADD_UP;
 }

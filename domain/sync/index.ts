@@ -1,5 +1,6 @@
 export { PAYMENTS_DO_NOT_ADD_UP } from './actionProblem';
 export { withMergedVehicles } from './conflicts/plates';
+export * from './describe';
 export * from './judgePush';
 export { type Links, linksOf } from './links';
 export * from './lostActions';
@@ -7,5 +8,5 @@ export * from './protocol';
 export * from './readOps';
 export * from './settle';
 export type { ShopRecords, Wanted } from './ShopView';
-export { opsFor, restamped, stampAfter } from './stamp';
+export { opsFor, overtaken, restamped, stampAfter } from './stamp';
 export { wantedBy } from './wantedBy';

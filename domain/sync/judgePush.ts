@@ -95,7 +95,11 @@ export async function judgePush(
       }
     }
     if (!message) {
-      await settleConflicts(view, pusher.shopId, fresh.flatMap(op => take(op.id, op.change!)));
+      await settleConflicts(
+        view,
+        pusher.shopId,
+        fresh.flatMap(op => take(op.id, op.change!)),
+      );
     }
   }
   return { results, writes: view.writes(), newlyAccepted };

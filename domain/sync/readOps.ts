@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
 import { type Change, isEntity, recordFields as f, recordProblem, SCHEMAS } from '../records';
 
 /** An op as it arrives: only its id is known to be there. */
@@ -41,9 +40,6 @@ function readOp(raw: IncomingOp): ReadOp {
   const record = payload as Change['record'];
   if (record.id !== entityId) {
     return { id, target, problem: 'The op and its record name different ids.' };
-  }
-  if (JSON.stringify(record).length > LIMITS.recordBytes) {
-    return { id, target, problem: `A record is limited to ${LIMITS.recordBytes / 1000} KB.` };
   }
   if (data.op === 'delete' && !('deleted' in SCHEMAS[entity].shape)) {
     return { id, target, problem: `A ${entity} cannot be deleted.` };

@@ -31,18 +31,17 @@ function finality({ entity, record }: Change): number {
   }
 }
 
+export const isFinal = (change: Change) => finality(change) !== EDITABLE;
+
 /** Whether `held` stands against `incoming` whatever their stamps say. */
-export function isLockedAgainst(held: Change, incoming: Change): boolean {
-  const was = finality(held);
-  return was !== EDITABLE && finality(incoming) <= was;
-}
+export const isLockedAgainst = (held: Change, incoming: Change) =>
+  isFinal(held) && finality(incoming) <= finality(held);
 
 const stampOf = ({ record }: Change) => Date.parse(record.updatedAt);
 
 /** Whether `incoming` is more final than `held`, or a later edit of it. */
 export const supersedes = (incoming: Change, held: Change, winsTie = false) =>
-  !isLockedAgainst(held, incoming) &&
-  (finality(incoming) > EDITABLE || stampOf(incoming) + Number(winsTie) > stampOf(held));
+  !isLockedAgainst(held, incoming) && (isFinal(incoming) || stampOf(incoming) + Number(winsTie) > stampOf(held));
 
 /** Fields that only the server sets. */
 const MARKS = ['mergedInto', 'duplicateOf', 'notBilled', 'currencyLocked', 'delivery'];

@@ -1,6 +1,7 @@
 import { stockMoves } from '../indexes/stockEntries';
 import { type AnyRecord, type Change, isDeleted } from '../records';
 import type { SyncOp } from './protocol';
+import { isFinal } from './settle';
 
 /** An edit must be later than the version that it started from, whatever this device's clock says. */
 export const stampAfter = (previous: AnyRecord | undefined, now: string) =>
@@ -19,6 +20,17 @@ export function restamped(op: SyncOp, time: string): SyncOp {
   const early = movesStockAfter({ entity: op.entity, record } as Change, Date.parse(time));
   return { ...op, payload: { ...record, updatedAt: time, ...(early && { createdAt: time }) }, clientTime: time };
 }
+
+const LONG_AGO = new Date(0).toISOString();
+
+/**
+ * A failed op whose record this device has since edited again. The server may have brought
+ * the later edit's stamp back from the future, and a retry of this one must still lose to it.
+ */
+export const overtaken = (op: SyncOp): SyncOp =>
+  isFinal({ entity: op.entity, record: op.payload } as Change)
+    ? op
+    : { ...op, payload: { ...op.payload, updatedAt: LONG_AGO } };
 
 /** The ops that carry one action's records. */
 export function opsFor(changes: readonly Change[], newId: () => string): SyncOp[] {

@@ -11,6 +11,7 @@ import type { rootReducer } from './stores/rootReducer';
 export interface OpenShop {
   db: ShopDb;
   worker: SyncWorker;
+  start(): void;
   stop(): void;
 }
 

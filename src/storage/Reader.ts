@@ -30,6 +30,12 @@ export interface Reader {
   indexes<I extends IndexName>(index: I, scopes: readonly string[]): Promise<Rows<Indexes[I]>[]>;
 }
 
+/** The reverse of `recordKey`. */
+export function refOfKey(key: string): RecordRef {
+  const [entity, id] = key.split(':');
+  return { entity: entity as Entity, id: id! };
+}
+
 export const residentRow = ({ entity, id }: RecordRef) => ({ table: residentTable(entity), key: id });
 
 /** Stored records in the order asked for. Buckets that were read stay in `draft`. */

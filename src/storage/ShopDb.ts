@@ -1,23 +1,25 @@
 import {
   advanceCounters,
+  type AnyRecord,
   type Change,
+  changeKey,
   type Counters,
   INDEX_VERSION,
-  LIMITS,
+  isResident,
+  lostActions,
   opsFor,
-  recordKey,
-  recordProblem,
   RuleError,
-  stampAfter,
 } from '@baytill/domain';
 import pLimit from 'p-limit';
 import type { KeyValueStore } from '../devices/KeyValueStore';
+import { checkSize, stamped } from './checkAction';
 import { batchesOf, KEYS_PER_CALL, removeKeys } from './inBatches';
 import { META_KEY, queueKey } from './keys';
 import { type Meta, openMeta, type SyncMarks } from './meta';
 import { type Plan, planWrite, type Stored } from './planWrite';
-import { type QueuedAction, queueWrites, readQueue, runsOf } from './queue';
+import { lineUp, pendingKeys, type QueuedAction, queueWrites, readQueue, runsOf } from './queue';
 import { createReader, type Reader } from './Reader';
+import { draftUnconfirmed, listUnconfirmed, readUnconfirmed } from './unconfirmed';
 import { readWorkingSet, rebuildIndexes } from './wholeShop';
 
 /** Sent once the database has opened, and after every write that reached the disk. */
@@ -28,24 +30,30 @@ export interface DbEvent {
   sync: SyncMarks;
 }
 
-export interface Action {
+interface Sender {
   authorId: string;
-  now: string;
   newId(): string;
+  /** Why the author may not write this record, or null if they may. */
+  refusal(change: Change, stored?: AnyRecord): string | null;
+}
+
+export interface Action extends Sender {
+  now: string;
   /** Runs while no other write can, so what it reads still holds when its records are stored. */
   decide(read: Reader, counters: Counters): Change[] | Promise<Change[]>;
 }
 
-const TOO_LARGE = 'That is too much to save in one step.';
-
-function checked(change: Change): Change {
-  const problem =
-    JSON.stringify(change.record).length > LIMITS.recordBytes ? TOO_LARGE : recordProblem(change.entity, change.record);
-  if (problem) {
-    throw new RuleError(problem);
-  }
-  return change;
+interface Write {
+  plan?: Plan;
+  writes?: Record<string, string>;
+  queue?: readonly QueuedAction[];
+  sync?: Partial<SyncMarks>;
 }
+
+/** About as many records of history as fit in one call, with their indexes. */
+const HISTORY_PER_WRITE = 250;
+/** Even sales with the most tenders fit in one call at this many. */
+const ACTIONS_PER_WRITE = 30;
 
 /** One shop's records, indexes and queue. Writes take turns, and each is a single atomic `setMany`. */
 export class ShopDb {
@@ -75,42 +83,82 @@ export class ShopDb {
   }
 
   /** Stores an action's records with their indexes, its ops and the number counters: all or nothing. */
-  commit({ authorId, now, newId, decide }: Action): Promise<Change[]> {
+  commit({ authorId, now, newId, refusal, decide }: Action): Promise<Change[]> {
     return this.writing(async () => {
       const decided = await decide(createReader(this.store), this.meta.counters);
       if (decided.length === 0) {
         return [];
       }
-      const plan = await planWrite(this.store, decided, ({ entity, record }, stored) =>
-        checked({ entity, record: { ...record, updatedAt: stampAfter(stored, now) } } as Change),
-      );
-      const action = {
-        seq: (this.queue[this.queue.length - 1]?.seq ?? 0) + 1,
-        authorId,
-        ops: opsFor(plan.changes, newId),
-        attempts: 0,
-      };
-      if (action.ops.length > LIMITS.opsPerPush || Object.keys(plan.writes).length > KEYS_PER_CALL) {
-        throw new RuleError(TOO_LARGE);
-      }
-      await this.write({ plan, queue: [...this.queue, action], queued: [action] });
+      const plan = await planWrite(this.store, decided, (change, stored) => {
+        const message = refusal(change, stored);
+        if (message) {
+          throw new RuleError(message);
+        }
+        return stamped(change, stored, now);
+      });
+      const ops = opsFor(plan.changes, newId);
+      checkSize(ops, plan);
+      const added = lineUp(this.queue, authorId, [ops]);
+      await this.write({ plan, queue: [...this.queue, ...added], writes: queueWrites(added) });
       return plan.changes;
     });
   }
 
   /** Stores the server's copies, but not over an edit that is still on its way there. `sync` is stored with the last of them. */
   takePulled(changes: readonly Change[], sync: Partial<SyncMarks>): Promise<void> {
-    return this.takeParts([changes], sync);
+    const history = changes.filter(change => !isResident(change.entity)).length;
+    return this.takeParts(history > HISTORY_PER_WRITE ? batchesOf(changes, HISTORY_PER_WRITE) : [changes], sync);
   }
 
-  /** Drops accepted actions from the queue, and stores the new state of others. */
-  settleQueue(acceptedSeqs: readonly number[], updated: readonly QueuedAction[]): Promise<void> {
+  /** Drops accepted actions from the queue. `revise` returns the new state of any other, or the same object. */
+  settleQueue(acceptedSeqs: readonly number[], revise: (action: QueuedAction) => QueuedAction): Promise<void> {
     return this.writing(async () => {
-      await removeKeys(this.store, acceptedSeqs.map(queueKey));
       const accepted = new Set(acceptedSeqs);
-      const bySeq = new Map(updated.map(action => [action.seq, action]));
-      const queue = this.queue.filter(({ seq }) => !accepted.has(seq)).map(action => bySeq.get(action.seq) ?? action);
-      await this.write({ queue, queued: queue.filter(({ seq }) => bySeq.has(seq)) });
+      const kept = this.queue.filter(({ seq }) => !accepted.has(seq));
+      const queue = kept.map(revise);
+      const [last = [], ...rest] = batchesOf(queue.filter((action, index) => action !== kept[index]));
+      if (accepted.size + last.length > 0) {
+        // Each action is one value, so a crash between these calls leaves each in its old state or its new.
+        await removeKeys(this.store, acceptedSeqs.map(queueKey));
+        for (const actions of rest) {
+          await this.store.setMany(queueWrites(actions));
+        }
+        await this.write({ queue, writes: queueWrites(last) });
+      }
+    });
+  }
+
+  /** From here on, no stored record counts as being on the server until a pull shows that it is. */
+  startEpoch(epoch: string): Promise<void> {
+    return this.writing(async () => {
+      await this.write({ sync: { epoch: undefined, cursor: undefined, unconfirmed: 0, resentAs: undefined } });
+      await this.write({ sync: { epoch, unconfirmed: await listUnconfirmed(this.store, this.queue) } });
+    });
+  }
+
+  /** Queues the records that a whole pull did not confirm, as far as the sender may write them. */
+  resendUnconfirmed({ authorId, newId, refusal }: Sender): Promise<void> {
+    return this.writing(async () => {
+      const allowed = lostActions(await readUnconfirmed(this.store)).filter(
+        action => !action.some(change => refusal(change)),
+      );
+      for (const actions of batchesOf(allowed, ACTIONS_PER_WRITE)) {
+        const list = await draftUnconfirmed(this.store, actions.flat(), this.sync.unconfirmed);
+        actions.flat().forEach(list.strikeOff);
+        const { writes, unconfirmed } = list.finish();
+        // Sending a delivered mail again would deliver it again.
+        const unsent = actions.filter(([first]) => !(first!.entity === 'Mail' && first!.record.delivery));
+        const added = lineUp(
+          this.queue,
+          authorId,
+          unsent.map(action => opsFor(action, newId)),
+        );
+        await this.write({
+          writes: { ...writes, ...queueWrites(added) },
+          queue: [...this.queue, ...added],
+          sync: { unconfirmed },
+        });
+      }
     });
   }
 
@@ -129,53 +177,38 @@ export class ShopDb {
   private async takeParts(parts: (readonly Change[])[], sync: Partial<SyncMarks>): Promise<void> {
     for (const [index, part] of parts.entries()) {
       const marks = index === parts.length - 1 ? sync : {};
-      const keyCount = await this.writing(async () => {
-        const pending = this.pendingKeys();
-        const plan = await planWrite(this.store, part, change =>
-          pending.has(recordKey(change.entity, change.record.id)) ? null : change,
-        );
-        const count = part.length > 1 ? Object.keys(plan.writes).length : 0;
-        if (count <= KEYS_PER_CALL) {
-          await this.write({ plan, sync: marks });
-        }
-        return count;
-      });
-      if (keyCount > KEYS_PER_CALL) {
-        await this.takeParts(
-          batchesOf(part, Math.max(1, Math.floor((0.7 * part.length * KEYS_PER_CALL) / keyCount))),
-          marks,
-        );
+      if (!(await this.writing(() => this.takeIfItFits(part, marks)))) {
+        await this.takeParts(batchesOf(part, Math.ceil(part.length / 2)), marks);
       }
     }
   }
 
-  // The server sends a rejected op's record again, and that copy is the one to take.
-  private pendingKeys(): Set<string> {
-    const waiting = this.queue.filter(action => action.failure?.kind !== 'rejected');
-    return new Set(waiting.flatMap(action => action.ops.map(op => recordKey(op.entity, op.entityId))));
+  private async takeIfItFits(part: readonly Change[], sync: Partial<SyncMarks>): Promise<boolean> {
+    const pending = pendingKeys(this.queue);
+    const list = await draftUnconfirmed(this.store, part, this.sync.unconfirmed);
+    const plan = await planWrite(this.store, part, (change, stored) =>
+      list.confirms(change, stored) && !pending.has(changeKey(change)) ? change : null,
+    );
+    const { writes, unconfirmed } = list.finish();
+    const fits = part.length < 2 || Object.keys(plan.writes).length + Object.keys(writes).length <= KEYS_PER_CALL;
+    if (fits) {
+      await this.write({ plan, writes, sync: { ...sync, unconfirmed } });
+    }
+    return fits;
   }
 
-  private async write(next: {
-    plan?: Plan;
-    queue?: readonly QueuedAction[];
-    queued?: QueuedAction[];
-    sync?: Partial<SyncMarks>;
-  }): Promise<void> {
-    const { plan, queue = this.queue, queued = [] } = next;
+  private async write({ plan, writes, queue = this.queue, sync }: Write): Promise<void> {
     const meta: Meta = {
       ...this.meta,
       counters: advanceCounters(this.meta.counters, plan?.changes ?? []),
       queue: runsOf(queue),
-      sync: { ...this.meta.sync, ...next.sync },
+      sync: { ...this.meta.sync, ...sync },
     };
-    await this.store
-      .setMany({ ...plan?.writes, ...queueWrites(queued), [META_KEY]: JSON.stringify(meta) })
-      .catch(cause => {
-        throw Object.assign(
-          new RuleError('This device could not save that. Free some storage space, then try again.'),
-          { cause },
-        );
+    await this.store.setMany({ ...plan?.writes, ...writes, [META_KEY]: JSON.stringify(meta) }).catch(cause => {
+      throw Object.assign(new RuleError('This device could not save that. Free some storage space, then try again.'), {
+        cause,
       });
+    });
     this.meta = meta;
     this.queue = queue;
     this.emit({ stored: plan?.changes.length ? plan.event : undefined, queue, sync: meta.sync });

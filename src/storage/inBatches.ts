@@ -25,3 +25,16 @@ export async function removeKeys(store: KeyValueStore, keys: readonly string[]):
     await store.removeMany(batch);
   }
 }
+
+export const removePrefixed = async (store: KeyValueStore, prefix: string) =>
+  removeKeys(
+    store,
+    (await store.getAllKeys()).filter(key => key.startsWith(prefix)),
+  );
+
+/** Not atomic: for what is started over after a crash. */
+export async function writeTexts(store: KeyValueStore, texts: Record<string, string>): Promise<void> {
+  for (const entries of batchesOf(Object.entries(texts))) {
+    await store.setMany(Object.fromEntries(entries));
+  }
+}

@@ -20,3 +20,6 @@ export const indexTable = (index: IndexName, scope = '') => `${INDEX_PREFIX}${in
 
 /** Each item's stock level, derived from the `stock` index. */
 export const LEVELS_TABLE = `${INDEX_PREFIX}levels`;
+
+/** The records that the server has not shown it holds since its epoch changed. */
+export const UNCONFIRMED_TABLE = 'unconfirmed';

@@ -1,4 +1,4 @@
-import { type Counters, INDEX_VERSION, type PullReply } from '@baytill/domain';
+import { type Counters, INDEX_VERSION, type PullReply, type Role } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { META_KEY } from './keys';
 
@@ -11,6 +11,12 @@ export interface SyncMarks {
   lastSyncAt?: string;
   /** Set until the first pull has brought the whole history. */
   firstPull?: PullReply['firstPull'];
+  /** During a later pull from the start: how much of it is done, from 0 to 1. */
+  rechecked?: number;
+  /** How many stored records the server has not shown that it holds in this epoch. */
+  unconfirmed?: number;
+  /** The role that last sent those it could. Any still unconfirmed need another role. */
+  resentAs?: Role;
 }
 
 /** The one small value that every commit rewrites. */

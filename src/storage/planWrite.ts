@@ -40,9 +40,11 @@ export async function planWrite(store: KeyValueStore, incoming: readonly Change[
       return;
     }
     changes.push(change);
-    if (old) {
-      replaced.push({ entity: change.entity, record: old } as Change);
-    } else if (change.entity === 'WorkOrder' && isOpenRecord(change)) {
+    const before = old && ({ entity: change.entity, record: old } as Change);
+    if (before) {
+      replaced.push(before);
+    }
+    if (change.entity === 'WorkOrder' && isOpenRecord(change) && !(before && isOpenRecord(before))) {
       newOrderIds.push(change.record.id);
     }
     if (isResident(change.entity)) {
@@ -54,7 +56,7 @@ export async function planWrite(store: KeyValueStore, incoming: readonly Change[
 
   const [figures, earlyChildren] = await Promise.all([
     draftIndexes(store, draft, replaced.flatMap(indexEntries), changes.flatMap(indexEntries)),
-    // An order's lines can be pulled before the order is.
+    // An order's lines can be pulled before the order is, and a rejected invoice opens its order again.
     createReader(store).children(newOrderIds),
   ]);
   return {

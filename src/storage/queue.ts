@@ -1,4 +1,4 @@
-import type { SyncOp } from '@baytill/domain';
+import { recordKey, type SyncOp } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { readTexts } from './inBatches';
 import { queueKey } from './keys';
@@ -22,6 +22,25 @@ export interface QueuedAction {
   attempts: number;
   failure?: Failure;
   refusedBefore?: boolean;
+  rejectedBefore?: boolean;
+}
+
+/** New actions, numbered to follow the queue. */
+export function lineUp(queue: readonly QueuedAction[], authorId: string, actions: SyncOp[][]): QueuedAction[] {
+  const last = queue[queue.length - 1]?.seq ?? 0;
+  return actions.map((ops, index) => ({ seq: last + 1 + index, authorId, ops, attempts: 0 }));
+}
+
+export const opKey = (op: SyncOp) => recordKey(op.entity, op.entityId);
+
+/** The records with an edit on its way. One that was rejected or set aside is not, so the server's copy is the one to hold. */
+export const pendingKeys = (queue: readonly QueuedAction[]) =>
+  new Set(queue.flatMap(({ failure, ops }) => (failure && failure.kind !== 'refused' ? [] : ops.map(opKey))));
+
+/** The action with `revise` applied to its ops. The same object if none changed. */
+export function withOps(action: QueuedAction, revise: (op: SyncOp) => SyncOp): QueuedAction {
+  const ops = action.ops.map(revise);
+  return ops.some((op, index) => op !== action.ops[index]) ? { ...action, ops } : action;
 }
 
 /** The queue's sequence numbers as runs, which keeps the meta small however long the queue is. */

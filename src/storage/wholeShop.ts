@@ -1,7 +1,6 @@
 import {
   type AnyRecord,
   type Change,
-  type Entity,
   INDEX_VERSION,
   indexEntries,
   recordsOf,
@@ -10,11 +9,11 @@ import {
 } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes } from './draftIndexes';
-import { batchesOf, removeKeys } from './inBatches';
+import { batchesOf, removePrefixed, writeTexts } from './inBatches';
 import { HISTORY_PREFIX, INDEX_PREFIX, LEVELS_TABLE, META_KEY, residentTable } from './keys';
 import type { Meta } from './meta';
 import type { Stored } from './planWrite';
-import { createReader, type RecordRef, refsIn } from './Reader';
+import { createReader, type RecordRef, refOfKey, refsIn } from './Reader';
 import { TableDraft } from './TableDraft';
 import { readTables, type Rows } from './tables';
 
@@ -36,16 +35,18 @@ async function readOpen(store: KeyValueStore): Promise<Change[]> {
 
 /** All that the app holds in memory. Its size does not depend on the shop's history. */
 export async function readWorkingSet(store: KeyValueStore): Promise<Stored> {
-  const [resident, open, balances, [levels = {}]] = await Promise.all([
+  const [resident, open, balances, attention, [levels = {}]] = await Promise.all([
     readResident(store),
     readOpen(store),
     createReader(store).index('balances'),
+    createReader(store).index('attention'),
     readTables<StockLevel>(store, [LEVELS_TABLE]),
   ]);
   return {
     changes: resident.concat(open),
     balances: mapRows(balances, ({ owed = 0 }) => owed),
     stock: mapRows(levels, ({ qty }) => qty),
+    attention,
   };
 }
 
@@ -53,10 +54,7 @@ export async function readWorkingSet(store: KeyValueStore): Promise<Stored> {
 export async function listRecords(store: KeyValueStore): Promise<RecordRef[]> {
   const history = (await store.getAllKeys())
     .filter(key => key.startsWith(HISTORY_PREFIX))
-    .map(key => {
-      const [, entity, id] = key.split(':');
-      return { entity: entity as Entity, id: id! };
-    });
+    .map(key => refOfKey(key.slice(HISTORY_PREFIX.length)));
   return (await readResident(store))
     .map<RecordRef>(({ entity, record }) => ({ entity, id: record.id }))
     .concat(history);
@@ -64,16 +62,12 @@ export async function listRecords(store: KeyValueStore): Promise<RecordRef[]> {
 
 /** Makes every index again from the records. The version is stored last, so a crash only starts it over. */
 export async function rebuildIndexes(store: KeyValueStore, meta: Meta): Promise<Meta> {
-  await removeKeys(
-    store,
-    (await store.getAllKeys()).filter(key => key.startsWith(INDEX_PREFIX)),
-  );
+  await store.setItem(META_KEY, JSON.stringify({ ...meta, indexVersion: 0 }));
+  await removePrefixed(store, INDEX_PREFIX);
   for (const refs of batchesOf(await listRecords(store), 5000)) {
     const draft = new TableDraft(store);
     await draftIndexes(store, draft, [], (await createReader(store).records(refs)).flatMap(indexEntries));
-    for (const entries of batchesOf(Object.entries(draft.finish()))) {
-      await store.setMany(Object.fromEntries(entries));
-    }
+    await writeTexts(store, draft.finish());
   }
   const rebuilt = { ...meta, indexVersion: INDEX_VERSION };
   await store.setItem(META_KEY, JSON.stringify(rebuilt));

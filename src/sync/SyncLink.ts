@@ -1,6 +1,8 @@
+import type { Author, Shop } from '@baytill/domain';
 import type { Clock } from '../devices/basics';
 import { RequestError } from '../services/http';
 import type { TokenVault } from '../services/TokenVault';
+import type { Failure } from '../storage/queue';
 import type { ShopDb } from '../storage/ShopDb';
 import type { SyncTransport } from './transport';
 
@@ -10,14 +12,17 @@ export interface SyncLink {
   transport: SyncTransport;
   tokens: TokenVault;
   clock: Clock;
-  /** Whoever is signed in now. */
-  userId(): string | undefined;
+  newId(): string;
+  /** Whoever is signed in to this database's shop now. */
+  session(): { user: Author; shop: Shop } | undefined;
+  onActionFailed(failure: Failure): void;
 }
 
-export function signedInToken({ tokens, userId }: SyncLink): string {
-  const token = tokens.get(userId());
-  if (!token) {
+export function signedIn(link: SyncLink): { user: Author; shop: Shop; token: string } {
+  const session = link.session();
+  const token = link.tokens.get(session?.user.id);
+  if (!session || !token) {
     throw new RequestError('Your session has ended. Sign in again.', 401);
   }
-  return token;
+  return { ...session, token };
 }

@@ -2,8 +2,10 @@ import { RequestError } from '../services/http';
 
 const FIRST_BACKOFF_MS = 5_000;
 const LONGEST_BACKOFF_MS = 300_000;
-/** How often a device with nothing to send looks for others' changes. */
-const POLL_MS = 30_000;
+/** Covers a nudge from the server that never came. */
+const POLL_MS = 60_000;
+
+export const isUnreachable = (error: unknown) => error instanceof RequestError && error.status === undefined;
 
 export interface WorkerStatus {
   syncing: boolean;
@@ -12,7 +14,7 @@ export interface WorkerStatus {
   problem?: string;
 }
 
-interface WorkerHooks {
+export interface WorkerHooks {
   round(): Promise<void>;
   onStatus(status: WorkerStatus): void;
   onFailure(error: unknown): void;
@@ -59,8 +61,11 @@ export class SyncWorker {
         this.report({ syncing: false, offline: false });
       } catch (error) {
         this.failures += 1;
-        const unreachable = error instanceof RequestError && error.status === undefined;
-        this.report({ syncing: false, offline: true, problem: unreachable ? undefined : (error as Error).message });
+        this.report({
+          syncing: false,
+          offline: true,
+          problem: isUnreachable(error) ? undefined : (error as Error).message,
+        });
         if (!this.stopped) {
           this.hooks.onFailure(error);
         }

@@ -1,8 +1,8 @@
-import { LIMITS, type OpResult } from '@baytill/domain';
+import { LIMITS, type OpResult, overtaken } from '@baytill/domain';
 import { RequestError } from '../services/http';
-import type { QueuedAction } from '../storage/queue';
+import { type Failure, opKey, type QueuedAction, withOps } from '../storage/queue';
 import type { ShopDb } from '../storage/ShopDb';
-import { signedInToken, type SyncLink } from './SyncLink';
+import { signedIn, type SyncLink } from './SyncLink';
 
 // In characters. Small enough for a poor connection, and under the server's limit even at three bytes each.
 const BATCH_SIZE = LIMITS.pushBytes / 8;
@@ -12,8 +12,14 @@ interface Batch {
   token: string;
 }
 
-/** The next actions in order that travel under one token: their author's while the keychain holds it. */
-function nextBatch(link: SyncLink, singly: boolean): Batch | undefined {
+/** Its author's while the keychain holds it. What failed under that goes under the owner's, once they are signed in. */
+function tokenFor(link: SyncLink, action: QueuedAction): string {
+  const { user, token } = signedIn(link);
+  return (action.rejectedBefore && user.role === 'owner' ? undefined : link.tokens.get(action.authorId)) ?? token;
+}
+
+/** The next actions in order that travel under one token. */
+function nextBatch(link: SyncLink, mostActions: number): Batch | undefined {
   let batch: Batch | undefined;
   let [ops, size] = [0, 0];
   for (const action of link.db.queue) {
@@ -23,10 +29,13 @@ function nextBatch(link: SyncLink, singly: boolean): Batch | undefined {
     if (action.failure) {
       continue;
     }
-    const token = link.tokens.get(action.authorId) ?? signedInToken(link);
+    const token = tokenFor(link, action);
     ops += action.ops.length;
     size += JSON.stringify(action.ops).length;
-    if (batch && (singly || token !== batch.token || ops > LIMITS.opsPerPush || size > BATCH_SIZE)) {
+    if (
+      batch &&
+      (batch.actions.length >= mostActions || token !== batch.token || ops > LIMITS.opsPerPush || size > BATCH_SIZE)
+    ) {
       break;
     }
     batch ??= { actions: [], token };
@@ -35,22 +44,33 @@ function nextBatch(link: SyncLink, singly: boolean): Batch | undefined {
   return batch;
 }
 
-const tried = (action: QueuedAction): QueuedAction => ({ ...action, attempts: action.attempts + 1 });
+function tried(action: QueuedAction, failure?: Failure): QueuedAction {
+  const memory = failure && (failure.kind === 'rejected' ? { rejectedBefore: true } : { refusedBefore: true });
+  return { ...action, ...memory, attempts: action.attempts + 1, failure };
+}
 
-function storeVerdicts(db: ShopDb, actions: QueuedAction[], results: OpResult[]): Promise<void> {
+async function storeVerdicts({ db, onActionFailed }: SyncLink, sent: QueuedAction[], results: OpResult[]) {
   const byId = new Map(results.map(result => [result.id, result]));
+  const failures = new Map<number, Failure>();
   const accepted: number[] = [];
-  const rejected: QueuedAction[] = [];
-  for (const action of actions) {
-    const refused = action.ops.find(op => byId.get(op.id)?.status !== 'accepted');
+  const lastAccepted = new Map<string, number>();
+  for (const { seq, ops } of sent) {
+    const refused = ops.find(op => byId.get(op.id)?.status !== 'accepted');
     if (refused) {
       const message = byId.get(refused.id)?.message ?? 'The server did not accept this change.';
-      rejected.push({ ...tried(action), failure: { kind: 'rejected', message } });
+      failures.set(seq, { kind: 'rejected', message });
     } else {
-      accepted.push(action.seq);
+      accepted.push(seq);
+      ops.forEach(op => lastAccepted.set(opKey(op), seq));
     }
   }
-  return db.settleQueue(accepted, rejected);
+  await db.settleQueue(accepted, queued => {
+    const action = failures.has(queued.seq) ? tried(queued, failures.get(queued.seq)) : queued;
+    return action.failure
+      ? withOps(action, op => ((lastAccepted.get(opKey(op)) ?? 0) > action.seq ? overtaken(op) : op))
+      : action;
+  });
+  [...failures.values()].slice(0, 1).forEach(onActionFailed);
 }
 
 /** 408 and 429 mean "slow down", and 401 is about the session. */
@@ -59,31 +79,35 @@ const isRefusal = (status = 0) => status >= 400 && status < 500 && ![401, 408, 4
 /** Sends the queue in order until nothing more can go. Throws when the server cannot be used. */
 export async function pushQueue(link: SyncLink): Promise<void> {
   const { db, transport, tokens } = link;
-  let singly = false;
-  for (let batch = nextBatch(link, singly); batch; batch = nextBatch(link, singly)) {
+  let mostActions = Infinity;
+  for (let batch = nextBatch(link, mostActions); batch; batch = nextBatch(link, mostActions)) {
     const { actions, token } = batch;
     const first = actions[0]!;
+    const markFirst = (failure?: Failure) =>
+      db.settleQueue([], action => (action.seq === first.seq ? tried(action, failure) : action));
     try {
       const { results } = await transport.push(
         actions.flatMap(action => action.ops),
         token,
       );
-      await storeVerdicts(db, actions, results);
+      await storeVerdicts(link, actions, results);
     } catch (error) {
       if (!(error instanceof RequestError)) {
         throw error;
       }
-      if (error.status === 401 && token !== signedInToken(link) && token === tokens.get(first.authorId)) {
+      if (error.status === 401 && token !== signedIn(link).token && token === tokens.get(first.authorId)) {
         await tokens.set(first.authorId, undefined);
       } else if (!isRefusal(error.status)) {
-        await db.settleQueue([], [tried(first)]);
+        await markFirst();
         throw error;
       } else if (actions.length > 1) {
-        // Only the action at fault should be marked.
-        singly = true;
+        // Only the action at fault should be marked, and a proxy may just want smaller requests.
+        mostActions = Math.floor(actions.length / 2);
       } else {
-        const kind = first.refusedBefore ? 'set_aside' : 'refused';
-        await db.settleQueue([], [{ ...tried(first), refusedBefore: true, failure: { kind, message: error.message } }]);
+        const failure: Failure = { kind: first.refusedBefore ? 'set_aside' : 'refused', message: error.message };
+        await markFirst(failure);
+        link.onActionFailed(failure);
+        mostActions = Infinity;
       }
     }
   }
@@ -91,9 +115,6 @@ export async function pushQueue(link: SyncLink): Promise<void> {
 
 /** Puts failed actions back in line: the one numbered `seq`, or all. */
 export const retryFailed = (db: ShopDb, seq?: number) =>
-  db.settleQueue(
-    [],
-    db.queue
-      .filter(action => action.failure && (seq ?? action.seq) === action.seq)
-      .map(action => ({ ...action, failure: undefined })),
+  db.settleQueue([], action =>
+    action.failure && (seq ?? action.seq) === action.seq ? { ...action, failure: undefined } : action,
   );

@@ -1,24 +1,64 @@
-import { pushQueue } from './pushQueue';
-import { signedInToken, type SyncLink } from './SyncLink';
+import { restamped, type SignInReply, writeRefusal } from '@baytill/domain';
+import { withOps } from '../storage/queue';
+import type { ShopDb } from '../storage/ShopDb';
+import { pushQueue, retryFailed } from './pushQueue';
+import { signedIn, type SyncLink } from './SyncLink';
+
+/** Records that a restored server lost, and that this device's user may not send, count as failed. */
+function backlog({ queue, sync }: ShopDb) {
+  const failed = queue.filter(action => action.failure).length;
+  return { pending: queue.length - failed, failed: failed + ((sync.resentAs && sync.unconfirmed) || 0) };
+}
 
 async function pullPage(link: SyncLink): Promise<boolean> {
   const { db, transport, clock } = link;
   const sentAt = clock.now();
   const { changes, cursor, epoch, hasMore, serverTime, firstPull } = await transport.pull(
-    db.sync.cursor,
-    signedInToken(link),
+    { since: db.sync.cursor, ...backlog(db) },
+    signedIn(link).token,
   );
   // The server read its clock between our two readings. Keeping the offset while it
   // fits that window stops a slow reply, or a suspended app, from skewing it.
   const server = Date.parse(serverTime);
   const clockOffset = Math.min(Math.max(db.sync.clockOffset, server - clock.now()), server - sentAt);
-  await db.takePulled(changes, { cursor, epoch, clockOffset, firstPull, ...(!hasMore && { lastSyncAt: serverTime }) });
+  if (epoch !== db.sync.epoch) {
+    await db.startEpoch(epoch);
+  }
+  // Left in the future, a failed action would outrank every edit made before its retry.
+  await db.settleQueue([], action => (action.failure ? withOps(action, op => restamped(op, serverTime)) : action));
+  await db.takePulled(changes, {
+    cursor,
+    clockOffset,
+    // A device that has had the whole shop keeps showing it while it pulls from the start again.
+    ...(db.sync.firstPull ? { firstPull } : { rechecked: firstPull?.done }),
+    ...(!hasMore && { lastSyncAt: serverTime }),
+  });
   return hasMore;
+}
+
+/** After a whole pull, queues what the server has lost. True if that left more to do. */
+async function resendLost(link: SyncLink): Promise<boolean> {
+  const { db, newId } = link;
+  const { user, shop } = signedIn(link);
+  if (!db.sync.unconfirmed || db.sync.resentAs === user.role) {
+    return false;
+  }
+  await db.resendUnconfirmed({ authorId: user.id, newId, refusal: change => writeRefusal(user.role, change, shop) });
+  await db.takePulled([], { resentAs: user.role });
+  return true;
 }
 
 /** Pushes, then pulls, until both are done. Sales made during a long pull go out between its pages. */
 export async function syncRound(link: SyncLink): Promise<void> {
   do {
     await pushQueue(link);
-  } while (await pullPage(link));
+  } while ((await pullPage(link)) || (await resendLost(link)));
+}
+
+/** Readies a shop's database for someone who signed in when this device's clock read `at`. */
+export async function takeSignIn(db: ShopDb, { shop, serverTime }: SignInReply, at: number): Promise<void> {
+  const known = await db.read.record('Shop', shop.id);
+  await db.takePulled(known ? [] : [{ entity: 'Shop', record: shop }], { clockOffset: Date.parse(serverTime) - at });
+  // What was refused for one person's role may be allowed for this one's.
+  await retryFailed(db);
 }

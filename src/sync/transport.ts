@@ -1,10 +1,10 @@
-import type { PullReply, PushReply, SyncOp } from '@baytill/domain';
+import type { PullReply, PullRequest, PushReply, SyncOp } from '@baytill/domain';
 import { type Http, RequestError } from '../services/http';
 
 /** The server's two sync routes. A failure is a RequestError. */
 export interface SyncTransport {
   push(ops: SyncOp[], token: string): Promise<PushReply>;
-  pull(cursor: string | undefined, token: string): Promise<PullReply>;
+  pull(request: PullRequest, token: string): Promise<PullReply>;
 }
 
 // A Wi-Fi sign-in page answers 200 to anything.
@@ -18,8 +18,8 @@ export const httpTransport = (http: Http): SyncTransport => ({
     }
     return reply;
   },
-  async pull(since, token) {
-    const reply = await http<PullReply>({ url: '/sync/pull', params: { since }, token });
+  async pull(params, token) {
+    const reply = await http<PullReply>({ url: '/sync/pull', params, token });
     if (!Array.isArray(reply?.changes)) {
       throw notOurServer();
     }

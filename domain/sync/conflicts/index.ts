@@ -48,7 +48,7 @@ function customerAffectedBy(change: Change): string | null | undefined {
  */
 export async function settleConflicts(view: ShopView, shopId: string, written: readonly Written[]): Promise<void> {
   // Duplicates come first, as they decide which sale closes an origin and what a payment counts as.
-  for (const { entity, record } of written) {
+  for (const { entity, record } of [...written].reverse()) {
     if (entity === 'Sale' && record.originId && isFinishedSale(record)) {
       await markSale(view, record);
     } else if (entity === 'Refund') {

@@ -20,16 +20,23 @@ const HELD = [...RESIDENT_ENTITIES, ...OPEN_ENTITIES, ...ORDER_PARTS];
 export type HeldEntity = (typeof HELD)[number];
 export type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Figures;
 
-const EMPTY = Object.fromEntries([...HELD, 'balances', 'stock'].map(name => [name, {}])) as unknown as RecordsState;
+const EMPTY = Object.fromEntries(
+  [...HELD, 'balances', 'stock', 'attention'].map(name => [name, {}]),
+) as unknown as RecordsState;
 
 const isOneOf = <E extends HeldEntity>(entities: readonly E[], change: Change): change is Change & Change<E> =>
   (entities as readonly string[]).includes(change.entity);
 
-const merged = (figures: Record<string, number>, moved: Record<string, number>) =>
+const merged = <T>(figures: Record<string, T>, moved: Record<string, T>) =>
   Object.keys(moved).length > 0 ? { ...figures, ...moved } : figures;
 
-function takeStored(state: RecordsState, { changes, balances, stock }: Stored): RecordsState {
-  const next = { ...state, balances: merged(state.balances, balances), stock: merged(state.stock, stock) };
+function takeStored(state: RecordsState, { changes, balances, stock, attention }: Stored): RecordsState {
+  const next = {
+    ...state,
+    balances: merged(state.balances, balances),
+    stock: merged(state.stock, stock),
+    attention: merged(state.attention, attention),
+  };
   const writable = (entity: HeldEntity): Record<string, AnyRecord> => {
     if (next[entity] === state[entity]) {
       Object.assign(next, { [entity]: { ...state[entity] } });

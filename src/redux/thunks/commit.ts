@@ -3,8 +3,8 @@ import {
   type Change,
   type CommandContext,
   nextInSeries,
-  RuleError,
   shopDay,
+  withMergedVehicles,
   writeRefusal,
 } from '@baytill/domain';
 import { newId } from '../../devices/newId';
@@ -28,9 +28,10 @@ export const commit =
       now: new Date(devices.clock.now() + db.sync.clockOffset).toISOString(),
       newId: () => newId(devices),
     };
-    const stored = await db.commit({
+    const saved = await db.commit({
       ...basics,
       authorId: author.id,
+      refusal: (change, stored) => writeRefusal(author.role, change, selectShop(getState()), stored),
       async decide(read, counters) {
         const state = getState();
         const shop = selectShop(state);
@@ -43,16 +44,11 @@ export const commit =
           device,
           nextNumber: series => nextInSeries(counters, series, device.prefix),
         };
-        const changes = await command(ctx, { read, state });
-        const refusal = changes.map(change => writeRefusal(author.role, change, shop)).find(Boolean);
-        if (refusal) {
-          throw new RuleError(refusal);
-        }
-        return changes;
+        return withMergedVehicles(await command(ctx, { read, state }), state.records.Vehicle);
       },
     });
     worker.changed();
-    return stored;
+    return saved;
   };
 
 /** Reads history that the store does not hold. */

@@ -3,17 +3,19 @@ import { backend } from '../../services/backend';
 import { type Call, RequestError } from '../../services/http';
 import { type Proof, signInService } from '../../services/signInService';
 import { ShopDb } from '../../storage/ShopDb';
-import { retryFailed } from '../../sync/pushQueue';
-import { syncRound } from '../../sync/syncRound';
-import { SyncWorker } from '../../sync/SyncWorker';
+import { createSync } from '../../sync/createSync';
+import type { SyncLink } from '../../sync/SyncLink';
+import { takeSignIn } from '../../sync/syncRound';
+import { isUnreachable } from '../../sync/SyncWorker';
 import { httpTransport } from '../../sync/transport';
 import { dbChanged, dbClosed, shopSwitched } from '../events';
+import { selectAuthor, selectShop } from '../selectors/session';
 import { profileChanged } from '../slices/profileSlice';
 import { phaseChanged } from '../slices/sessionSlice';
 import { workerReported } from '../slices/syncSlice';
 import type { AppThunk, OpenShop } from '../types';
 
-const INSTALLATION_KEY = 'installation';
+export const INSTALLATION_KEY = 'installation';
 
 export const storageFailed = (error: Error) => phaseChanged({ phase: 'failed', message: error.message });
 
@@ -38,27 +40,31 @@ const openShop =
     dispatch(backend.util.resetApiState());
 
     const db = await ShopDb.open(devices.openStorage(`baytill-shop-${shopId}`), event => dispatch(dbChanged(event)));
-    const link = {
+    const link: SyncLink = {
       db,
       tokens,
       clock: devices.clock,
       transport: httpTransport(http),
-      userId: () => getState().profile.account?.id,
+      newId: () => newId(devices),
+      // A round that is still in flight must not carry this shop's queue under another shop's token.
+      session: () =>
+        getState().profile.account?.shopId === shopId
+          ? { user: selectAuthor(getState()), shop: selectShop(getState()) }
+          : undefined,
+      onActionFailed: ({ kind }) =>
+        devices.crashes.report(Object.assign(new Error(kind), { name: 'ActionFailed' }), 'sync'),
     };
-    const worker = new SyncWorker({
-      round: () => syncRound(link),
+    const sync = createSync(link, devices.network, {
       onStatus: status => dispatch(workerReported(status)),
-      onFailure: error => isUnauthorised(error) && dispatch(endSession(error.message)),
-    });
-    const stopListening = devices.network.onChange(() => worker.wake());
-    runtime.shop = {
-      db,
-      worker,
-      stop() {
-        stopListening();
-        worker.stop();
+      onFailure(error) {
+        if (isUnauthorised(error)) {
+          dispatch(endSession(error.message));
+        } else if (!isUnreachable(error)) {
+          devices.crashes.report(error, 'sync');
+        }
       },
-    };
+    });
+    runtime.shop = { db, ...sync };
     return runtime.shop;
   };
 
@@ -76,7 +82,7 @@ export const resumeSession =
       const { account } = getState().profile;
       const shop = account && tokens.get(account.id) ? await dispatch(openShop(account.shopId)) : undefined;
       dispatch(phaseChanged({ phase: shop ? 'open' : 'signed_out' }));
-      shop?.worker.wake();
+      shop?.start();
     } catch (error) {
       dispatch(storageFailed(error as Error));
     }
@@ -91,13 +97,10 @@ export const signIn =
     const reply = await dispatch(
       signInService.endpoints.verify.initiate({ ...proof, device }, { track: false }),
     ).unwrap();
-    const clockOffset = Date.parse(reply.serverTime) - devices.clock.now();
+    const repliedAt = devices.clock.now();
 
-    const { db, worker } = await dispatch(openShop(reply.shop.id));
-    const known = await db.read.record('Shop', reply.shop.id);
-    await db.takePulled(known ? [] : [{ entity: 'Shop', record: reply.shop }], { clockOffset });
-    // What was refused for one person's role may be allowed for this one's.
-    await retryFailed(db);
+    const shop = await dispatch(openShop(reply.shop.id));
+    await takeSignIn(shop.db, reply, repliedAt);
     if (getState().profile.account?.shopId !== reply.shop.id) {
       dispatch(shopSwitched());
     }
@@ -105,7 +108,7 @@ export const signIn =
     await flush();
     await tokens.set(reply.user.id, reply.token);
     dispatch(phaseChanged({ phase: 'open' }));
-    worker.wake();
+    shop.start();
   };
 
 export const signOut =

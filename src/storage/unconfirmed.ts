@@ -1,0 +1,70 @@
+import { type AnyRecord, type Change, changeKey, recordKey, supersedes } from '@baytill/domain';
+import type { KeyValueStore } from '../devices/KeyValueStore';
+import { removePrefixed, writeTexts } from './inBatches';
+import { UNCONFIRMED_TABLE } from './keys';
+import type { QueuedAction } from './queue';
+import { createReader, readRecords, refOfKey } from './Reader';
+import { TableDraft } from './TableDraft';
+import { readTables } from './tables';
+import { listRecords } from './wholeShop';
+
+// A server on a new epoch may have lost anything. The device lists all that it holds and
+// strikes off each record that the server turns out to have. What is left must be sent again.
+
+const rowOf = (key: string) => ({ table: UNCONFIRMED_TABLE, key });
+
+/** Starts the list afresh, and returns its length. Staff are the server's alone, and the queue sends its own. */
+export async function listUnconfirmed(store: KeyValueStore, queue: readonly QueuedAction[]): Promise<number> {
+  await removePrefixed(store, UNCONFIRMED_TABLE);
+  const ops = queue.flatMap(action => action.ops);
+  const stored = await readRecords(
+    store,
+    ops.map(op => ({ entity: op.entity, id: op.entityId })),
+  );
+  const queued = new Set(
+    ops
+      .filter((op, index) => op.payload.updatedAt === stored[index]?.updatedAt)
+      .map(op => recordKey(op.entity, op.entityId)),
+  );
+  const rows = (await listRecords(store))
+    .filter(ref => ref.entity !== 'User')
+    .map(ref => rowOf(recordKey(ref.entity, ref.id)))
+    .filter(row => !queued.has(row.key));
+  const draft = new TableDraft(store);
+  await draft.load(rows);
+  rows.forEach(row => draft.set(row, 1));
+  await writeTexts(store, draft.finish());
+  return rows.length;
+}
+
+export async function readUnconfirmed(store: KeyValueStore): Promise<Change[]> {
+  const [rows = {}] = await readTables(store, [UNCONFIRMED_TABLE]);
+  return createReader(store).records(Object.keys(rows).map(refOfKey));
+}
+
+/** Edits to the list, for the records given, to be stored with whatever caused them. */
+export async function draftUnconfirmed(store: KeyValueStore, changes: readonly Change[], length = 0) {
+  const draft = new TableDraft(store);
+  await draft.load(length > 0 ? changes.map(change => rowOf(changeKey(change))) : []);
+  const isListed = (change: Change) => length > 0 && draft.get(rowOf(changeKey(change))) !== undefined;
+
+  function strikeOff(change: Change): void {
+    if (isListed(change)) {
+      draft.set(rowOf(changeKey(change)), undefined);
+      length -= 1;
+    }
+  }
+
+  return {
+    strikeOff,
+    /** False when the server's copy is from before the stored one, which then stays on the list. */
+    confirms(pulled: Change, stored: AnyRecord | undefined): boolean {
+      if (isListed(pulled) && supersedes({ entity: pulled.entity, record: stored } as Change, pulled)) {
+        return false;
+      }
+      strikeOff(pulled);
+      return true;
+    },
+    finish: () => ({ writes: draft.finish(), unconfirmed: length }),
+  };
+}
