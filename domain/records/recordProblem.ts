@@ -38,7 +38,9 @@ function jsonProblem(value: unknown, depth: number): string | null {
 }
 
 const sizeProblem = (payload: unknown) =>
-  JSON.stringify(payload ?? null).length > LIMITS.recordBytes ? `A record is limited to ${LIMITS.recordBytes / 1000} KB` : null;
+  JSON.stringify(payload ?? null).length > LIMITS.recordBytes
+    ? `A record is limited to ${LIMITS.recordBytes / 1000} KB`
+    : null;
 
 function schemaProblem(entity: Entity, payload: unknown): string | null {
   const issue = SCHEMAS[entity].safeParse(payload).error?.issues[0];

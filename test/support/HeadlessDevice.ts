@@ -43,7 +43,10 @@ export class HeadlessDevice {
       await this.restart();
     }
     await takeSignIn(this.db, reply, this.phone.clock.now());
-    this.state = rootReducer(this.state, profileChanged({ account: reply.user, device: { ...reply.device, name: 'Test phone' } }));
+    this.state = rootReducer(
+      this.state,
+      profileChanged({ account: reply.user, device: { ...reply.device, name: 'Test phone' } }),
+    );
     await this.tokens.set(reply.user.id, reply.token);
     return this;
   }
@@ -59,7 +62,16 @@ export class HeadlessDevice {
     const session = () => ({ user: selectAuthor(this.state), shop: selectShop(this.state) });
     const failures: unknown[] = [];
     const worker = new SyncWorker({
-      round: () => syncRound({ db, transport, tokens, session, clock: phone.clock, newId: () => newId(phone), onActionFailed() {} }),
+      round: () =>
+        syncRound({
+          db,
+          transport,
+          tokens,
+          session,
+          clock: phone.clock,
+          newId: () => newId(phone),
+          onActionFailed() {},
+        }),
       onStatus() {},
       onFailure: error => failures.push(error),
     });

@@ -12,6 +12,7 @@ import {
   type PullRequest,
   readOps,
   recordKey,
+  type Records,
   recordsOf,
   type Shop,
   type SignInReply,
@@ -60,7 +61,7 @@ export class MemoryServer implements SyncTransport {
 
   changes = (): Change[] => [...this.rows.values()].map(row => row.held);
   all = <E extends Entity>(entity: E) => recordsOf(this.changes(), entity);
-  get = <E extends Entity>(entity: E, id: string) => this.rows.get(recordKey(entity, id))?.held.record as Change<E>['record'];
+  get = <E extends Entity>(entity: E, id: string) => this.rows.get(recordKey(entity, id))?.held.record as Records[E];
 
   /** Stores records without judging them. */
   store(changes: readonly (Change | Held)[]): void {
@@ -78,17 +79,18 @@ export class MemoryServer implements SyncTransport {
 
   signIn(userId: string, prefix: string): SignInReply {
     const token = this.newId();
-    const { id, name, role } = this.get('User', userId) as User;
+    const { id, name, role } = this.get('User', userId);
     this.sessions.set(token, id);
     return {
       token,
       user: { id, name, role, shopId: this.shop.id, authSubject: id, email: `${id}@example.com` },
-      shop: overTheWire(this.get('Shop', this.shop.id) as Shop),
+      shop: overTheWire(this.get('Shop', this.shop.id)),
       device: { prefix },
       serverTime: new Date(this.now()).toISOString(),
     };
   }
 
+  userOf = (token: string) => this.get('User', this.sessions.get(token));
   endSession = (token: string | undefined) => this.sessions.delete(token ?? '');
 
   /** Returns the way to restore this backup, with a new epoch and no sessions. */
@@ -110,7 +112,10 @@ export class MemoryServer implements SyncTransport {
       const { results, writes, newlyAccepted } = await judgePush(
         groups,
         { shopId: this.shop.id, userId: id, role },
-        { find: async wanted => this.find(wanted), acceptedAmong: async ids => ids.filter(op => this.accepted.has(op)) },
+        {
+          find: async wanted => this.find(wanted),
+          acceptedAmong: async ids => ids.filter(op => this.accepted.has(op)),
+        },
         this.now(),
       );
       this.store(writes);
@@ -140,11 +145,11 @@ export class MemoryServer implements SyncTransport {
 
   private async handle<Reply>(call: Call, answer: (user: User) => Promise<Reply>): Promise<Reply> {
     await this.before(call);
-    const userId = this.sessions.get(call.token);
-    if (!userId) {
+    const user = this.userOf(call.token);
+    if (!user) {
       throw new RequestError('Your session has ended. Sign in again.', 401);
     }
-    const reply = await answer(this.get('User', userId) as User);
+    const reply = await answer(user);
     await this.after(call);
     return reply;
   }
