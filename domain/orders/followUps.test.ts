@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { jobIn, sampleHilux, sampleInvoice, sampleJob } from '../../test/support/sampleJobs';
+import { sampleVehicle } from '../../test/support/deskSamples';
+import { jobIn, sampleInvoice, sampleJob } from '../../test/support/sampleJobs';
 import { sampleLine, sampleScript, sampleShift } from '../../test/support/samples';
 import { type AppliedDiscount, type BillLine, type Item, recordsOf } from '../records';
 import { refundSale } from '../refunds';
@@ -26,13 +27,16 @@ function invoiced(lines: BillLine[], discount?: AppliedDiscount, taxInclusive = 
   const script = sampleScript({ taxInclusive });
   script.now = '2027-01-31T10:00:00.000Z';
   const shift = sampleShift(script);
-  const job = sampleJob(script, { vehicle: sampleHilux(script), odometer: 80_000, lines });
+  const job = sampleJob(script, { vehicle: sampleVehicle(script), odometer: 80_000, lines });
   script.run(() => editOrder(job.order, { discount }));
   const { sale, payments } = sampleInvoice(script, shift, job.order.id);
   const standing = { sale, payments, refunds: [], stillOwed: 0 };
   function refund(qtyOf: (line: BillLine) => number) {
     const quantities = Object.fromEntries(sale.lines.map(line => [line.id, qtyOf(line)]));
-    return recordsOf(refundSale(script.ctx, standing, { quantities, reason: '', tender: 'card', shift }), 'Refund');
+    return recordsOf(
+      refundSale(script.ctx, standing, { quantities, reason: 'Billed wrongly', tender: 'card', shift }),
+      'Refund',
+    );
   }
   return { shop: script.shop, job, sale, refund };
 }
@@ -65,7 +69,7 @@ describe('warranties', () => {
 
 test('declined work is offered once, until an order that stands takes it up', () => {
   const script = sampleScript();
-  const vehicle = sampleHilux(script);
+  const vehicle = sampleVehicle(script);
   const [first, second, third] = [1, 2, 3].map(() => sampleJob(script, { vehicle }));
   function offered() {
     const jobs = [first, second, third].map(({ order }) => jobIn(script, order.id));

@@ -1,4 +1,5 @@
-import { jobIn, sampleHilux, sampleInvoice, sampleJob } from '../../test/support/sampleJobs';
+import { sampleVehicle } from '../../test/support/deskSamples';
+import { jobIn, sampleInvoice, sampleJob } from '../../test/support/sampleJobs';
 import { sampleLine, sampleScript, sampleShift } from '../../test/support/samples';
 import { LIMITS } from '../limits';
 import { recordsOf } from '../records';
@@ -24,7 +25,7 @@ import {
 
 function start(lines = [sampleLine(10_000, { name: 'Pads' })]) {
   const script = sampleScript();
-  const vehicle = sampleHilux(script, { odometer: 84_210 });
+  const vehicle = sampleVehicle(script, { odometer: 84_210 });
   const job = sampleJob(script, { vehicle, odometer: 84_210, lines });
   return { script, vehicle, job, now: () => jobIn(script, job.order.id) };
 }

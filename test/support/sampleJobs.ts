@@ -14,13 +14,6 @@ import {
 } from '@baytill/domain';
 import type { ShopScript } from '../../dev/seed/ShopScript';
 
-/** Elm Farm's pickup, AB12 CD. */
-export function sampleHilux(script: ShopScript, more: Partial<Vehicle> = {}): Vehicle {
-  const customerId = more.customerId ?? script.add('Customer', { name: 'Elm Farm', phone: '555 0142' }).id;
-  const details = { plate: 'AB12 CD', plateNorm: 'AB12CD', year: 2019, make: 'Toyota', model: 'Hilux' };
-  return script.add('Vehicle', { customerId, ...details, ...more });
-}
-
 /** An order as the script has left it so far. */
 export function jobIn(script: ShopScript, orderId: string): Job {
   const latest: Change[] = [...new Map(script.changes.map(change => [change.record.id, change])).values()];

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { GUTTER, radius, TARGET } from '../../constants/metrics';
+import { radius, TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 
 export const styles = StyleSheet.create({
-  paneBar: { minHeight: TARGET + 8, paddingTop: 8, paddingLeft: GUTTER, paddingRight: 8 },
   steps: { flexDirection: 'row', gap: 5 },
   step: { flex: 1, gap: 6 },
   longStep: { flex: 1.25 },

@@ -1,11 +1,12 @@
 import { addOrderLines } from '@baytill/domain';
 import type { ShopScript } from '../../../dev/seed/ShopScript';
-import { sampleHilux, sampleInvoice, sampleJob } from '../../support/sampleJobs';
+import { sampleVehicle } from '../../support/deskSamples';
+import { sampleInvoice, sampleJob } from '../../support/sampleJobs';
 import { sampleLine, sampleShift } from '../../support/samples';
 import type { ScreenCases } from '../ScreenCase';
 
 function returningCar(script: ShopScript) {
-  const vehicle = sampleHilux(script, { odometer: 0 });
+  const vehicle = sampleVehicle(script, { odometer: 0 });
   const job = sampleJob(script, { vehicle, lines: [sampleLine(6450, { warranty: { months: 12 } })] });
   script.run(ctx => addOrderLines(ctx, job, [sampleLine(9000, { name: 'Rear shocks' })], 'declined'));
   sampleInvoice(script, sampleShift(script), job.order.id);
