@@ -1,5 +1,6 @@
 export * from './adjust';
 export * from './collect';
 export * from './correct';
+export * from './duesList';
 export * from './effect';
 export * from './settlement';

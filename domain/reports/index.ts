@@ -1,3 +1,4 @@
+export * from './chart';
 export * from './periods';
 export * from './report';
 export * from './takings';

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { recordFields } from '../records';
 import { addDays, addMonths, daysBetween, formatDay, type TimeStyle } from '../time';
 
 /** Shop days, both included. */
@@ -27,3 +29,25 @@ export const formatDayRange = ({ from, to }: DayRange, style: TimeStyle) =>
   from === to
     ? formatDay(to, style)
     : `${formatDay(from, style, from.slice(0, 4) !== to.slice(0, 4))} – ${formatDay(to, style)}`;
+
+const isWholeMonths = ({ from, to }: DayRange) => from === monthStart(from) && addDays(to, 1).endsWith('-01');
+
+/** The period of the same length just before (-1) or after (1). Whole months step to whole months. */
+export function stepRange(range: DayRange, direction: 1 | -1): DayRange {
+  const days = daysBetween(range.from, range.to) + 1;
+  if (isWholeMonths(range)) {
+    const months = direction * Math.round(days / 30.44);
+    return { from: addMonths(range.from, months), to: addDays(addMonths(addDays(range.to, 1), months), -1) };
+  }
+  return { from: addDays(range.from, direction * days), to: addDays(range.to, direction * days) };
+}
+
+const LONGEST_YEARS = 20;
+
+export const dayRangeForm = z
+  .object({ from: recordFields.day, to: recordFields.day })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Choose a last day that is not before the first.' })
+  .refine(({ from, to }) => to < addMonths(from, 12 * LONGEST_YEARS), {
+    path: ['to'],
+    error: `A report covers at most ${LONGEST_YEARS} years.`,
+  });

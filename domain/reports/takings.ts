@@ -24,6 +24,8 @@ export const withoutZeros = (figures: Figure[]) => figures.filter(({ amount }) =
 
 /** The figures that a report and a shift's summary share. */
 export interface Takings {
+  /** Whether there was any sale or refund. */
+  traded: boolean;
   saleCount: number;
   refundCount: number;
   duplicateCount: number;
@@ -47,6 +49,7 @@ export interface Takings {
 export function takingsOf(tallies: FixedTallies): Takings {
   const { sales, refunds, sold: { net = 0, tax = 0 } = {}, doubled, tenders, adjustments } = tallies;
   return {
+    traded: Boolean(sales?.count || refunds?.count),
     saleCount: sales?.count ?? 0,
     refundCount: refunds?.count ?? 0,
     duplicateCount: doubled?.count ?? 0,

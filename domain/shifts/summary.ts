@@ -52,5 +52,5 @@ export const takingsSections = ({ takings }: ShiftSummary, withSales: boolean): 
   [
     { title: 'By tender', rows: takings.byTender.length > 0 ? withTotal(takings.byTender, 'All tenders') : [] },
     { title: 'Apart from sales', rows: takings.apart },
-    { title: 'Sales', rows: withSales && takings.saleCount + takings.refundCount > 0 ? salesWorking(takings) : [] },
+    { title: 'Sales', rows: withSales && takings.traded ? salesWorking(takings) : [] },
   ].filter(({ rows }) => rows.length > 0);

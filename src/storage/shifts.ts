@@ -17,7 +17,7 @@ export async function readShift(read: Reader, shiftId: string) {
 
 export type ShiftDetails = Awaited<ReturnType<typeof readShift>>;
 
-interface ShiftQuery {
+export interface ShiftQuery {
   most: number;
   /** The days on which they opened. */
   range?: DayRange;

@@ -1,8 +1,9 @@
 import { closeShift, closeShiftForm, withTotal } from '@baytill/domain';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormDialog, Loadable, Money, TextField, toast, Txt, useZodForm } from '..';
-import { useCommit, useShop } from '../../redux/hooks';
+import { FormDialog, Loadable, Money, Notice, TextField, toast, Txt, useZodForm } from '..';
+import { useAppSelector, useCommit, useShop } from '../../redux/hooks';
+import { selectPartPayments } from '../../redux/selectors/checkout';
 import { layout } from '../../styles/layout';
 import { DifferencePill } from './DifferencePill';
 import { FigureCard } from './FigureCard';
@@ -19,6 +20,7 @@ export function CloseShiftDialog({ shiftId, onClose, onCounted }: CloseShiftProp
   const commit = useCommit();
   const shop = useShop();
   const details = useShiftDetails(shiftId);
+  const partPaid = useAppSelector(state => selectPartPayments(state).length > 0);
   const schema = closeShiftForm(shop);
   const form = useZodForm(schema, { counted: '' });
   const typed = schema.safeParse(useWatch({ control: form.control })).data;
@@ -33,6 +35,9 @@ export function CloseShiftDialog({ shiftId, onClose, onCounted }: CloseShiftProp
 
   return (
     <FormDialog title="Close Shift" saveLabel="Close Shift" form={form} onSave={save} onClose={onClose}>
+      {partPaid && (
+        <Notice message="A payment on this device is only part taken. Its cash is not in these figures until you finish it." />
+      )}
       <TextField
         form={form}
         name="counted"

@@ -1,0 +1,55 @@
+import { formatDay } from '@baytill/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip, DateDialog, EmptyState, ListScreen, Loadable } from '../../components';
+import { AgedDues } from '../../components/reports/AgedDues';
+import { LastSyncNote } from '../../components/reports/LastSyncNote';
+import { useShop } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
+import { DebtorRow } from './components/DebtorRow';
+import { useDuesList } from './hooks/useDuesList';
+
+export function DuesScreen() {
+  const shop = useShop();
+  const [query, setQuery] = useState('');
+  const [picking, setPicking] = useState(false);
+  const { stored, rows, asAt, chooseDay } = useDuesList(query);
+  return (
+    <>
+      <ListScreen
+        title="Dues"
+        search={{ value: query, onChange: setQuery, placeholder: 'Name or phone' }}
+        header={
+          <>
+            <View style={layout.row}>
+              <Chip label="Today" selected={!asAt} onPress={() => chooseDay()} />
+              <Chip
+                label={asAt ? `As at ${formatDay(asAt, shop)}` : 'As at a date'}
+                selected={Boolean(asAt)}
+                onPress={() => setPicking(true)}
+              />
+            </View>
+            <LastSyncNote />
+            {stored.data && !query ? <AgedDues list={stored.data} /> : null}
+          </>
+        }
+        entries={rows}
+        renderRow={row => <DebtorRow row={row} />}
+        empty={
+          <Loadable from={stored}>
+            {() => (
+              <EmptyState
+                icon="checkmark-done-outline"
+                title="All square"
+                message="Sales on account and unpaid invoices are listed here until they are paid."
+              />
+            )}
+          </Loadable>
+        }
+      />
+      {picking && (
+        <DateDialog title="Dues as at" mode="date" value={asAt} onPick={chooseDay} onClose={() => setPicking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { chartOf, type DayRange, formatNumber, type Report } from '@baytill/domain';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Card, Divider, EmptyState, Money, Txt } from '../../../components';
+import { useMoney, useShop } from '../../../redux/hooks';
+import { styles } from '../styles';
+import { BarChart } from './BarChart';
+
+export function Overview({ report, range }: { report: Report; range: DayRange }) {
+  const shop = useShop();
+  const money = useMoney();
+  const chart = useMemo(() => chartOf(report, range, shop), [report, range, shop]);
+  if (!report.traded) {
+    return (
+      <Card>
+        <EmptyState
+          icon="bar-chart-outline"
+          title={range.from === range.to ? 'No sales on this day' : 'No sales on these days'}
+          message="Counter sales and invoices show here as they are made. Choose another period to look back."
+        />
+      </Card>
+    );
+  }
+  const stats = {
+    Sales: formatNumber(report.saleCount, shop.locale),
+    'Average sale': money(report.averageSale),
+    'Refunds made': formatNumber(report.refundCount, shop.locale),
+  };
+  return (
+    <Card>
+      <View accessible>
+        <Txt size={14} tone="muted">
+          Net sales
+        </Txt>
+        <Money size={money(report.net).length > 11 ? 28 : 40} align="left" amount={report.net} />
+      </View>
+      <BarChart title={`By ${chart.by}`} bars={chart.bars} />
+      <Divider />
+      <View style={styles.stats}>
+        {Object.entries(stats).map(([label, value]) => (
+          <View key={label} accessible style={styles.stat}>
+            <Txt size={12} tone="muted">
+              {label}
+            </Txt>
+            <Txt size={18} weight="bold" figures>
+              {value}
+            </Txt>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
