@@ -33,3 +33,6 @@ export function deleteCustomer(style: MoneyStyle, customer: Customer, ties: Cust
     ...vehicles.flatMap(vehicle => deleteVehicle(vehicle, inWorkshop.has(vehicle.id))),
   ];
 }
+
+export const restoreCustomer = (customer: Customer | undefined): Change[] =>
+  customer?.deleted ? [{ entity: 'Customer', record: { ...customer, deleted: false } }] : [];

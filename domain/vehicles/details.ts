@@ -32,17 +32,23 @@ const typedYear = z
   .regex(/^(18[89]|19\d|20\d)\d$/, YEAR_MESSAGE)
   .transform(Number);
 
-export const vehicleForm = (locale: string) =>
-  z.object({
-    plate: typedPlate,
-    customerId: z.string().min(1, 'Choose the owner.'),
-    make: typed.label,
-    model: typed.label,
-    year: typed.orBlank(typedYear),
-    vin: typed.orBlank(typedVin),
-    colour: typed.label,
-    odometer: typedOdometer(locale),
-  });
+/** A plate that is taken leads to its vehicle, so it needs no owner. */
+export const vehicleForm = (locale: string, isTaken: (plate: string) => boolean) =>
+  z
+    .object({
+      plate: typedPlate,
+      customerId: z.string(),
+      make: typed.label,
+      model: typed.label,
+      year: typed.orBlank(typedYear),
+      vin: typed.orBlank(typedVin),
+      colour: typed.label,
+      odometer: typedOdometer(locale),
+    })
+    .refine(({ plate, customerId }) => customerId || isTaken(plate), {
+      path: ['customerId'],
+      error: 'Choose the owner.',
+    });
 
 export type VehicleDetails = Pick<Vehicle, 'plate' | 'customerId'> & Partial<z.output<ReturnType<typeof vehicleForm>>>;
 

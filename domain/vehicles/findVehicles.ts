@@ -48,6 +48,9 @@ export function arrangeFleet(byId: Record<string, Vehicle>): Fleet {
 
 const byPlateText = createSearch<Vehicle>(({ plate }) => [plate]);
 
+/** A first letter finds thousands of customers, whose vehicles nobody would scroll to. */
+const MOST_OWNERS = 300;
+
 /** The very plate first, then plates that contain the query, then the vehicles of the customers that it found. */
 export function findVehicles(fleet: Fleet, query: string, owners: readonly Customer[]): readonly Vehicle[] {
   const plateNorm = normalisePlate(query);
@@ -55,8 +58,11 @@ export function findVehicles(fleet: Fleet, query: string, owners: readonly Custo
     return fleet.listed;
   }
   const exact = fleet.byPlate.get(plateNorm);
-  const found = new Set(exact && [exact]);
-  byPlateText(fleet.listed, query).forEach(vehicle => found.add(vehicle));
-  owners.forEach(({ id }) => fleet.byOwner.get(id)?.forEach(vehicle => found.add(vehicle)));
-  return [...found];
+  const containing = byPlateText(fleet.listed, query).filter(vehicle => vehicle !== exact);
+  const owned = owners.slice(0, MOST_OWNERS).flatMap(({ id }) => fleet.byOwner.get(id) ?? []);
+  const counted = new Set([exact, ...byPlateText(owned, query)]);
+  return (exact ? [exact] : []).concat(
+    containing,
+    owned.filter(vehicle => !counted.has(vehicle)),
+  );
 }

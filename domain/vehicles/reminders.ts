@@ -1,20 +1,15 @@
 import type { CommandContext } from '../command';
 import type { Change, Customer, Shop, Vehicle } from '../records';
-import { daysBetween } from '../time';
-import { describeNextService, serviceStanding } from './service';
+import { compareText } from '../search';
+import { describeNextService, serviceStandingOn } from './service';
 
-/** Those coming due, soonest first, then the overdue, with the longest lapsed last. One in the workshop needs no reminder. */
-export function dueForService(vehicles: readonly Vehicle[], inWorkshop: ReadonlySet<string>, today: string): Vehicle[] {
-  const daysAway = ({ nextService }: Vehicle) => Math.abs(daysBetween(today, nextService?.day ?? today));
-  return vehicles
-    .flatMap(vehicle => {
-      const standing = serviceStanding(vehicle, today);
-      return standing && standing !== 'later' && !inWorkshop.has(vehicle.id)
-        ? { vehicle, overdue: Number(standing === 'overdue'), days: daysAway(vehicle) }
-        : [];
-    })
-    .sort((a, b) => a.overdue - b.overdue || a.days - b.days)
-    .map(({ vehicle }) => vehicle);
+/** Those coming due, soonest first, then the overdue, with the longest lapsed last. */
+export function dueForService(vehicles: readonly Vehicle[], today: string): Vehicle[] {
+  const standingOf = serviceStandingOn(today);
+  const dayOf = ({ nextService }: Vehicle) => nextService?.day ?? today;
+  const earliestFirst = (standing: 'due' | 'overdue') =>
+    vehicles.filter(vehicle => standingOf(vehicle) === standing).sort((a, b) => compareText(dayOf(a), dayOf(b)));
+  return earliestFirst('due').concat(earliestFirst('overdue').reverse());
 }
 
 export function reminderText(shop: Shop, customer: Customer, vehicle: Vehicle): string {

@@ -1,26 +1,31 @@
 import { z } from 'zod';
 import type { Change, Vehicle } from '../records';
-import { daysBetween, formatDay } from '../time';
+import { addDays, formatDay } from '../time';
 import { type DistanceStyle, formatOdometer } from './describe';
 import { typedOdometer } from './details';
 
 /** How far ahead a service counts as due: time enough to book it. */
 const NOTICE = { days: 30, distance: 1000 };
 
-export type ServiceStanding = 'overdue' | 'due' | 'later';
+type ServiceStanding = 'overdue' | 'due' | 'later';
 
-/** Where the next service stands, by its date or its odometer, whichever comes first. Null if none is set. */
-export function serviceStanding({ nextService, odometer }: Vehicle, today: string): ServiceStanding | null {
-  if (!nextService?.day && !nextService?.odometer) {
-    return null;
-  }
-  const days = nextService.day ? daysBetween(today, nextService.day) : Infinity;
-  const distance = nextService.odometer && odometer ? nextService.odometer - odometer : Infinity;
-  if (days < 0 || distance < 0) {
-    return 'overdue';
-  }
-  return days <= NOTICE.days || distance <= NOTICE.distance ? 'due' : 'later';
+/** Judges the next service of any number of vehicles, by date or odometer, whichever comes first. Null if none is set. */
+export function serviceStandingOn(today: string): (vehicle: Vehicle) => ServiceStanding | null {
+  const horizon = addDays(today, NOTICE.days);
+  return ({ nextService, odometer }) => {
+    const { day, odometer: dueAt } = nextService ?? {};
+    if (!day && !dueAt) {
+      return null;
+    }
+    const distance = dueAt && odometer ? dueAt - odometer : Infinity;
+    if ((day && day < today) || distance < 0) {
+      return 'overdue';
+    }
+    return (day && day <= horizon) || distance <= NOTICE.distance ? 'due' : 'later';
+  };
 }
+
+export const serviceStanding = (vehicle: Vehicle, today: string) => serviceStandingOn(today)(vehicle);
 
 /** "8 Jan 2027 or 94,000 km". */
 export const describeNextService = ({ nextService }: Pick<Vehicle, 'nextService'>, style: DistanceStyle) =>

@@ -1,7 +1,7 @@
 import { compareText, foldText } from '@baytill/domain';
 import { getMakes, getModels } from '@meterapp/vehicle-db';
 
-const SHORT_WORDS = /^(KIA|RAM|GEO|NEW|VAN|CAR|CAB|BUS|UTE|AND|THE|INC|LTD|OF|DE)$/;
+const SHORT_WORDS = /^(KIA|RAM|GEO|NEW|VAN|CAR|CAB|BUS|UTE|AND|THE|INC|LTD|CO|OF|DE)$/;
 
 /** Short runs of capitals, and those with no vowel, are initials: BMW, RAV4, CRRC. */
 const isWord = (letters: string) => SHORT_WORDS.test(letters) || (letters.length > 3 && /[AEIOUY]/.test(letters));

@@ -1,4 +1,4 @@
-import { addDays } from '@baytill/domain';
+import { addDays, collectDues } from '@baytill/domain';
 import { sampleCustomer, sampleDebt, sampleVehicle, sampleVisit } from '../support/deskSamples';
 import { sampleShift } from '../support/samples';
 import { expect, test } from './support/fixtures';
@@ -81,7 +81,6 @@ test('acceptance 5: cash against dues clears them, and frees the customer for de
   });
   const till = await device(garage.staff.advisor);
   await till.tap('Customers');
-  await till.look('customers');
   await till.tap(/^Elm Farm.*Owes \$40\.00/);
   await till.seesRow('Dues', '$40.00');
   await till.look('customer-detail');
@@ -138,7 +137,10 @@ test('the desk groups orders, filters them by technician, and opens them beside 
   await till.look('desk-search');
 });
 
-test('a vehicle keeps its whole history through a merge and a change of owner', async ({ device, garage }) => {
+test('a vehicle keeps its whole history through a merge, a change of owner and a mistaken deletion', async ({
+  device,
+  garage,
+}) => {
   await garage.seed(script => {
     const shift = sampleShift(script);
     const vehicle = sampleVehicle(script, { odometer: 84_210, colour: 'Silver', vin: 'AHTFR22G906000001' });
@@ -168,8 +170,19 @@ test('a vehicle keeps its whole history through a merge and a change of owner', 
   await till.tap('Priya Nair');
   await till.seesRow('Dues', '$0.00');
   await till.sees('No work orders yet.');
+
+  await lookUp(till, 'ab12cd');
+  await till.tap('More');
+  await till.tap('Delete vehicle');
+  await till.tap('Delete');
+  await till.sees('Nothing found');
   await lookUp(till, 'elm');
   await till.seesRow('Dues', '$40.00');
+  await till.tap(/Oil service/);
+  await till.tap(/^AB12 CD/);
+  await till.tap('Restore');
+  await expect(till.button('Check In')).toBeVisible();
+  await expect(till.button(/Invoiced$/)).toHaveCount(2);
 });
 
 test('makes and models that were fetched once are offered offline', async ({ device, garage }) => {
@@ -230,4 +243,29 @@ test('a vehicle that is due for service gets a ready message', async ({ device, 
   await till.look('service-due');
   await till.tap('Not contacted · 1');
   await expect(till.button(/^(Call|E-mail) /)).toHaveAccessibleName('E-mail City Couriers');
+});
+
+test('a cashier finds a customer and sees their account, but no desk actions', async ({ device, garage }) => {
+  await garage.seed(script => {
+    const shift = sampleShift(script);
+    const { id: customerId } = sampleCustomer(script, {
+      name: 'Северная транспортная компания «Большая Медведица»',
+      email: 'accounts.payable.department@severnaya-transportnaya-kompaniya.example',
+    });
+    const vehicle = sampleVehicle(script, { customerId });
+    sampleDebt(script, shift, vehicle, 123_456_789);
+    const { order } = sampleVisit(script, vehicle, 9000);
+    script.run(ctx => collectDues(ctx, { customerId, shift, order, tenders: [{ tender: 'card', amount: 5000 }] }));
+  });
+  const till = await device(garage.staff.cashier);
+  await till.tab('Settings');
+  await till.tap(/^Customers/);
+  await till.fill({ 'Name or phone': 'МЕДВЕД' });
+  await till.look('customers-long');
+  await till.tap(/^Северная/);
+  await till.seesRow('Dues', '$1,234,567.89');
+  await till.seesRow('Deposit held', '$50.00');
+  await expect(till.button(/^Sale K7Q-1/)).toBeVisible();
+  await expect(till.button(/^(Take Payment|Add vehicle|More)$|Hilux|Invoiced$/)).toHaveCount(0);
+  await till.look('customer-cashier');
 });

@@ -25,5 +25,5 @@ export function Facts({ facts }: { facts: Record<string, string | null | undefin
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: 12 },
   label: { flex: 3 },
-  value: { flex: 7 },
+  value: { flex: 7, minWidth: 0 },
 });

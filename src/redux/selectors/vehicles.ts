@@ -32,9 +32,13 @@ export const selectInWorkshop = createSelector(
     new Set(orders.flatMap(order => survivingVehicle(byId, order.vehicleId)?.id ?? [])),
 );
 
-export const selectDueForService = createSelector(
+const selectAllDue = createSelector(
   (state: RootState) => selectFleet(state).listed,
-  selectInWorkshop,
   (_: RootState, today: string) => today,
   dueForService,
+);
+
+/** One that is in the workshop needs no reminder. */
+export const selectDueForService = createSelector(selectAllDue, selectInWorkshop, (due, inWorkshop) =>
+  due.filter(({ id }) => !inWorkshop.has(id)),
 );

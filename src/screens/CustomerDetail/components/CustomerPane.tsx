@@ -1,11 +1,13 @@
-import { formatOdometer } from '@baytill/domain';
+import { formatOdometer, restoreCustomer } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Body, Button, Loadable, Notice, Row, SectionTitle, Skeleton } from '../../../components';
+import { Body, Button, Loadable, Row, SectionTitle, Skeleton } from '../../../components';
 import { FirstFew } from '../../../components/list/FirstFew';
 import { ReceiptListRow } from '../../../components/receipts/ReceiptListRow';
+import { DeletedNotice } from '../../../components/states/DeletedNotice';
 import { OrderHistory } from '../../../components/vehicles/OrderHistory';
 import { vehicleRow } from '../../../components/vehicles/vehicleRow';
 import { useCan, useShop } from '../../../redux/hooks';
+import { selectById } from '../../../redux/selectors/records';
 import { layout } from '../../../styles/layout';
 import { useCustomerDetail } from '../hooks/useCustomerDetail';
 import { ContactCard } from './ContactCard';
@@ -31,7 +33,12 @@ export function CustomerPane({ customerId }: { customerId: string }) {
         atDesk && owes && <Button label="Take Payment" icon="cash-outline" onPress={takePayment} style={layout.fill} />
       }
     >
-      {customer.deleted && <Notice mood="neutral" icon="trash-outline" message="This customer has been deleted." />}
+      {customer.deleted && (
+        <DeletedNotice
+          what="customer"
+          restore={(_, { state }) => restoreCustomer(selectById(state, 'Customer', customerId))}
+        />
+      )}
       <ContactCard customer={customer} />
       <DuesCard customerId={customerId} dues={dues} />
       {atDesk && !customer.deleted && (
@@ -64,8 +71,12 @@ export function CustomerPane({ customerId }: { customerId: string }) {
       )}
       <SectionTitle title="Receipts" />
       <Loadable from={dues === null ? { ...receipts, data: undefined } : receipts} cards={1}>
-        {rows => (
-          <FirstFew entries={rows} none="No receipts yet." renderRow={row => <ReceiptListRow row={row} showDay />} />
+        {({ rows, markOf }) => (
+          <FirstFew
+            entries={rows}
+            none="No receipts yet."
+            renderRow={row => <ReceiptListRow row={row} mark={markOf(row)} showDay />}
+          />
         )}
       </Loadable>
     </Body>

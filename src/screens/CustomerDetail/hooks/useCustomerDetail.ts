@@ -1,16 +1,20 @@
-import { newestReceipts } from '@baytill/domain';
+import { newestReceipts, receiptMarks } from '@baytill/domain';
 import { useCallback } from 'react';
 import { newestOrders } from '../../../components/vehicles/useVehicleOrders';
 import { useAppSelector, useRecord, useStored } from '../../../redux/hooks';
 import { selectKnownDues } from '../../../redux/selectors/customers';
 import { selectCustomerVehicles } from '../../../redux/selectors/vehicles';
+import type { Reader } from '../../../storage/Reader';
+
+async function readReceipts(read: Reader, customerId: string) {
+  const rows = newestReceipts(await read.index('customerReceipts', customerId));
+  return { rows, markOf: receiptMarks([{ rows }]) };
+}
 
 export const useCustomerDetail = (customerId: string) => ({
   customer: useRecord('Customer', customerId),
   dues: useAppSelector(state => selectKnownDues(state, customerId)),
   vehicles: useAppSelector(state => selectCustomerVehicles(state, customerId)),
   orders: useStored(useCallback(read => read.indexes('customerOrders', [customerId]).then(newestOrders), [customerId])),
-  receipts: useStored(
-    useCallback(read => read.index('customerReceipts', customerId).then(newestReceipts), [customerId]),
-  ),
+  receipts: useStored(useCallback(read => readReceipts(read, customerId), [customerId])),
 });

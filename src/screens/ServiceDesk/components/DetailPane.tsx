@@ -32,7 +32,7 @@ export const DetailPane = memo(({ detail, onGone }: { detail?: Detail; onGone():
         <View style={styles.noDetail}>
           <EmptyState
             icon="clipboard-outline"
-            title="Nothing is open"
+            title="Details show here"
             message="Choose a work order, or search for a vehicle or a customer."
           />
         </View>

@@ -1,91 +1,62 @@
 import { normalisePlate } from '@baytill/domain';
-import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { Fragment, memo } from 'react';
 import { ScrollView } from 'react-native';
-import { NoMatches, Row, RowGroup, SectionTitle } from '../../../components';
+import { Row, SectionTitle, Skeleton } from '../../../components';
 import { customerRow } from '../../../components/customers/customerRow';
 import { FirstFew } from '../../../components/list/FirstFew';
 import { OrderCard } from '../../../components/orders/OrderCard';
 import { vehicleRow } from '../../../components/vehicles/vehicleRow';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectDeskMatches } from '../../../redux/selectors/deskSearch';
+import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 import { layout } from '../../../styles/layout';
-import { useDeskSearch } from '../hooks/useDeskSearch';
 import type { Opener } from '../hooks/useDetailOpener';
+import { AddWhatWasTyped, isLikeAPlate } from './AddWhatWasTyped';
 import { CountedTitle } from './CountedTitle';
 
-/** A first letter matches most open orders, and their cards are slow to draw. */
-const MOST_ORDERS = 5;
-
-function AddWhatWasTyped({ query }: { query: string }) {
-  const { navigate } = useNavigation();
-  const plate = query.toUpperCase();
-  // Letters with digits make a plate, not a name or a phone.
-  const person = /\p{L}/u.test(query) && /\d/.test(query) ? undefined : query;
-  return (
-    <RowGroup>
-      <Row
-        icon="car-sport-outline"
-        title="Register vehicle"
-        detail={plate}
-        onPress={() => navigate('VehicleEdit', { plate })}
-      />
-      <Row
-        icon="clipboard-outline"
-        title="Check in a new vehicle"
-        detail={plate}
-        onPress={() => navigate('CheckIn', { plate })}
-      />
-      <Row
-        icon="person-add-outline"
-        title="Add a customer"
-        detail={person}
-        onPress={() => navigate('CustomerEdit', { query: person })}
-      />
-    </RowGroup>
-  );
-}
-
 export const SearchResults = memo(({ query, open, openId }: { query: string; open: Opener; openId?: string }) => {
-  const search = useDeskSearch();
-  const { customers, vehicles, orders } = useMemo(() => search(query), [search, query]);
+  const { customers, vehicles, orders } = useAppSelector(state => selectDeskMatches(state, query));
   const owners = useAppSelector(state => state.records.Customer);
+  const loaded = useAppSelector(selectWorkingSetLoaded);
   const anyFound = customers.length + vehicles.length + orders.length > 0;
+  const plateNorm = normalisePlate(query);
+  const sections = [
+    vehicles.length > 0 && (
+      <Fragment key="vehicles">
+        <CountedTitle title="Vehicles" count={vehicles.length} />
+        <FirstFew
+          entries={vehicles}
+          renderRow={vehicle => (
+            <Row {...vehicleRow(vehicle, owners[vehicle.customerId]?.name)} onPress={() => open.vehicle(vehicle.id)} />
+          )}
+        />
+      </Fragment>
+    ),
+    customers.length > 0 && (
+      <Fragment key="customers">
+        <CountedTitle title="Customers" count={customers.length} />
+        <FirstFew
+          entries={customers}
+          renderRow={customer => <Row {...customerRow(customer)} onPress={() => open.customer(customer.id)} />}
+        />
+      </Fragment>
+    ),
+  ];
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[layout.padded, layout.stack]}
     >
-      {vehicles.length > 0 && (
-        <>
-          <CountedTitle title="Vehicles" count={vehicles.length} />
-          <FirstFew
-            entries={vehicles}
-            renderRow={vehicle => (
-              <Row
-                {...vehicleRow(vehicle, owners[vehicle.customerId]?.name)}
-                onPress={() => open.vehicle(vehicle.id)}
-              />
-            )}
-          />
-        </>
-      )}
-      {customers.length > 0 && (
-        <>
-          <CountedTitle title="Customers" count={customers.length} />
-          <FirstFew
-            entries={customers}
-            renderRow={customer => <Row {...customerRow(customer)} onPress={() => open.customer(customer.id)} />}
-          />
-        </>
-      )}
-      {orders.length > 0 && <SectionTitle title="Open work orders" />}
-      {orders.slice(0, MOST_ORDERS).map(({ id }) => (
+      {isLikeAPlate(query) || vehicles[0]?.plateNorm.startsWith(plateNorm) ? sections : sections.reverse()}
+      {orders.length > 0 && <CountedTitle title="Open work orders" count={orders.length} />}
+      {orders.map(({ id }) => (
         <OrderCard key={id} orderId={id} onPress={open.order} selected={id === openId} />
       ))}
-      {vehicles[0]?.plateNorm !== normalisePlate(query) && (
+      {!loaded && <Skeleton />}
+      {loaded && vehicles[0]?.plateNorm !== plateNorm && (
         <>
-          {anyFound ? <SectionTitle title="Not here?" /> : <NoMatches query={query} />}
+          <SectionTitle title={anyFound ? 'Not here?' : 'Nothing found'} />
           <AddWhatWasTyped query={query} />
         </>
       )}

@@ -39,7 +39,7 @@ export function NextServiceRow({ vehicle }: { vehicle: Vehicle }) {
         <Row
           icon="calendar-outline"
           title="Next service"
-          detail={planned || 'Set a date or an odometer reading'}
+          detail={planned || 'Not set'}
           trailing={planned ? <ServicePill vehicle={vehicle} /> : undefined}
           onPress={() => setEditing(true)}
         />

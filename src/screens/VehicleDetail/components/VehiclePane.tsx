@@ -1,13 +1,28 @@
+import { restoreCustomer, saveVehicle } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Body, Button, Notice, SectionTitle, Skeleton } from '../../../components';
+import { Body, Button, SectionTitle, Skeleton } from '../../../components';
 import { VehicleFollowUps } from '../../../components/orders/VehicleFollowUps';
+import { DeletedNotice } from '../../../components/states/DeletedNotice';
 import { OrderHistory } from '../../../components/vehicles/OrderHistory';
 import { useVehicleOrders } from '../../../components/vehicles/useVehicleOrders';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectVehicle } from '../../../redux/selectors/vehicles';
+import { selectById } from '../../../redux/selectors/records';
+import { selectVehicle, selectVehicleByPlate } from '../../../redux/selectors/vehicles';
+import type { Command } from '../../../redux/thunks/commit';
 import { layout } from '../../../styles/layout';
 import { OwnerSection } from './OwnerSection';
 import { NextServiceRow, VehicleCard } from './VehicleCard';
+
+const restoreWithOwner =
+  (vehicleId: string): Command =>
+  (ctx, { state }) => {
+    const stored = selectVehicle(state, vehicleId)!;
+    const { plate, customerId } = stored;
+    return [
+      ...restoreCustomer(selectById(state, 'Customer', customerId)),
+      ...saveVehicle(ctx, { plate, customerId }, { stored, samePlate: selectVehicleByPlate(state, plate) }),
+    ];
+  };
 
 export function VehiclePane({ vehicleId }: { vehicleId: string }) {
   const navigation = useNavigation();
@@ -29,7 +44,7 @@ export function VehiclePane({ vehicleId }: { vehicleId: string }) {
     >
       <VehicleCard vehicle={vehicle} />
       {vehicle.deleted ? (
-        <Notice mood="neutral" icon="trash-outline" message="This vehicle has been deleted." />
+        <DeletedNotice what="vehicle" restore={restoreWithOwner(vehicle.id)} />
       ) : (
         <NextServiceRow vehicle={vehicle} />
       )}

@@ -1,16 +1,22 @@
 import { odometerWarning, recordsOf, saveVehicle, type VehicleDetails, vehicleForm } from '@baytill/domain';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useStore } from 'react-redux';
 import { useZodForm } from '../../../components';
 import { useAppSelector, useCommit, useShop } from '../../../redux/hooks';
 import { selectVehicle, selectVehicleByPlate } from '../../../redux/selectors/vehicles';
+import type { RootState } from '../../../redux/types';
 import type { DeskRoutes } from '../../../types/routes/desk';
 
 export function useVehicleForm(start: DeskRoutes['VehicleEdit']) {
   const shop = useShop();
   const commit = useCommit();
   const stored = useAppSelector(state => selectVehicle(state, start.vehicleId));
-  const schema = useMemo(() => vehicleForm(shop.locale), [shop.locale]);
+  const store = useStore<RootState>();
+  const schema = useMemo(
+    () => vehicleForm(shop.locale, typed => Boolean(selectVehicleByPlate(store.getState(), typed))),
+    [shop.locale, store],
+  );
   const form = useZodForm(schema, {
     plate: stored?.plate ?? start.plate ?? '',
     customerId: stored?.customerId ?? start.customerId ?? '',
