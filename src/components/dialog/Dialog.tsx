@@ -56,6 +56,7 @@ export function Dialog({ title, onClose, children, footer, scroll = true }: Dial
             </View>
             {scroll ? (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 style={styles.scroller}
                 contentContainerStyle={styles.content}

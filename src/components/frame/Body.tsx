@@ -23,6 +23,7 @@ export function Body({ children, footer, scroll = true }: BodyProps) {
     <View style={[layout.fill, !footer && clearOfHomeBar]}>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[layout.column, layout.padded, layout.stack]}
         >
