@@ -1,4 +1,3 @@
-import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, shadows, TARGET } from '../../constants/metrics';
 import { BRAND_GRADIENT, palette } from '../../constants/palette';
@@ -6,14 +5,12 @@ import { useDevices } from '../../devices/useDevices';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { type Tone, Txt } from './Txt';
+import { useRest } from './useRest';
 
 const TONE_OF = { primary: 'onBrand', secondary: 'ink', danger: 'brand', link: 'brand' } as const satisfies Record<
   string,
   Tone
 >;
-
-/** Longer than the gap in a double tap. */
-const REST_MS = 350;
 
 interface ButtonProps {
   label: string;
@@ -24,26 +21,6 @@ interface ButtonProps {
   /** For a label that only makes sense beside its heading, such as "+ Add". */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
-}
-
-/** Rests after each tap, so that the second half of a double tap cannot land on the next step. */
-function useRest(onPress: () => unknown) {
-  const [resting, setResting] = useState(false);
-  const [working, setWorking] = useState(false);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
-
-  async function press() {
-    setResting(true);
-    setWorking(true);
-    timer.current = setTimeout(() => setResting(false), REST_MS);
-    try {
-      await onPress();
-    } finally {
-      setWorking(false);
-    }
-  }
-  return { press, locked: resting || working, slow: working && !resting };
 }
 
 export function Button({
