@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useAppSelector, useRecord } from '../../redux/hooks';
 import { selectCartBill } from '../../redux/selectors/checkout';
-import { Button, IconButton, Notice, Row, SectionTitle } from '..';
+import { Button, IconButton, Row, SectionTitle } from '..';
 import { CustomerPicker } from '../customers/CustomerPicker';
 import { customerRow } from '../customers/customerRow';
+import { TicketNotice } from './TicketNotice';
 import { useCart } from './useCart';
 
 /** The ticket's name and its customer. */
@@ -19,11 +20,7 @@ export function CartHead() {
       <SectionTitle title={ticket?.ticketName ?? 'Ticket'}>
         {!customer && <Button kind="link" label="Add customer" onPress={() => setPicking(true)} />}
       </SectionTitle>
-      {ticketId !== undefined && !ticket && (
-        <Notice message="This ticket has been charged or voided on another device.">
-          <Button kind="link" label="Sell again" onPress={cart.leaveTicket} />
-        </Notice>
-      )}
+      <TicketNotice />
       {row && (
         <Row
           {...row}

@@ -27,7 +27,7 @@ export function CartLine({ line, priced, narrow, onEdit }: CartLineProps) {
   return (
     <View style={[layout.row, styles.line]}>
       <Tap onPress={() => onEdit(line)} aria-label={`Edit ${name}`} style={styles.words}>
-        <Txt weight="semibold" numberOfLines={2}>
+        <Txt weight="semibold" numberOfLines={3}>
           {name}
         </Txt>
         <Txt size={14} tone="muted" numberOfLines={3}>
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
   stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  qty: { minWidth: 28, paddingHorizontal: 4 },
+  qty: { minWidth: 34, paddingHorizontal: 4 },
   amount: { minWidth: 64 },
 });

@@ -11,6 +11,8 @@ export interface Cart {
   customerId?: string | null;
   /** The parked ticket that it was reopened from. */
   ticketId?: string;
+  /** When that copy of the ticket was parked. */
+  parkedAt?: string;
 }
 
 const initialState: Cart = { lines: [] };

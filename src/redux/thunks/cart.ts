@@ -76,24 +76,28 @@ export const discardTicket =
     }
   };
 
-/** Brings a ticket into the cart. A sale in progress is parked first, and its name is returned. */
-export const reopenTicket =
-  (ticketId: string, now: number): AppThunk<Promise<string | undefined>> =>
-  async (dispatch, getState, { devices }) => {
-    const { cart } = getState();
-    if (cart.ticketId === ticketId && cart.lines.length > 0) {
-      return undefined;
-    }
-    assertNothingTaken(getState());
-    const parkedAs = cart.lines.length > 0 ? suggestedTicketName(getState(), now) : undefined;
-    if (parkedAs) {
-      await dispatch(parkCart(parkedAs));
-    }
+/** Puts a ticket in place of what the cart holds. */
+export const loadTicket =
+  (ticketId: string): AppThunk<void> =>
+  (dispatch, getState) => {
     const ticket = selectById(getState(), 'Sale', ticketId);
     if (!ticket) {
       throw new RuleError('This ticket has just been charged or voided on another device.');
     }
-    const { discount, customerId } = ticket;
-    dispatch(cartReplaced({ saleId: newId(devices), ticketId, lines: ticketLines(ticket), discount, customerId }));
+    const { discount, customerId, createdAt: parkedAt } = ticket;
+    dispatch(editCart(() => ({ ticketId, parkedAt, lines: ticketLines(ticket), discount, customerId })));
+  };
+
+/** Brings a ticket into the cart. A sale in progress is parked first, and its name is returned. */
+export const reopenTicket =
+  (ticketId: string, now: number): AppThunk<Promise<string | undefined>> =>
+  async (dispatch, getState) => {
+    const { cart } = getState();
+    if (cart.ticketId === ticketId && cart.lines.length > 0) {
+      return undefined;
+    }
+    const parkedAs = cart.lines.length > 0 ? suggestedTicketName(getState(), now) : undefined;
+    await (parkedAs ? dispatch(parkCart(parkedAs)) : dispatch(clearCart()));
+    dispatch(loadTicket(ticketId));
     return parkedAs;
   };

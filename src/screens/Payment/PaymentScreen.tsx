@@ -1,5 +1,6 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button, Notice, Screen, Skeleton, useIsWide } from '../../components';
+import { TicketNotice } from '../../components/cart/TicketNotice';
 import { CustomerPicker } from '../../components/customers/CustomerPicker';
 import { useAppSelector } from '../../redux/hooks';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
@@ -42,11 +43,12 @@ export function PaymentScreen({ route }: RouteProps<'Payment'>) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.column, styles.page, tight && styles.tight, wide && styles.panes]}
       >
-        <View style={[layout.stack, tight && styles.entryTight, wide && layout.fill]}>
+        <View style={[layout.stack, tight && styles.entryTight, wide ? layout.fill : styles.standing]}>
           <Headline checkout={checkout} compact={tight && showsCard} />
-          {showsCard && <TakenCard {...flow} />}
-          {ending && <Notice message={ending.message} mood={ending.mood} />}
           {wide && <BillLines {...flow} />}
+          {(showsCard || !(tight || ending)) && <TakenCard {...flow} />}
+          {route.params.kind === 'cart' && <TicketNotice />}
+          {ending && <Notice message={ending.message} mood={ending.mood} />}
         </View>
         {!ending && (
           <View style={[styles.entry, tight && styles.entryTight, wide && styles.entryPane]}>

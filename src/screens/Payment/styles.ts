@@ -8,14 +8,17 @@ export const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: 12, gap: 12 },
   tight: { paddingVertical: 6, gap: 6 },
   panes: { flexDirection: 'row', paddingVertical: 28, gap: 28 },
-  entry: { flexGrow: 1, gap: 8 },
+  // Spare height goes to the keys first, then above them, so that they stay under the thumb.
+  standing: { flexGrow: 1, justifyContent: 'center' },
+  entry: { flexGrow: 100, maxHeight: 460, gap: 8 },
   entryTight: { gap: 5 },
   entryPane: { flexGrow: 0, width: 356 },
   removable: { marginVertical: -6, marginRight: -14, gap: 0 },
   besideRemove: { paddingRight: TARGET - 14 },
   tender: {
     ...outlined,
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 60,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
@@ -41,7 +44,7 @@ export const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   amount: { fontFamily: fonts.bold, fontSize: 24, fontVariant: ['tabular-nums'] },
-  keypad: { flexGrow: 1, maxHeight: 280, gap: 6 },
+  keypad: { flexGrow: 1, gap: 6 },
   keyRow: { flexGrow: 1, flexDirection: 'row', gap: 8 },
   key: {
     flex: 1,

@@ -16,7 +16,9 @@ export function TicketRow({ ticket, onOpen, onVoid }: TicketRowProps) {
   const customer = useRecord('Customer', ticket.customerId);
   const inCart = useAppSelector(state => state.cart.ticketId === ticket.id);
   const name = ticket.ticketName ?? 'Ticket';
-  const when = inCart ? 'In the cart now' : `${formatNearTime(ticket.createdAt, now, shop)} · ${ticket.authorName}`;
+  const when = inCart
+    ? 'In the cart now'
+    : `${formatNearTime(ticket.createdAt, now, shop)} · ${ticket.authorName.split(' ')[0]}`;
   return (
     <View style={layout.row}>
       <View style={layout.fill}>

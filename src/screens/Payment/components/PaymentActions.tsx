@@ -17,8 +17,8 @@ export function PaymentActions({ checkout: { payable, due }, offer, take, finish
       {payable.kind === 'order' && (
         <Button kind="secondary" label="Pay later" onPress={finish} disabled={left !== 0} style={layout.fill} />
       )}
-      {payable.kind === 'dues' && left > 0 && (
-        <Button kind="secondary" label="Split" onPress={() => take(true)} style={layout.fill} />
+      {payable.kind === 'dues' && (
+        <Button kind="secondary" label="Split" onPress={() => take(true)} disabled={left <= 0} style={layout.fill} />
       )}
       <Button label={label} onPress={() => take()} style={styles.mainAction} />
     </>
