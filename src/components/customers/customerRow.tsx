@@ -4,9 +4,9 @@ import { DuesPill } from './DuesPill';
 import { Initials } from './Initials';
 
 /** How every list shows a customer. */
-export const customerRow = ({ id, name, phone, email }: Customer): RowProps => ({
+export const customerRow = ({ id, name, phone }: Customer): RowProps => ({
   title: name,
-  detail: phone ?? email,
+  detail: phone,
   leading: <Initials name={name} />,
   trailing: <DuesPill customerId={id} />,
 });

@@ -1,4 +1,4 @@
-import { newestReceipts, receiptMarks } from '@baytill/domain';
+import { compareText, newestReceipts, receiptMarks } from '@baytill/domain';
 import { useCallback } from 'react';
 import { newestOrders } from '../../../components/vehicles/useVehicleOrders';
 import { useAppSelector, useRecord, useStored } from '../../../redux/hooks';
@@ -8,13 +8,16 @@ import type { Reader } from '../../../storage/Reader';
 
 async function readReceipts(read: Reader, customerId: string) {
   const rows = newestReceipts(await read.index('customerReceipts', customerId));
-  return { rows, markOf: receiptMarks([{ rows }]) };
+  // Their own page need not repeat their name on each row.
+  return { rows: rows.map(row => ({ ...row, customerName: undefined })), markOf: receiptMarks([{ rows }]) };
 }
 
 export const useCustomerDetail = (customerId: string) => ({
   customer: useRecord('Customer', customerId),
   dues: useAppSelector(state => selectKnownDues(state, customerId)),
-  vehicles: useAppSelector(state => selectCustomerVehicles(state, customerId)),
+  vehicles: [...useAppSelector(state => selectCustomerVehicles(state, customerId))].sort((a, b) =>
+    compareText(a.plateNorm, b.plateNorm),
+  ),
   orders: useStored(useCallback(read => read.indexes('customerOrders', [customerId]).then(newestOrders), [customerId])),
   receipts: useStored(useCallback(read => readReceipts(read, customerId), [customerId])),
 });
