@@ -4,25 +4,22 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectFleet } from '../../redux/selectors/vehicles';
 import { useCustomerSearch } from '../customers/useCustomerSearch';
 import { PickerDialog } from '../dialog/PickerDialog';
-import { Row } from '../list/Row';
 import { vehicleRow } from './vehicleRow';
 
 interface VehiclePickerProps {
   onPick(vehicle: Vehicle): unknown;
-  /** Offers "New vehicle", and is given what was typed. */
-  onNew?(query: string): unknown;
   /** Also called after a pick. */
   onClose(): void;
 }
 
 /** Finds a vehicle by its plate, or by its owner's name or phone. */
-export function VehiclePicker({ onPick, onNew, onClose }: VehiclePickerProps) {
+export function VehiclePicker({ onPick, onClose }: VehiclePickerProps) {
   const fleet = useAppSelector(selectFleet);
   const customers = useAppSelector(state => state.records.Customer);
   const findOwners = useCustomerSearch();
-  const closeThen = (next: () => unknown) => {
+  const pick = (vehicle: Vehicle) => {
     onClose();
-    return next();
+    return onPick(vehicle);
   };
   return (
     <PickerDialog
@@ -30,12 +27,9 @@ export function VehiclePicker({ onPick, onNew, onClose }: VehiclePickerProps) {
       placeholder="Plate, name or phone"
       find={useCallback((query: string) => findVehicles(fleet, query, findOwners(query)), [fleet, findOwners])}
       describe={vehicle => vehicleRow(vehicle, customers[vehicle.customerId]?.name)}
-      onPick={vehicle => closeThen(() => onPick(vehicle))}
+      onPick={pick}
       onClose={onClose}
       emptyMessage="No vehicles yet."
-      extra={query =>
-        onNew && <Row icon="add" title="New vehicle" tone="brand" onPress={() => closeThen(() => onNew(query))} />
-      }
     />
   );
 }
