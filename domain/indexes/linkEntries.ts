@@ -30,7 +30,7 @@ export function parentIds({ entity, record }: Change): string[] {
   }
 }
 
-const needsAttention = ({ entity, record }: Change) =>
+export const needsAttention = ({ entity, record }: Change) =>
   entity === 'Sale' || entity === 'Refund'
     ? Boolean(record.duplicateOf)
     : entity === 'WorkOrderLine' && record.notBilled === true;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Change, isEntity, recordFields as f, recordProblem, SCHEMAS } from '../records';
+import { type Change, isDeleted, isEntity, recordFields as f, recordProblem, SCHEMAS } from '../records';
 
 /** An op as it arrives: only its id is known to be there. */
 export type IncomingOp = { id: string } & Record<string, unknown>;
@@ -41,7 +41,7 @@ function readOp(raw: IncomingOp): ReadOp {
   if (record.id !== entityId) {
     return { id, target, problem: 'The op and its record name different ids.' };
   }
-  if (data.op === 'delete' && !('deleted' in SCHEMAS[entity].shape)) {
+  if ((data.op === 'delete' || isDeleted(record)) && !('deleted' in SCHEMAS[entity].shape)) {
     return { id, target, problem: `A ${entity} cannot be deleted.` };
   }
   return {

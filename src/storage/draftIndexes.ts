@@ -1,23 +1,13 @@
-import {
-  applyMove,
-  type Entity,
-  type IndexEntry,
-  type StockLevel,
-  stockLevel,
-  type StockMove,
-  type Tally,
-} from '@baytill/domain';
+import { applyMove, type IndexEntry, type StockLevel, stockLevel, type StockMove, type Tally } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { indexTable, LEVELS_TABLE } from './keys';
 import type { TableDraft } from './TableDraft';
 import { readTables, type Rows } from './tables';
 
-/** The figures that the app keeps in memory: what each customer owes, each item's stock, and what needs attention. */
+/** The figures that the app keeps in memory: what each customer owes, and each item's stock. */
 export interface Figures {
   balances: Rows<number>;
   stock: Rows<number>;
-  /** Undefined for a record that no longer does. */
-  attention: Rows<Entity | undefined>;
 }
 
 const rowOf = ({ index, scope, key }: IndexEntry) => ({ table: indexTable(index, scope), key });
@@ -82,12 +72,10 @@ export async function draftIndexes(
   }
   await draftLevels(store, draft, removed.filter(isStock), added.filter(isStock));
 
-  const figures: Figures = { balances: {}, stock: {}, attention: {} };
+  const figures: Figures = { balances: {}, stock: {} };
   for (const entry of all) {
     if (entry.index === 'balances') {
       figures.balances[entry.key] = draft.get<Tally>(rowOf(entry))?.owed ?? 0;
-    } else if (entry.index === 'attention') {
-      figures.attention[entry.key] = draft.get(rowOf(entry));
     } else if (isStock(entry)) {
       figures.stock[entry.scope] = draft.get<StockLevel>(levelOf(entry.scope))!.qty;
     }

@@ -19,6 +19,9 @@ export interface SyncMarks {
   resentAs?: Role;
 }
 
+/** How many records a restored server lacks that only another role may send. */
+export const awaitingOwner = ({ resentAs, unconfirmed = 0 }: SyncMarks) => (resentAs ? unconfirmed : 0);
+
 /** The one small value that every commit rewrites. */
 export interface Meta {
   format: number;

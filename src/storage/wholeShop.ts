@@ -27,26 +27,29 @@ async function readResident(store: KeyValueStore): Promise<Change[]> {
   );
 }
 
-async function readOpen(store: KeyValueStore): Promise<Change[]> {
+async function readListed(store: KeyValueStore, index: 'open' | 'attention'): Promise<Change[]> {
   const read = createReader(store);
-  const open = await read.records(refsIn(await read.index('open')));
-  return [...open, ...(await read.children(recordsOf(open, 'WorkOrder').map(order => order.id)))];
+  return read.records(refsIn(await read.index(index)));
+}
+
+async function readOpen(store: KeyValueStore): Promise<Change[]> {
+  const open = await readListed(store, 'open');
+  return [...open, ...(await createReader(store).children(recordsOf(open, 'WorkOrder').map(order => order.id)))];
 }
 
 /** All that the app holds in memory. Its size does not depend on the shop's history. */
 export async function readWorkingSet(store: KeyValueStore): Promise<Stored> {
-  const [resident, open, balances, attention, [levels = {}]] = await Promise.all([
+  const [resident, open, marked, balances, [levels = {}]] = await Promise.all([
     readResident(store),
     readOpen(store),
+    readListed(store, 'attention'),
     createReader(store).index('balances'),
-    createReader(store).index('attention'),
     readTables<StockLevel>(store, [LEVELS_TABLE]),
   ]);
   return {
-    changes: resident.concat(open),
+    changes: resident.concat(open, marked),
     balances: mapRows(balances, ({ owed = 0 }) => owed),
     stock: mapRows(levels, ({ qty }) => qty),
-    attention,
   };
 }
 

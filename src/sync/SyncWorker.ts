@@ -1,11 +1,9 @@
-import { RequestError } from '../services/http';
+import { isUnreachable } from '../services/backend';
 
 const FIRST_BACKOFF_MS = 5_000;
 const LONGEST_BACKOFF_MS = 300_000;
 /** Covers a nudge from the server that never came. */
 const POLL_MS = 60_000;
-
-export const isUnreachable = (error: unknown) => error instanceof RequestError && error.status === undefined;
 
 export interface WorkerStatus {
   syncing: boolean;

@@ -1,40 +1,22 @@
 import type { Network } from '../devices/basics';
-import { LiveUpdates } from './LiveUpdates';
+import { keepSocket } from '../services/keepSocket';
 import type { SyncLink } from './SyncLink';
 import { syncRound } from './syncRound';
 import { SyncWorker, type WorkerHooks } from './SyncWorker';
 
-/** A shop's worker, with all that wakes it. It does nothing until `start`. */
-export function createSync(link: SyncLink, network: Network, { onStatus, onFailure }: Omit<WorkerHooks, 'round'>) {
-  let listening = false;
-  const worker: SyncWorker = new SyncWorker({
-    round: () => syncRound(link),
-    onFailure,
-    onStatus(status) {
-      // The socket follows the rounds, so an offline device has one backoff running and not two.
-      if (!status.syncing && status.offline === listening) {
-        listening = !status.offline;
-        live[listening ? 'connect' : 'stop']();
-      }
-      onStatus(status);
-    },
-  });
-  const live = new LiveUpdates(
-    network,
-    () => link.tokens.get(link.session()?.user.id),
-    () => worker.wake(),
-  );
-  let stopWatching = () => {};
+/** A shop's worker. From `start` on, it wakes when the network changes and when the server nudges. */
+export function createSync(link: SyncLink, network: Network, hooks: Omit<WorkerHooks, 'round'>) {
+  const worker = new SyncWorker({ ...hooks, round: () => syncRound(link) });
+  const wake = () => worker.wake();
+  const stops = [() => worker.stop()];
   return {
     worker,
     start() {
-      stopWatching = network.onChange(() => worker.wake());
-      worker.wake();
+      const token = () => link.tokens.get(link.session()?.user.id);
+      const live = keepSocket(network, { path: '/sync/live', token, onMessage: wake, longestWaitMs: 60_000 });
+      stops.push(live.stop, network.onChange(wake));
+      wake();
     },
-    stop() {
-      stopWatching();
-      worker.stop();
-      live.stop();
-    },
+    stop: () => stops.splice(0).forEach(stop => stop()),
   };
 }

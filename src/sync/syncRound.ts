@@ -1,4 +1,5 @@
 import { restamped, type SignInReply, writeRefusal } from '@baytill/domain';
+import { awaitingOwner } from '../storage/meta';
 import { withOps } from '../storage/queue';
 import type { ShopDb } from '../storage/ShopDb';
 import { pushQueue, retryFailed } from './pushQueue';
@@ -7,7 +8,7 @@ import { signedIn, type SyncLink } from './SyncLink';
 /** Records that a restored server lost, and that this device's user may not send, count as failed. */
 function backlog({ queue, sync }: ShopDb) {
   const failed = queue.filter(action => action.failure).length;
-  return { pending: queue.length - failed, failed: failed + ((sync.resentAs && sync.unconfirmed) || 0) };
+  return { pending: queue.length - failed, failed: failed + awaitingOwner(sync) };
 }
 
 async function pullPage(link: SyncLink): Promise<boolean> {

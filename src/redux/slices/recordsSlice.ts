@@ -3,6 +3,7 @@ import {
   type Change,
   isOpenRecord,
   isResident,
+  needsAttention,
   type Records,
   RESIDENT_ENTITIES,
 } from '@baytill/domain';
@@ -18,25 +19,23 @@ const ORDER_PARTS = ['WorkOrderLine', 'Photo', 'Payment'] as const;
 const HELD = [...RESIDENT_ENTITIES, ...OPEN_ENTITIES, ...ORDER_PARTS];
 
 export type HeldEntity = (typeof HELD)[number];
-export type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Figures;
+export type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Figures & {
+    /** The sales, refunds and lines that the server has marked for the owner. */
+    marked: Record<string, Change>;
+  };
 
 const EMPTY = Object.fromEntries(
-  [...HELD, 'balances', 'stock', 'attention'].map(name => [name, {}]),
+  [...HELD, 'balances', 'stock', 'marked'].map(name => [name, {}]),
 ) as unknown as RecordsState;
 
 const isOneOf = <E extends HeldEntity>(entities: readonly E[], change: Change): change is Change & Change<E> =>
   (entities as readonly string[]).includes(change.entity);
 
-const merged = <T>(figures: Record<string, T>, moved: Record<string, T>) =>
+const merged = (figures: Record<string, number>, moved: Record<string, number>) =>
   Object.keys(moved).length > 0 ? { ...figures, ...moved } : figures;
 
-function takeStored(state: RecordsState, { changes, balances, stock, attention }: Stored): RecordsState {
-  const next = {
-    ...state,
-    balances: merged(state.balances, balances),
-    stock: merged(state.stock, stock),
-    attention: merged(state.attention, attention),
-  };
+function takeStored(state: RecordsState, { changes, balances, stock }: Stored): RecordsState {
+  const next = { ...state, balances: merged(state.balances, balances), stock: merged(state.stock, stock) };
   const writable = (entity: HeldEntity): Record<string, AnyRecord> => {
     if (next[entity] === state[entity]) {
       Object.assign(next, { [entity]: { ...state[entity] } });
@@ -46,6 +45,12 @@ function takeStored(state: RecordsState, { changes, balances, stock, attention }
 
   for (const change of changes) {
     const { entity, record } = change;
+    if (needsAttention(change)) {
+      next.marked = { ...next.marked, [record.id]: change };
+    } else if (next.marked[record.id]?.entity === entity) {
+      next.marked = { ...next.marked };
+      delete next.marked[record.id];
+    }
     if (isResident(entity) || isOpenRecord(change)) {
       writable(entity as HeldEntity)[record.id] = record;
     } else if (isOneOf(OPEN_ENTITIES, change) && record.id in next[change.entity]) {

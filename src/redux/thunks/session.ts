@@ -1,12 +1,11 @@
 import { newId } from '../../devices/newId';
-import { backend } from '../../services/backend';
+import { backend, isUnreachable } from '../../services/backend';
 import { type Call, RequestError } from '../../services/http';
 import { type Proof, signInService } from '../../services/signInService';
 import { ShopDb } from '../../storage/ShopDb';
 import { createSync } from '../../sync/createSync';
 import type { SyncLink } from '../../sync/SyncLink';
 import { takeSignIn } from '../../sync/syncRound';
-import { isUnreachable } from '../../sync/SyncWorker';
 import { httpTransport } from '../../sync/transport';
 import { dbChanged, dbClosed, shopSwitched } from '../events';
 import { selectAuthor, selectShop } from '../selectors/session';

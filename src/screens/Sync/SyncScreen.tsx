@@ -1,35 +1,41 @@
-import { Button, Notice, Row, RowGroup, Screen, SectionTitle, useSyncSummary } from '../../components';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectFailed } from '../../redux/selectors/sync';
-import { retrySync, syncNow } from '../../redux/thunks/sync';
+import { Button, EmptyState, ListScreen, SectionTitle, Txt } from '../../components';
 import { layout } from '../../styles/layout';
+import { ChangeRow } from './components/ChangeRow';
+import { SyncState } from './components/SyncState';
+import { type QueueEntry, useQueue } from './hooks/useQueue';
+
+const renderRow = ({ action }: QueueEntry) => <ChangeRow action={action} />;
 
 export function SyncScreen() {
-  const dispatch = useAppDispatch();
-  const { icon, phrases } = useSyncSummary();
-  const failed = useAppSelector(selectFailed);
-  const problem = useAppSelector(state => state.sync.worker.problem);
+  const { entries, failed, retryAll, syncNow } = useQueue();
   return (
-    <Screen title="Sync" footer={<Button label="Sync now" onPress={() => dispatch(syncNow())} style={layout.fill} />}>
-      <RowGroup>
-        <Row
-          icon={icon}
-          title={phrases.join(' · ')}
-          detail="Everything is saved on this device first, and sent when there is a connection."
+    <ListScreen
+      title="Sync"
+      entries={entries}
+      renderRow={renderRow}
+      header={
+        <>
+          <SyncState />
+          {entries.length > 0 && (
+            <SectionTitle title="Not sent yet">
+              <Txt tone="muted">{entries.length}</Txt>
+            </SectionTitle>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="checkmark-done-outline"
+          title="Nothing is waiting"
+          message="Every change made on this device has been sent."
         />
-      </RowGroup>
-      {problem ? <Notice message={problem} /> : null}
-      {failed.length > 0 && <SectionTitle title="Failed" />}
-      <RowGroup>
-        {failed.map(({ seq, ops, failure }) => (
-          <Row
-            key={seq}
-            title={ops[0]!.entity}
-            detail={failure?.message}
-            trailing={<Button kind="link" label="Retry" onPress={() => dispatch(retrySync(seq))} />}
-          />
-        ))}
-      </RowGroup>
-    </Screen>
+      }
+      footer={
+        <>
+          {failed > 1 && <Button kind="secondary" label="Retry all" onPress={retryAll} style={layout.fill} />}
+          <Button label="Sync now" onPress={syncNow} style={layout.fill} />
+        </>
+      }
+    />
   );
 }

@@ -1,3 +1,4 @@
 export type SyncRoutes = {
   Sync: undefined;
+  NeedsAttention: undefined;
 };

@@ -1,3 +1,12 @@
+import { sampleLine, sampleSale, sampleShift } from '../../support/samples';
 import type { ScreenCases } from '../ScreenCase';
 
-export const sync: ScreenCases = { Sync: () => ({ shows: 'Sync now' }) };
+export const sync: ScreenCases = {
+  Sync: () => ({ shows: 'Nothing is waiting' }),
+  NeedsAttention(script) {
+    const shift = sampleShift(script);
+    const [first, second] = [1, 2].map(() => sampleSale(script, shift, [sampleLine(1250)]).sale);
+    script.add('Sale', { ...second, duplicateOf: first.id });
+    return { shows: 'Refund $12.50' };
+  },
+};
