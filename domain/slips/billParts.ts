@@ -11,7 +11,7 @@ export const billLines = (shop: Shop, lines: readonly SaleLine[]): SlipPart =>
     ...[
       lineRate(line, shop),
       ...lineNotes({ ...line, discount: null }, shop),
-      line.warranty && `Warranty for ${warrantyTerm(line.warranty, shop)}`,
+      line.warranty?.months || line.warranty?.distance ? `Warranty for ${warrantyTerm(line.warranty, shop)}` : null,
     ].map(detail),
     line.discount && row(discountText(line.discount, shop), formatMoney(-line.lineDiscount, shop), 'detail'),
   ]);

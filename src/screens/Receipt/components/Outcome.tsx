@@ -25,6 +25,9 @@ function headline(receipt: Receipt): [label: string, amount: number] {
 
 /** The one figure that matters with the customer still at the counter. */
 export function Outcome({ receipt }: { receipt: Receipt }) {
+  if (receipt.kind === 'sale' && receipt.refunds.length > 0) {
+    return null;
+  }
   const [label, amount] = headline(receipt);
   return (
     <View accessible style={styles.outcome}>

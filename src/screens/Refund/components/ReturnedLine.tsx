@@ -39,7 +39,7 @@ export function ReturnedLine({ form, line, left, returned, amount }: ReturnedLin
         <Txt size={14} tone="muted" style={layout.fill}>
           {counted(line.qty)} sold{returned > 0 && `, ${counted(returned)} refunded`}
         </Txt>
-        <IconButton icon="remove" label={`Fewer ${line.name}`} filled onPress={step(-1)} />
+        <IconButton icon="remove" label={`One less ${line.name}`} filled tone="ink" onPress={step(-1)} />
         <TextInput
           ref={field.ref}
           aria-label={`Quantity of ${line.name}`}
@@ -49,7 +49,7 @@ export function ReturnedLine({ form, line, left, returned, amount }: ReturnedLin
           selectTextOnFocus
           style={[styles.quantity, fieldState.invalid && styles.invalid]}
         />
-        <IconButton icon="add" label={`More ${line.name}`} filled onPress={step(1)} />
+        <IconButton icon="add" label={`One more ${line.name}`} filled tone="ink" onPress={step(1)} />
       </View>
       {fieldState.error && (
         <Txt role="alert" size={14} tone="bad" align="right">
