@@ -6,13 +6,12 @@ export interface Paper {
   drawerOpened: boolean;
 }
 
-/** Epson's numbers, from its ESC/POS reference. */
+/** By Epson's numbers. */
 // prettier-ignore
 const CODE_PAGES: Record<number, string> = {
-  0: 'cp437', 2: 'cp850', 3: 'cp860', 4: 'cp863', 5: 'cp865', 13: 'cp857', 14: 'cp737', 15: 'iso88597', 16: 'cp1252',
-  17: 'cp866', 18: 'cp852', 19: 'cp858', 33: 'cp775', 34: 'cp855', 35: 'cp861', 36: 'cp862', 37: 'cp864', 38: 'cp869',
-  39: 'iso88592', 40: 'iso885915', 44: 'cp1125', 45: 'cp1250', 46: 'cp1251', 47: 'cp1253', 48: 'cp1254', 49: 'cp1255',
-  50: 'cp1256', 51: 'cp1257', 52: 'cp1258', 53: 'rk1048',
+  0: 'cp437', 2: 'cp850', 13: 'cp857', 14: 'cp737', 16: 'cp1252', 17: 'cp866', 18: 'cp852', 19: 'cp858', 36: 'cp862',
+  45: 'cp1250', 46: 'cp1251', 47: 'cp1253', 48: 'cp1254', 49: 'cp1255', 50: 'cp1256', 51: 'cp1257', 52: 'cp1258',
+  53: 'rk1048',
 };
 
 /** Each command by its first two bytes in hex, with how many more it takes. */

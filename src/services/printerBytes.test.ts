@@ -42,7 +42,7 @@ test.each([
   ['INR', 'en-IN', 'INR1,234.50'],
   ['EUR', 'fr-FR', '1 234,50 €'],
   ['GBP', 'en-GB', '£1,234.50'],
-  ['JPY', 'ja-JP', '¥123,450'],
+  ['JPY', 'ja-JP', 'JPY123,450'],
   ['UAH', 'uk-UA', '1 234,50 '],
   ['EGP', 'ar-EG', '1,234.50'],
 ])('%s in %s prints a readable total in its column', (currency, locale, total) => {

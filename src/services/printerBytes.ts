@@ -7,29 +7,43 @@ import {
   type Slip,
 } from '@baytill/domain';
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+/** The commonest first. Left to itself the encoder takes € from a Turkish page that few printers draw it in. */
+// prettier-ignore
+const CODE_PAGES = [
+  'cp437', 'cp858', 'windows1252', 'cp850', 'cp852', 'cp866', 'windows1250', 'windows1251', 'windows1253', 'cp737',
+  'windows1254', 'cp857', 'windows1257', 'windows1255', 'cp862', 'windows1256', 'windows1258', 'rk1048',
+] as const;
+
+const pagesOf = weakMapMemoize((make: PrinterMake) =>
+  CODE_PAGES.filter(page => {
+    try {
+      return new ReceiptPrinterEncoder({ codepageMapping: make }).codepage(page);
+    } catch {
+      return false;
+    }
+  }),
+);
 
 const encoderFor = (make: PrinterMake, columns = 48) =>
-  new ReceiptPrinterEncoder({ language: 'esc-pos', codepageMapping: make, columns, newline: '\n', feedBeforeCut: 4 });
-
-const known = new Map<string, boolean>();
+  new ReceiptPrinterEncoder({ codepageMapping: make, codepageCandidates: pagesOf(make), columns, newline: '\n', feedBeforeCut: 4 });
 
 /** Whether one of the make's code pages has the character, at a byte that is not a command. */
-function canPrint(character: string, make: PrinterMake): boolean {
-  const key = make + character;
-  if (!known.has(key)) {
-    // The three bytes before it choose the code page. The encoder writes "?" for what it lacks.
-    const byte = encoderFor(make).codepage('auto').text(character).encode()[3] ?? 0;
-    known.set(key, byte >= 0x80);
-  }
-  return known.get(key)!;
-}
+const canPrint = weakMapMemoize((character: string, make: PrinterMake) => {
+  // The three bytes before it choose the code page. The encoder writes "?" for what it lacks.
+  const byte = encoderFor(make).codepage('auto').text(character).encode()[3] ?? 0;
+  return byte >= 0x80;
+});
 
 const LOOK_ALIKES: [RegExp, string][] = [
   [/[\p{Pd}−·•]/gu, '-'],
   [/[‘’‚]/g, "'"],
   [/[“”„]/g, '"'],
   [/×/g, 'x'],
-  [/⁄/g, '/'],
+  [/(\d)⁄/g, ' $1/'],
+  [/٫/g, '.'],
+  [/٬/g, ','],
   [/đ/g, 'd'],
   [/Đ/g, 'D'],
   [/\p{M}/gu, ''],
@@ -47,6 +61,7 @@ function printable(text: string, make: PrinterMake, style: MoneyStyle): string {
     .normalize('NFC')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/[\t\p{Zs}]/gu, ' ')
+    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
     .replace(/(?!\n)\p{C}/gu, '')
     .replace(/[^\n -~]/gu, character => (canPrint(character, make) ? character : inPlaceOf(character)));
 }
@@ -63,9 +78,6 @@ export function printerBytes(
   style: MoneyStyle,
 ): Uint8Array {
   const encoder = encoderFor(make, columns).initialize().codepage('auto');
-  if (openDrawer) {
-    encoder.pulse();
-  }
   if (slip) {
     for (const { text, bold = false, tall } of paperLines(slip, columns, raw => printable(raw, make, style))) {
       encoder
@@ -75,5 +87,5 @@ export function printerBytes(
     }
     encoder.bold(false).height(1).cut('partial');
   }
-  return encoder.encode();
+  return Uint8Array.from([...(openDrawer ? encoderFor(make).pulse().encode() : []), ...encoder.encode()]);
 }
