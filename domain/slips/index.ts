@@ -5,4 +5,4 @@ export * from './printer';
 export * from './receiptList';
 export * from './receiptSlip';
 export * from './shiftSlip';
-export { asCopy, type RowLook, type Slip, type SlipBlock } from './slip';
+export { asCopy, blankReceipt, type RowLook, type Slip, type SlipBlock } from './slip';

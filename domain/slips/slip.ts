@@ -50,12 +50,22 @@ export const slipOf = (...parts: SlipPart[]): Slip =>
 
 export const shopHeader = (shop: Shop): SlipPart => [
   words('title', shop.name),
-  ...[shop.address, shop.phone, shop.taxNumber && `Tax no. ${shop.taxNumber}`, shop.receiptHeader].map(text =>
-    words('centred', text),
+  words(
+    'centred',
+    [shop.address, shop.phone, shop.taxNumber && `Tax no. ${shop.taxNumber}`, shop.receiptHeader]
+      .filter(Boolean)
+      .join('\n'),
   ),
 ];
 
 export const shopFooter = (shop: Shop): SlipPart => [words('centred', shop.receiptFooter)];
+
+export const blankReceipt = (shop: Shop) =>
+  slipOf(
+    shopHeader(shop),
+    [{ kind: 'gap' }, words('centred', 'The sale prints here'), { kind: 'gap' }],
+    shopFooter(shop),
+  );
 
 export const distance = (value: number | null | undefined, shop: Shop) =>
   typeof value === 'number' ? formatOdometer(value, shop) : null;

@@ -5,7 +5,15 @@ const { shop } = sampleScript();
 
 describe('a work order on paper', () => {
   const job = {
-    order: { prefix: 'K7Q', number: 7, createdAt: '2026-03-02T09:00:00.000Z', complaint: 'Brakes squeal', odometerIn: 84_210, customerNote: 'Tyres are low', staffNote: 'Slow to pay' },
+    order: {
+      prefix: 'K7Q',
+      number: 7,
+      createdAt: '2026-03-02T09:00:00.000Z',
+      complaint: 'Brakes squeal',
+      odometerIn: 84_210,
+      customerNote: 'Tyres are low',
+      staffNote: 'Slow to pay',
+    },
     vehicle: { plate: 'ab12 cd' },
     lines: [
       sampleLine(6000, { name: 'Pads', state: 'approved', warranty: { months: 12 } }),
@@ -17,7 +25,16 @@ describe('a work order on paper', () => {
 
   test('an estimate prices all but what is declined or free', () => {
     expect(slipAsText(estimateSlip(shop, job)).split(/\n */)).toEqual(
-      expect.arrayContaining(['Estimate K7Q-7', 'Vehicle: AB12 CD', 'Warranty for 12 months', 'Sensor: $0.00', 'Warranty on K7Q-2', 'Total: $150.00', 'Without proposed work: $60.00', 'Wipers']),
+      expect.arrayContaining([
+        'Estimate K7Q-7',
+        'Vehicle: AB12 CD',
+        'Warranty for 12 months',
+        'Sensor: $0.00',
+        'Warranty on K7Q-2',
+        'Total: $150.00',
+        'Without proposed work: $60.00',
+        'Wipers',
+      ]),
     );
   });
 
@@ -35,8 +52,17 @@ describe('a work order on paper', () => {
 
 test('long labels wrap beside their value, and long values go below their label', () => {
   const lines = (label, value) => paperLines([{ kind: 'row', label, value, look: 'plain' }], 20).map(line => line.text);
-  expect(lines('Front brake pad set 0123456789ABCDEF', '$64.50')).toEqual(['Front brake   $64.50', 'pad set', '0123456789ABC', 'DEF']);
-  expect(lines('Customer', 'Northside Cabs and Couriers')).toEqual(['Customer', '  Northside Cabs and', '            Couriers']);
+  expect(lines('Front brake pad set 0123456789ABCDEF', '$64.50')).toEqual([
+    'Front brake   $64.50',
+    'pad set',
+    '0123456789ABC',
+    'DEF',
+  ]);
+  expect(lines('Customer', 'Northside Cabs and Couriers')).toEqual([
+    'Customer',
+    '  Northside Cabs and',
+    '            Couriers',
+  ]);
 });
 
 test.each([

@@ -55,7 +55,9 @@ test.each([
 test('a silent printer is offline, and the jobs behind do not wait for it again', async () => {
   const { print, openBefore } = newPrinter(200);
   listener.state = 'silent';
-  const outcomes = await Promise.all(['one', 'two', 'three'].map(text => print(job(text)).catch(error => error.message)));
+  const outcomes = await Promise.all(
+    ['one', 'two', 'three'].map(text => print(job(text)).catch(error => error.message)),
+  );
   expect(outcomes).toEqual(Array(3).fill('Printer offline'));
   expect(openBefore).toHaveLength(1);
 });

@@ -27,7 +27,13 @@ const pagesOf = weakMapMemoize((make: PrinterMake) =>
 );
 
 const encoderFor = (make: PrinterMake, columns = 48) =>
-  new ReceiptPrinterEncoder({ codepageMapping: make, codepageCandidates: pagesOf(make), columns, newline: '\n', feedBeforeCut: 4 });
+  new ReceiptPrinterEncoder({
+    codepageMapping: make,
+    codepageCandidates: pagesOf(make),
+    columns,
+    newline: '\n',
+    feedBeforeCut: 4,
+  });
 
 /** Whether one of the make's code pages has the character, at a byte that is not a command. */
 const canPrint = weakMapMemoize((character: string, make: PrinterMake) => {

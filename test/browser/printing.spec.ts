@@ -10,7 +10,9 @@ const test = base.extend<{ printer: TcpPrinter; till: Till }>({
   },
   /** A cashier's tablet, with the printer typed into Settings but not yet saved. */
   till: async ({ device, garage, printer }, provide) => {
-    await garage.seed(script => script.add('Item', { name: 'Масло моторное', type: 'part', price: 1200, modifierGroupIds: [] }));
+    await garage.seed(script =>
+      script.add('Item', { name: 'Масло моторное', type: 'part', price: 1200, modifierGroupIds: [] }),
+    );
     const till = await device(garage.staff.cashier, { size: 'tablet' });
     await till.connection('offline');
     await till.tab('Settings');
@@ -30,7 +32,10 @@ async function sellForCash(till: Till) {
   await till.tap(/^Take cash/);
 }
 
-test('acceptance 11: a wrong printer address gives "Printer offline", and Reprint remains', async ({ till, printer }) => {
+test('acceptance 11: a wrong printer address gives "Printer offline", and Reprint remains', async ({
+  till,
+  printer,
+}) => {
   await printer.stop();
   await till.page.getByRole('switch', { name: 'Print the receipt' }).click();
   await till.page.getByRole('switch', { name: 'Open the drawer for cash' }).click();

@@ -9,25 +9,47 @@ const VAT = { taxName: 'VAT', taxRateBp: 2000 };
 /** An invoice of $216.00 last year, $40.00 of it on account, and a cash sale today. */
 function twoSales(script: ShopScript) {
   const today = script.now;
-  script.add('Shop', { ...script.shop, address: '4 Quay Street\nPortside', taxNumber: 'GB 123 4567 89', receiptFooter: 'Drive safely' });
+  script.add('Shop', {
+    ...script.shop,
+    address: '4 Quay Street\nPortside',
+    taxNumber: 'GB 123 4567 89',
+    receiptFooter: 'Drive safely',
+  });
   script.now = '2025-03-10T09:30:00.000Z';
   const shift = sampleShift(script);
   const customer = script.add('Customer', { name: 'Müller & Sons Agricultural Contractors' });
   const vehicle = script.add('Vehicle', { customerId: customer.id, plate: 'AB12 CD', plateNorm: 'AB12CD' });
-  const [order] = recordsOf(script.run(ctx => checkIn(ctx, { vehicle, odometer: 84_210 })), 'WorkOrder');
-  const notes = { customerNote: 'Rear tyres are near the limit.', staffNote: 'Slow to pay', customerReference: 'PO 5512' };
+  const [order] = recordsOf(
+    script.run(ctx => checkIn(ctx, { vehicle, odometer: 84_210 })),
+    'WorkOrder',
+  );
+  const notes = {
+    customerNote: 'Rear tyres are near the limit.',
+    staffNote: 'Slow to pay',
+    customerReference: 'PO 5512',
+  };
   sampleSale(
     script,
     shift,
     [
       sampleLine(8000, { ...VAT, name: 'Replace front pads', qty: 1.5, unit: 'h', warranty: { months: 12 } }),
-      sampleLine(3800, { ...VAT, name: 'Brake pad', qty: 2, tracksStock: true, modifiers: [{ name: 'Ceramic', priceDelta: 200 }], discount: { kind: 'percent', value: 2500 } }),
+      sampleLine(3800, {
+        ...VAT,
+        name: 'Brake pad',
+        qty: 2,
+        tracksStock: true,
+        modifiers: [{ name: 'Ceramic', priceDelta: 200 }],
+        discount: { kind: 'percent', value: 2500 },
+      }),
       sampleLine(900, { name: 'Wear sensor', free: { reason: 'customer_part' } }),
     ],
     {
       customer,
       job: { order: { ...order, ...notes, status: 'completed' }, vehicle },
-      tenders: [{ tender: 'card', amount: 17_600, reference: '4471' }, { tender: 'on_account', amount: 4000 }],
+      tenders: [
+        { tender: 'card', amount: 17_600, reference: '4471' },
+        { tender: 'on_account', amount: 4000 },
+      ],
     },
   );
   script.now = today;
@@ -52,7 +74,13 @@ test('a cashier finds any receipt, and can neither refund nor correct it', async
   await expect(till.button(/^Sale /)).toHaveText([/K7Q-1/]);
   await till.tap('Show newest');
 
-  for (const [query, found] of [['muller', /K7Q-1/], ['11,20', /K7Q-2/], ['ab-12cd', /K7Q-1/], ['k7q-2', /K7Q-2/], ['216', /K7Q-1/]] as const) {
+  for (const [query, found] of [
+    ['muller', /K7Q-1/],
+    ['11,20', /K7Q-2/],
+    ['ab-12cd', /K7Q-1/],
+    ['k7q-2', /K7Q-2/],
+    ['216', /K7Q-1/],
+  ] as const) {
     await till.fill({ 'Number, name, plate or amount': query });
     await expect(till.button(/^Sale /)).toHaveText([found]);
   }
@@ -70,7 +98,9 @@ test('a cashier finds any receipt, and can neither refund nor correct it', async
   })) {
     await till.seesRow(label, value);
   }
-  await expect(till.page.getByTestId('slip')).toContainText(/GB 123 4567 89.*Customer's part.*Rear tyres.*Drive safely/s);
+  await expect(till.page.getByTestId('slip')).toContainText(
+    /GB 123 4567 89.*Customer's part.*Rear tyres.*Drive safely/s,
+  );
   await expect(till.text(/Slow to pay/)).toHaveCount(0);
   await expect(till.button('Refund')).toHaveCount(0);
   await till.look('receipt');
@@ -149,7 +179,7 @@ test('the owner corrects a tender, and a dues payment put to the wrong customer'
   await till.choose('Customer', /Müller/);
   await till.look('correction');
   await till.tap('Save correction');
-  await till.tap('The payment that replaces it');
+  await till.tap('Corrected payment');
   await till.seesRow('Received', '$30.00');
   await till.seesRow('Dues now', '$10.00');
   await till.look('dues-receipt');

@@ -3,10 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShop } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
 import type { StackNavigation } from '../../types/routes';
 import type { IconName } from '../basics/Icon';
+import { IconDisc } from '../basics/IconButton';
 import { Pill } from '../basics/Pill';
-import { Row } from '../list/Row';
+import { Plate } from '../basics/Plate';
+import { Tap } from '../basics/Tap';
+import { Txt } from '../basics/Txt';
 import { Money } from '../money/Money';
 
 const ICONS: Record<ReceiptRow['kind'], IconName> = {
@@ -35,21 +39,38 @@ export const ReceiptListRow = memo(({ row, showDay, mark }: ReceiptListRowProps)
   const navigation = useNavigation<StackNavigation>();
   const when = (showDay ? formatDateTime : formatTime)(row.at, useShop());
   return (
-    <Row
-      icon={ICONS[row.kind]}
-      title={titleOf(row)}
-      detail={[when, row.customerName, row.plate?.toUpperCase()].filter(Boolean).join(' · ')}
-      trailing={
-        <View style={styles.figures}>
+    <Tap
+      onPress={() => navigation.isFocused() && navigation.push('Receipt', { kind: row.kind, id: row.id })}
+      style={styles.row}
+    >
+      <IconDisc icon={ICONS[row.kind]} />
+      <View style={styles.words}>
+        <View style={layout.row}>
+          <Txt weight="semibold" numberOfLines={2} style={layout.fill}>
+            {titleOf(row)}
+          </Txt>
           <Money amount={row.total} tone={row.total < 0 ? 'bad' : 'ink'} />
+        </View>
+        <View style={layout.row}>
+          <Txt size={14} tone="muted" numberOfLines={1} style={layout.fill}>
+            {when}
+          </Txt>
           {row.duplicate ? <Pill label="Duplicate" mood="warn" /> : mark && <Pill label={mark} />}
         </View>
-      }
-      onPress={() => navigation.isFocused() && navigation.push('Receipt', { kind: row.kind, id: row.id })}
-    />
+        {row.plate || row.customerName ? (
+          <View style={layout.row}>
+            {row.plate ? <Plate plate={row.plate} size={12} /> : null}
+            <Txt size={14} tone="slate" numberOfLines={1} style={layout.fill}>
+              {row.customerName}
+            </Txt>
+          </View>
+        ) : null}
+      </View>
+    </Tap>
   );
 });
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: 2 },
+  row: { paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1, gap: 2 },
 });

@@ -1,8 +1,8 @@
-import { editShop, receiptTextForm } from '@baytill/domain';
-import { BillCard, FormScreen, SectionTitle, TextField, toast, Txt, useZodForm } from '../../components';
+import { blankReceipt, editShop, receiptTextForm } from '@baytill/domain';
+import { FormScreen, SectionTitle, TextField, toast, useZodForm } from '../../components';
+import { SlipView } from '../../components/receipts/SlipView';
 import { useCommit, useShop } from '../../redux/hooks';
 import type { RouteProps } from '../../types/routes';
-import { styles } from './styles';
 
 export function ReceiptTextScreen({ navigation }: RouteProps<'ReceiptText'>) {
   const shop = useShop();
@@ -11,7 +11,6 @@ export function ReceiptTextScreen({ navigation }: RouteProps<'ReceiptText'>) {
     receiptHeader: shop.receiptHeader,
     receiptFooter: shop.receiptFooter ?? '',
   });
-  const { receiptHeader, receiptFooter } = form.watch();
   return (
     <FormScreen
       title="Receipt header"
@@ -32,20 +31,7 @@ export function ReceiptTextScreen({ navigation }: RouteProps<'ReceiptText'>) {
       />
       <TextField form={form} name="receiptFooter" label="Footer" kind="notes" placeholder="Thanks, returns policy" />
       <SectionTitle title="Preview" />
-      <BillCard>
-        <Txt size={18} weight="bold" align="center">
-          {shop.name}
-        </Txt>
-        <Txt size={14} tone="slate" align="center">
-          {[shop.address, shop.phone, receiptHeader].filter(Boolean).join('\n')}
-        </Txt>
-        <Txt size={12} tone="muted" align="center" style={styles.sale}>
-          The sale prints here
-        </Txt>
-        <Txt size={14} tone="slate" align="center">
-          {receiptFooter}
-        </Txt>
-      </BillCard>
+      <SlipView slip={blankReceipt({ ...shop, ...form.watch() })} />
     </FormScreen>
   );
 }

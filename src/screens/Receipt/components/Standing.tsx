@@ -28,7 +28,7 @@ function linksOf(receipt: Receipt): Link[] {
   switch (receipt.kind) {
     case 'sale':
       return [
-        { kind: 'sale', id: receipt.record.duplicateOf, title: 'The sale that stands' },
+        { kind: 'sale', id: receipt.record.duplicateOf, title: 'Original sale' },
         ...receipt.refunds.map((refund): Link => ({
           kind: 'refund',
           id: refund.id,
@@ -41,8 +41,8 @@ function linksOf(receipt: Receipt): Link[] {
     case 'account': {
       const { record, correction } = receipt;
       return [
-        { kind: 'dues', id: correction?.replacementId, title: 'The payment that replaces it' },
-        { kind: 'dues', id: record.reversesId ?? record.replacesId, title: 'The payment that this corrects' },
+        { kind: 'dues', id: correction?.replacementId, title: 'Corrected payment' },
+        { kind: 'dues', id: record.reversesId ?? record.replacesId, title: 'Original payment' },
       ];
     }
   }
