@@ -8,7 +8,7 @@ const phone = platform => ({
   preset: '@react-native/jest-preset',
   haste: { ...preset.haste, defaultPlatform: platform },
   testMatch: ['<rootDir>/**/*.test.tsx'],
-  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transform: { '\\.mjs$': 'babel-jest', '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: compile(
     '@?react-native',
     '@react-navigation',
