@@ -1,6 +1,6 @@
-import { cancelOrder, checkIn, collectDues, recordsOf, stepOrder } from '@baytill/domain';
+import { cancelOrder, checkIn, recordsOf, stepOrder } from '@baytill/domain';
 import type { ShopScript } from '../../dev/seed/ShopScript';
-import { sampleLine, sampleShift } from '../support/samples';
+import { sampleLine } from '../support/samples';
 import { counterShop } from './support/counterShop';
 import { expect, test } from './support/fixtures';
 import type { Till } from './support/Till';
@@ -55,13 +55,19 @@ test('acceptance 4: 60.00 by card and 40.00 on account pay an invoice and leave 
 });
 
 test('an invoice uses its deposit first, and the rest can be paid later and in parts', async ({ device, garage }) => {
-  await garage.seed(script => {
-    const order = finishedJob(script);
-    const deposit = { order, customerId: order.customerId, shift: sampleShift(script) };
-    script.run(ctx => collectDues(ctx, { ...deposit, tenders: [{ tender: 'card', amount: 3000 }] }));
-  });
+  await garage.seed(finishedJob);
   const till = await device(garage.staff.advisor);
-  await invoice(till);
+  await till.tap(/AB12 CD/);
+  await till.tap('More');
+  await till.tap(/^Take (a )?deposit/i);
+  await openShift(till);
+  await till.tap('Take cash');
+  await till.sees('Enter an amount above zero.');
+  await till.tap('50%');
+  await till.look('payment-deposit');
+  await takeCard(till, '30');
+  await till.tap('Done');
+  await till.tap(/^Invoice/);
   await till.seesRow('Deposit', '-$30.00');
   await till.tap('Pay later');
   await till.tap('Done');
