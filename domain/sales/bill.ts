@@ -134,3 +134,14 @@ export function taxByRate({ lines, taxInclusive }: Pick<PricedBill, 'lines' | 't
 /** "VAT 20%", without repeating a rate that the name already gives. */
 export const taxLabel = ({ name, rateBp }: Pick<TaxAtRate, 'name' | 'rateBp'>, locale: string) =>
   name.includes('%') ? name : `${name} ${formatPercent(rateBp, locale)}`;
+
+/** The rows that stand above a bill's total, wherever it is shown. */
+export const billSums = (bill: PricedBill, locale: string): { label: string; amount: number }[] => [
+  ...(bill.discountTotal > 0 ? [{ label: 'Discounts', amount: -bill.discountTotal }] : []),
+  { label: 'Subtotal', amount: bill.subtotal },
+  ...taxByRate(bill).map(rate => ({
+    label: `${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, locale)}`,
+    amount: rate.tax,
+  })),
+  ...(bill.taxExempt ? [{ label: 'Exempt from tax', amount: 0 }] : []),
+];

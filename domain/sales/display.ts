@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { formatMoney, type MoneyStyle } from '../money';
 import { recordFields as f } from '../records';
-import { type PricedBill, taxByRate, taxLabel } from './bill';
+import { billSums, type PricedBill } from './bill';
 import { lineDetail } from './lineText';
 import { balanceAfter, changeDue, type Tender, tenderLabel } from './tenders';
 
@@ -55,11 +55,7 @@ export function billOnDisplay(bill: PricedBill, tenders: readonly Tender[], styl
   return {
     lines: bill.lines.map(line => ({ ...row(line.name, line.lineTotal), detail: lineDetail(line, style) })),
     sums: [
-      ...(bill.discountTotal > 0 ? [row('Discounts', -bill.discountTotal)] : []),
-      row('Subtotal', bill.subtotal),
-      ...taxByRate(bill).map(rate =>
-        row(`${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, style.locale)}`, rate.tax),
-      ),
+      ...billSums(bill, style.locale).map(({ label, amount }) => row(label, amount)),
       ...(taken.length > 0 ? [total, ...taken] : []),
     ],
     headline: taken.length > 0 ? row('Left to pay', balanceAfter(bill.total, tenders)) : total,

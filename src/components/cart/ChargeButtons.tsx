@@ -1,5 +1,6 @@
 import { takeTender } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector, useMoney } from '../../redux/hooks';
 import { CART, selectCheckout } from '../../redux/selectors/checkout';
 import { selectCurrentShift } from '../../redux/selectors/shifts';
@@ -7,6 +8,9 @@ import { layout } from '../../styles/layout';
 import { Button } from '..';
 import { useFinishPayment } from '../payments/useFinishPayment';
 import { useShiftGate } from '../shifts/useShiftGate';
+
+/** Beside a longer amount, Exact cash gives up some of its width. */
+const SHORT_AMOUNT = 10;
 
 export function ChargeButtons() {
   const navigation = useNavigation();
@@ -25,9 +29,19 @@ export function ChargeButtons() {
 
   return (
     <>
-      <Button kind="secondary" label="Exact cash" disabled={empty} onPress={exactCash} />
+      <Button
+        kind="secondary"
+        label="Exact cash"
+        disabled={empty}
+        onPress={exactCash}
+        style={money(due).length > SHORT_AMOUNT && styles.twoLines}
+      />
       <Button label={`Charge ${money(due)}`} disabled={empty && inShift} onPress={charge} style={layout.fill} />
       {shiftPrompt}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  twoLines: { width: 74 },
+});

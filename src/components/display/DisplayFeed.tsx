@@ -8,9 +8,11 @@ import { feedDisplay } from '../../redux/thunks/display';
 /** Long enough to count the change. */
 const THANKS_MS = 20_000;
 
-function Feed({ pairId }: { pairId: string }) {
+/** Keeps a paired display up to date. It belongs to Home: coming back there ends the last customer's turn. */
+export function DisplayFeed() {
   const dispatch = useAppDispatch();
-  const view = useAppSelector(selectDisplayView);
+  const pairId = useAppSelector(state => state.pairings.asTill);
+  const view = useAppSelector(state => pairId && selectDisplayView(state));
   const paid = useAppSelector(state => state.serving.paid);
   const update = useRef<() => void>(undefined);
   const endThanks = useCallback(() => {
@@ -18,9 +20,9 @@ function Feed({ pairId }: { pairId: string }) {
   }, [dispatch]);
 
   useEffect(() => {
-    const feed = dispatch(feedDisplay(pairId));
-    update.current = feed.update;
-    return feed.stop;
+    const feed = pairId ? dispatch(feedDisplay(pairId)) : undefined;
+    update.current = feed?.update;
+    return feed?.stop;
   }, [dispatch, pairId]);
 
   useEffect(() => {
@@ -34,10 +36,4 @@ function Feed({ pairId }: { pairId: string }) {
   }, [paid, endThanks]);
 
   return null;
-}
-
-/** Keeps a paired display up to date. It belongs to Home: coming back there ends the last customer's turn. */
-export function DisplayFeed() {
-  const pairId = useAppSelector(state => state.pairings.asTill);
-  return pairId ? <Feed pairId={pairId} /> : null;
 }

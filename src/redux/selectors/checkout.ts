@@ -42,8 +42,6 @@ export interface Checkout {
   /** The order was invoiced or cancelled elsewhere. */
   closed: boolean;
   total: number;
-  /** The order's deposit, where it holds one. */
-  deposit: number;
   /** What has been taken here. */
   taken: Tender[];
   /** The deposit, then what has been taken. */
@@ -81,6 +79,6 @@ export const selectCheckout = createSelector(
     const taken = part?.tenders ?? [];
     const tenders = [...depositTenders(deposit, total), ...taken];
     const closed = 'orderId' in payable && !bill;
-    return { payable, bill, customer, closed, total, deposit, taken, tenders, due: balanceAfter(total, tenders) };
+    return { payable, bill, customer, closed, total, taken, tenders, due: balanceAfter(total, tenders) };
   },
 );

@@ -15,12 +15,12 @@ import { styles } from './styles';
 /** From this width the links fit beside the title, and a cart line fits on one row. */
 const ROOMY = 1000;
 
-function useShiftCaption() {
+function useShiftCaption(wide: boolean) {
   const shop = useShop();
   const now = useNow();
   const shift = useAppSelector(selectCurrentShift);
   return shift
-    ? `Shift open since ${formatNearTime(shift.openedAt, now, shop).replace('Today ', '')}`
+    ? `${wide ? 'Shift open' : 'Open'} since ${formatNearTime(shift.openedAt, now, shop).replace('Today ', '')}`
     : 'No shift open';
 }
 
@@ -43,7 +43,7 @@ export function CounterScreen() {
   return (
     <TabScreen
       title="Counter"
-      caption={useShiftCaption()}
+      caption={useShiftCaption(wide)}
       actions={roomy && <CounterLinks />}
       below={!roomy && linksRow}
       footer={!wide && phoneActions}

@@ -19,9 +19,11 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     borderLeftWidth: 5,
   },
-  tileHead: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   tileFoot: { justifyContent: 'flex-end', rowGap: 0 },
   count: {
+    position: 'absolute',
+    top: -7,
+    right: -6,
     minWidth: 22,
     paddingHorizontal: 6,
     paddingVertical: 3,
@@ -37,5 +39,4 @@ export const styles = StyleSheet.create({
     borderColor: palette.brandRing,
     backgroundColor: palette.brandTint,
   },
-  cartCount: { position: 'absolute', top: -8, right: -8 },
 });

@@ -44,7 +44,7 @@ export function PaymentScreen({ route }: RouteProps<'Payment'>) {
         contentContainerStyle={[layout.column, styles.page, tight && styles.tight, wide && styles.panes]}
       >
         <View style={[layout.stack, tight && styles.entryTight, wide ? layout.fill : styles.standing]}>
-          <Headline checkout={checkout} compact={tight && showsCard} />
+          <Headline flow={flow} compact={tight && showsCard} />
           {wide && <BillLines {...flow} />}
           {(showsCard || !(tight || ending)) && <TakenCard {...flow} />}
           {route.params.kind === 'cart' && <TicketNotice />}

@@ -19,7 +19,7 @@ export function CartButton() {
       <Txt size={12} weight="semibold" tone="brand" maxFontSizeMultiplier={1.3}>
         Cart
       </Txt>
-      <Count value={count} style={styles.cartCount} />
+      <Count value={count} />
     </Tap>
   );
 }

@@ -1,3 +1,5 @@
+import type { Item } from '@baytill/domain';
+import { memo, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Chips, IconButton, SearchBox } from '../../../components';
 import { useCart } from '../../../components/cart/useCart';
@@ -11,12 +13,37 @@ import { NoItems } from './NoItems';
 
 const NARROWEST_TILE = 180;
 
+interface TilesProps {
+  items: readonly Item[];
+  columns: number;
+  onPress(item: Item): unknown;
+  empty?: ReactElement;
+}
+
+// Apart from the search box, so that a keystroke shows before the tiles are drawn again.
+const Tiles = memo(({ items, columns, onPress, empty }: TilesProps) => (
+  <FlatList
+    {...LIST_WINDOW}
+    numColumns={columns}
+    initialNumToRender={7}
+    maxToRenderPerBatch={4}
+    data={items}
+    renderItem={({ item }) => <ItemTile item={item} columns={columns} onPress={onPress} />}
+    ListEmptyComponent={empty}
+    keyboardShouldPersistTaps="handled"
+    keyboardDismissMode="on-drag"
+    contentContainerStyle={styles.grid}
+  />
+));
+
 export function ItemGrid({ width }: { width: number }) {
   const { items, categories, categoryId, showCategory, query, setQuery } = useItemFinder();
   const { addItem, addOneOff, dialog } = useNewLine(useCart().add);
   const columns = Math.max(2, Math.floor(width / NARROWEST_TILE / useWindowDimensions().fontScale));
   const choices = [{ value: null, label: 'All' }, ...categories.map(({ id, name }) => ({ value: id, label: name }))];
   const oneOff = () => addOneOff(query.trim());
+  const empty =
+    items.length > 0 ? undefined : <NoItems query={query.trim()} categoryId={categoryId} onOneOff={oneOff} />;
   return (
     <View style={layout.fill}>
       <View style={styles.finder}>
@@ -28,19 +55,7 @@ export function ItemGrid({ width }: { width: number }) {
         </View>
         {categories.length > 0 && <Chips choices={choices} value={categoryId} onChange={showCategory} />}
       </View>
-      <FlatList
-        {...LIST_WINDOW}
-        key={`${columns} ${categoryId}`}
-        numColumns={columns}
-        initialNumToRender={7}
-        maxToRenderPerBatch={4}
-        data={items}
-        renderItem={({ item }) => <ItemTile item={item} columns={columns} onPress={addItem} />}
-        ListEmptyComponent={<NoItems query={query.trim()} inCategory={categoryId !== null} onOneOff={oneOff} />}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.grid}
-      />
+      <Tiles key={`${columns} ${categoryId}`} items={items} columns={columns} onPress={addItem} empty={empty} />
       {dialog}
     </View>
   );

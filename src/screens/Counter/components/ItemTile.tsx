@@ -22,15 +22,13 @@ export const ItemTile = memo(({ item, columns, onPress }: ItemTileProps) => {
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Card onPress={() => onPress(item)} style={[styles.tile, { borderLeftColor }]}>
-        <View style={styles.tileHead}>
-          <Txt weight="semibold" numberOfLines={3} style={layout.fill}>
-            {item.name}
-          </Txt>
-          <Count value={inCart} />
-        </View>
+        <Txt weight="semibold" numberOfLines={3}>
+          {item.name}
+        </Txt>
         <View style={[layout.wrap, styles.tileFoot]}>
           <ItemPrice price={item.price} />
         </View>
+        <Count value={inCart} />
       </Card>
     </View>
   );

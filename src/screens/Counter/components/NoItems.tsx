@@ -5,18 +5,21 @@ import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 
 interface NoItemsProps {
   query: string;
-  inCategory: boolean;
+  categoryId: string | null;
   onOneOff(): void;
 }
 
-export function NoItems({ query, inCategory, onOneOff }: NoItemsProps) {
+export function NoItems({ query, categoryId, onOneOff }: NoItemsProps) {
   const navigation = useNavigation();
   const manages = useCan('manage');
   if (!useAppSelector(selectWorkingSetLoaded)) {
     return <Skeleton />;
   }
   const action = manages
-    ? { label: 'Add item', onPress: () => navigation.navigate('ItemEdit', { name: query }) }
+    ? {
+        label: 'Add item',
+        onPress: () => navigation.navigate('ItemEdit', { name: query, categoryId: categoryId ?? undefined }),
+      }
     : { label: 'Sell a one-off', onPress: onOneOff };
   if (query) {
     return <NoMatches query={query} action={action} />;
@@ -24,7 +27,7 @@ export function NoItems({ query, inCategory, onOneOff }: NoItemsProps) {
   return (
     <EmptyState
       icon="pricetags-outline"
-      title={inCategory ? 'Nothing in this category' : manages ? 'Add your first item' : 'No items yet'}
+      title={categoryId ? 'Nothing in this category' : manages ? 'Add your first item' : 'No items yet'}
       message={
         manages
           ? 'Parts, accessories and quick services show here, one tap from the cart.'

@@ -1,11 +1,18 @@
-import { searchItems } from '@baytill/domain';
+import { type Item, searchItems } from '@baytill/domain';
+import { createSelector } from '@reduxjs/toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectCategories, selectItems } from '../../../redux/selectors/catalogue';
 
+const selectByCategory = createSelector(selectItems, selectCategories, (items, categories) => {
+  const places = new Map(categories.map(({ id }, place) => [id, place]));
+  const placeOf = (item: Item) => places.get(item.categoryId ?? '') ?? places.size;
+  return [...items].sort((a, b) => placeOf(a) - placeOf(b));
+});
+
 /** The items of one category. A search looks through them all. */
 export function useItemFinder() {
-  const all = useAppSelector(selectItems);
+  const all = useAppSelector(selectByCategory);
   const categories = useAppSelector(selectCategories);
   const [query, setQuery] = useState('');
   const [chosenId, setChosenId] = useState<string | null>(null);

@@ -1,5 +1,5 @@
 import type { DisplaySale } from '@baytill/domain';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, IconButton, Txt, useHeaderInsets, useIsWide } from '../../../components';
 import { BRAND_GRADIENT } from '../../../constants/palette';
 import { useDevices } from '../../../devices/useDevices';
@@ -23,13 +23,17 @@ export function Welcome({ shopName, onUnpair }: { shopName: string; onUnpair(): 
   );
 }
 
+const ROOM_FOR_TICK = 560;
+
 export function Thanks({ sale }: { sale: DisplaySale }) {
   const { Gradient } = useDevices();
   return (
     <Gradient colours={BRAND_GRADIENT} style={styles.centre}>
-      <View style={styles.disc}>
-        <Icon name="checkmark" size={56} tone="good" />
-      </View>
+      {useWindowDimensions().height >= ROOM_FOR_TICK && (
+        <View style={styles.disc}>
+          <Icon name="checkmark" size={56} tone="good" />
+        </View>
+      )}
       <Txt role="heading" size={40} weight="bold" tone="onBrand">
         Thank you
       </Txt>

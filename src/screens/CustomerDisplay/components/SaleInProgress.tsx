@@ -1,6 +1,6 @@
 import type { DisplaySale } from '@baytill/domain';
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Body, Frame, Txt, useHeaderInsets, useIsWide } from '../../../components';
 import { BRAND_GRADIENT } from '../../../constants/palette';
 import { useDevices } from '../../../devices/useDevices';
@@ -11,6 +11,8 @@ import { Sums } from './Sums';
 export function SaleInProgress({ shopName, sale }: { shopName: string; sale: DisplaySale }) {
   const { Gradient } = useDevices();
   const wide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const landscape = width > height;
   const scroller = useRef<ScrollView>(null);
   const size = wide ? 28 : 20;
   const header = (
@@ -23,7 +25,7 @@ export function SaleInProgress({ shopName, sale }: { shopName: string; sale: Dis
   return (
     <Frame header={header}>
       <Body scroll={false}>
-        <View style={[layout.fill, wide && styles.sideBySide]}>
+        <View style={[layout.fill, landscape && styles.sideBySide]}>
           <ScrollView
             ref={scroller}
             tabIndex={0}
@@ -47,7 +49,7 @@ export function SaleInProgress({ shopName, sale }: { shopName: string; sale: Dis
               </View>
             ))}
           </ScrollView>
-          <Sums sale={sale} style={wide ? styles.sumsBeside : styles.sumsBelow} />
+          <Sums sale={sale} style={landscape ? styles.sumsBeside : styles.sumsBelow} />
         </View>
       </Body>
     </Frame>

@@ -2,7 +2,6 @@ import { lineQuantity, sumOf, type Tender, tenderLabel } from '@baytill/domain';
 import { View } from 'react-native';
 import { BillCard, BillRow, Card, IconButton, Money, Txt, useConfirm } from '../../../components';
 import { useMoney, useShop } from '../../../redux/hooks';
-import type { Checkout } from '../../../redux/selectors/checkout';
 import { layout } from '../../../styles/layout';
 import type { PaymentFlow } from '../hooks/usePayment';
 import { styles } from '../styles';
@@ -17,15 +16,16 @@ const HOW_TO_UNDO = {
 /** Longer amounts do not fit a narrow phone at the largest size. */
 const FITS_LARGE = 12;
 
-function headline({ payable, due, deposit }: Checkout): [caption: string, amount: number] {
+function headline({ checkout: { payable, due }, offer }: PaymentFlow): [caption: string, amount: number] {
   if (payable.kind === 'deposit') {
-    return ['Deposit held', deposit];
+    return ['Deposit', offer.amount];
   }
   return due < 0 ? ['Taken too much', -due] : ['Amount due', due];
 }
 
-export function Headline({ checkout, compact }: { checkout: Checkout; compact: boolean }) {
-  const [caption, amount] = headline(checkout);
+export function Headline({ flow, compact }: { flow: PaymentFlow; compact: boolean }) {
+  const { checkout } = flow;
+  const [caption, amount] = headline(flow);
   const large = useMoney()(amount).length <= FITS_LARGE && !compact;
   const align = compact ? undefined : 'center';
   return (
