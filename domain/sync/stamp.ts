@@ -12,13 +12,14 @@ export const movesStockAfter = (change: Change, time: number) =>
   'createdAt' in change.record && Date.parse(change.record.createdAt) > time && stockMoves(change).size > 0;
 
 /** A queued op as if it had been made no later than `time`. The same op where it was. */
-export function restamped(op: SyncOp, time: string): SyncOp {
+export function restamped(op: SyncOp, time: number): SyncOp {
   const record = op.payload;
-  if (Date.parse(record.updatedAt) <= Date.parse(time)) {
+  if (Date.parse(record.updatedAt) <= time) {
     return op;
   }
-  const early = movesStockAfter({ entity: op.entity, record } as Change, Date.parse(time));
-  return { ...op, payload: { ...record, updatedAt: time, ...(early && { createdAt: time }) }, clientTime: time };
+  const at = new Date(time).toISOString();
+  const moved = movesStockAfter({ entity: op.entity, record } as Change, time) && { createdAt: at };
+  return { ...op, payload: { ...record, updatedAt: at, ...moved }, clientTime: at };
 }
 
 const LONG_AGO = new Date(0).toISOString();

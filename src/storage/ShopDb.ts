@@ -111,7 +111,10 @@ export class ShopDb {
   }
 
   /** Drops accepted actions from the queue. `revise` returns the new state of any other, or the same object. */
-  settleQueue(acceptedSeqs: readonly number[], revise: (action: QueuedAction) => QueuedAction): Promise<void> {
+  settleQueue(
+    acceptedSeqs: readonly number[],
+    revise: (action: QueuedAction, place: number) => QueuedAction,
+  ): Promise<void> {
     return this.writing(async () => {
       const accepted = new Set(acceptedSeqs);
       const kept = this.queue.filter(({ seq }) => !accepted.has(seq));

@@ -25,8 +25,8 @@ async function pullPage(link: SyncLink): Promise<boolean> {
   if (epoch !== db.sync.epoch) {
     await db.startEpoch(epoch);
   }
-  // Left in the future, a failed action would outrank every edit made before its retry.
-  await db.settleQueue([], action => (action.failure ? withOps(action, op => restamped(op, serverTime)) : action));
+  // Left in the future, an action that has to wait would outrank every edit made meanwhile. Its place keeps their order.
+  await db.settleQueue([], (action, place) => withOps(action, op => restamped(op, clock.now() + clockOffset + place)));
   await db.takePulled(changes, {
     cursor,
     clockOffset,
