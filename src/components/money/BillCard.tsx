@@ -1,4 +1,4 @@
-import { type PricedBill, taxByRate, taxLabel } from '@baytill/domain';
+import { billSums, type PricedBill } from '@baytill/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../constants/metrics';
@@ -40,16 +40,9 @@ export function TotalsCard({ bill, children }: { bill: PricedBill; children?: Re
   const { locale } = useShop();
   return (
     <BillCard>
-      {bill.discountTotal > 0 && <BillRow label="Discounts" amount={-bill.discountTotal} />}
-      <BillRow label="Subtotal" amount={bill.subtotal} />
-      {taxByRate(bill).map((rate, index) => (
-        <BillRow
-          key={index}
-          label={`${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, locale)}`}
-          amount={rate.tax}
-        />
+      {billSums(bill, locale).map((sum, index) => (
+        <BillRow key={index} {...sum} />
       ))}
-      {bill.taxExempt && <BillRow label="Exempt from tax" amount={0} />}
       <BillRow label="Total" amount={bill.total} strong />
       {children}
     </BillCard>
