@@ -66,6 +66,7 @@ export function correctPayment(
     ...original,
     ...newAuthored(ctx, idAfter(original.id, steps)),
     day: original.day,
+    originalAt: original.originalAt ?? original.createdAt,
     tendered: undefined,
     replacesId: undefined,
   });

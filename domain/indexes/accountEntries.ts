@@ -14,6 +14,8 @@ export function accountRow({ entity, record }: Change<'Payment' | 'Adjustment'>)
   }
   return {
     ...when,
+    // A sale that a correction puts on account has been owed since it was made.
+    at: (record.tender === 'on_account' && record.replacesId && record.originalAt) || when.at,
     kind: record.purpose,
     amount,
     tender: record.tender,
@@ -26,13 +28,26 @@ export function accountRow({ entity, record }: Change<'Payment' | 'Adjustment'>)
   };
 }
 
+function depositCount({ kind, reversesId, fromDeposit }: AccountRow): number {
+  if (fromDeposit) {
+    return -1;
+  }
+  return kind === 'deposit' && !reversesId ? 1 : 0;
+}
+
 export function accountEntries(change: Change): IndexEntry[] {
   if (change.entity !== 'Payment' && change.entity !== 'Adjustment') {
     return [];
   }
   const { customerId } = change.record;
   const row = accountRow(change);
-  return customerId && row
-    ? [putRow('account', customerId, row.id, row), addTo('balances', '', customerId, { owed: row.amount, entries: 1 })]
-    : [];
+  if (!customerId || !row) {
+    return [];
+  }
+  const moved = { owed: row.amount, entries: 1, deposits: depositCount(row) };
+  return [
+    putRow('account', customerId, row.id, row),
+    addTo('balances', '', customerId, moved),
+    addTo('balanceChanges', row.day.slice(0, 7), customerId, moved),
+  ];
 }

@@ -64,8 +64,10 @@ export interface Indexes {
   vehicleOrders: OrderRow;
   /** By customer. */
   account: AccountRow;
-  /** A row for each customer with any entry in `account`. */
-  balances: Tally<'owed' | 'entries'>;
+  /** A row for each customer with any entry in `account`. `deposits` counts those taken less the invoices that used one. */
+  balances: Tally<'owed' | 'entries' | 'deposits'>;
+  /** By month: what it added to `balances`. */
+  balanceChanges: Indexes['balances'];
   /** The months, as YYYY-MM, in which any shift opened. */
   shiftMonths: true;
   /** By the month it opened in. */

@@ -32,6 +32,8 @@ const paymentFields = z.object({
   /** A correction is an opposite payment, then its replacement. Both name the original. */
   reversesId: f.id.nullish(),
   replacesId: f.id.nullish(),
+  /** On a correction: when the first payment of its chain was made. */
+  originalAt: f.instant.nullish(),
   /** The server's mark, copied from the duplicate sale or refund that this pays. */
   duplicateOf: f.id.nullish(),
 });

@@ -24,11 +24,11 @@ export const REPORT_PERIODS = {
 export const daysIn = ({ from, to }: DayRange) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 
-/** "8 Jan 2027", or "1 Jan – 8 Jan 2027". */
-export const formatDayRange = ({ from, to }: DayRange, style: TimeStyle) =>
-  from === to
-    ? formatDay(to, style)
-    : `${formatDay(from, style, from.slice(0, 4) !== to.slice(0, 4))} – ${formatDay(to, style)}`;
+/** "8 Jan 2027", or "1 Jan – 8 Jan 2027", which wraps only at the dash. */
+export function formatDayRange({ from, to }: DayRange, style: TimeStyle): string {
+  const first = from === to ? [] : [formatDay(from, style, from.slice(0, 4) !== to.slice(0, 4))];
+  return [...first, formatDay(to, style)].map(day => day.replace(/ /g, '\u00a0')).join(' – ');
+}
 
 const isWholeMonths = ({ from, to }: DayRange) => from === monthStart(from) && addDays(to, 1).endsWith('-01');
 

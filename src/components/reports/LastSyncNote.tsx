@@ -9,7 +9,7 @@ export function LastSyncNote() {
   const offline = useAppSelector(state => state.sync.worker.offline);
   const lastSyncAt = useAppSelector(state => state.sync.marks.lastSyncAt);
   const message = lastSyncAt
-    ? `Last synced: ${formatNearTime(lastSyncAt, now, shop)}. Other devices' sales may be missing.`
+    ? `Synced ${formatNearTime(lastSyncAt, now, shop).replace('Today ', '')}. Other devices' sales may be missing.`
     : "Not synced yet. Other devices' sales may be missing.";
   return offline ? (
     <Notice icon="cloud-offline-outline" message={message} />

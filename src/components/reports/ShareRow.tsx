@@ -37,7 +37,7 @@ export function ShareRow({ label, detail, amount, whole, colour = palette.brand 
 
 const styles = StyleSheet.create({
   row: { gap: 6, paddingVertical: 2 },
-  amount: { minWidth: 76 },
+  amount: { minWidth: 84 },
   track: { borderRadius: 3, backgroundColor: palette.well },
   bar: { height: 6, borderRadius: 3 },
 });

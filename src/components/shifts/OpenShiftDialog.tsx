@@ -46,7 +46,7 @@ export function OpenShiftDialog({ onClose }: { onClose(): void }) {
             key={id}
             icon="people-outline"
             title={deviceName}
-            detail={`${userName} · ${formatNearTime(openedAt, now, shop)}`}
+            detail={`${userName}\n${formatNearTime(openedAt, now, shop)}`}
             trailing={<Button kind="link" label="Join" aria-label={`Join ${deviceName}`} onPress={() => join(id)} />}
           />
         ))}

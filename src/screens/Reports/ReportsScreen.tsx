@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chips, HeaderPill, Loadable, TabScreen, useIsWide } from '../../components';
 import { LastSyncNote } from '../../components/reports/LastSyncNote';
 import { useHistory } from '../../components/reports/useHistory';
 import { readReport } from '../../storage/reports';
 import { layout } from '../../styles/layout';
+import { ApartSection } from './components/ApartSection';
 import { DuesSection } from './components/DuesSection';
 import { MoneySections } from './components/MoneySections';
 import { Overview } from './components/Overview';
@@ -15,13 +16,22 @@ import { SoldSections } from './components/SoldSections';
 import { PERIOD_CHOICES, usePeriod } from './hooks/usePeriod';
 import { styles } from './styles';
 
+/** Side by side on a tablet, one after the other on a phone. */
+function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
+  const wide = useIsWide();
+  const column = [layout.stack, wide && layout.fill];
+  return (
+    <View style={wide ? styles.columns : layout.stack}>
+      <View style={column}>{first}</View>
+      <View style={column}>{second}</View>
+    </View>
+  );
+}
+
 export function ReportsScreen() {
   const navigation = useNavigation();
   const { range, name, chooseName, chooseDays } = usePeriod();
   const stored = useHistory(useCallback(read => readReport(read, range), [range]));
-  const wide = useIsWide();
-  const column = [layout.stack, wide && layout.fill];
-  const columns = wide ? styles.columns : layout.stack;
   return (
     <TabScreen
       title="Reports"
@@ -36,23 +46,29 @@ export function ReportsScreen() {
       <ScrollView contentContainerStyle={[styles.page, layout.padded, layout.stack]}>
         <Chips choices={PERIOD_CHOICES} value={name} onChange={chooseName} />
         <LastSyncNote />
-        <Loadable from={stored} cards={4}>
-          {report => (
-            <View testID="report" style={layout.stack}>
-              <Overview report={report} range={range} />
-              <View style={columns}>
-                <View style={column}>
-                  <MoneySections report={report} />
-                  <ShiftsSection range={range} />
-                </View>
-                <View style={column}>
-                  {report.traded && <SoldSections report={report} range={range} />}
-                  <DuesSection />
-                </View>
-              </View>
-            </View>
-          )}
-        </Loadable>
+        <View testID="report" style={layout.stack}>
+          <Loadable from={stored} cards={8}>
+            {report => (
+              <>
+                <Overview report={report} range={range} />
+                {report.traded ? (
+                  <Columns
+                    first={
+                      <>
+                        <MoneySections report={report} />
+                        <ApartSection report={report} />
+                      </>
+                    }
+                    second={<SoldSections report={report} range={range} />}
+                  />
+                ) : (
+                  <ApartSection report={report} />
+                )}
+              </>
+            )}
+          </Loadable>
+          <Columns first={<ShiftsSection range={range} />} second={<DuesSection />} />
+        </View>
       </ScrollView>
     </TabScreen>
   );

@@ -22,7 +22,7 @@ export const reports: ScreenCases = {
   },
   ShiftHistory(script) {
     const { day } = sampleShift(script);
-    return { params: { from: day, to: day }, shows: 'Dana Whitlock · Front desk' };
+    return { params: { from: day, to: day }, shows: 'Today · Front desk' };
   },
   Dues(script) {
     const customer = script.add('Customer', { name: 'Elm Farm' });

@@ -2,7 +2,7 @@ import { findCustomers } from '@baytill/domain';
 import { useCallback, useMemo, useState } from 'react';
 import { useHistory } from '../../../components/reports/useHistory';
 import { useAll, useShop, useToday } from '../../../redux/hooks';
-import { readDuesAsAt, readDuesToday } from '../../../storage/reports';
+import { readDuesAsAt, readDuesToday } from '../../../storage/dues';
 
 export function useDuesList(query: string) {
   const { timeZone, locale } = useShop();
@@ -11,7 +11,7 @@ export function useDuesList(query: string) {
   const [asAt, setAsAt] = useState<string>();
   const stored = useHistory(
     useCallback(
-      read => (asAt ? readDuesAsAt(read, asAt, timeZone) : readDuesToday(read, today)),
+      read => (asAt ? readDuesAsAt(read, asAt, today, timeZone) : readDuesToday(read, today)),
       [asAt, today, timeZone],
     ),
   );

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button, Loadable, SectionTitle } from '../../../components';
 import { AgedDues } from '../../../components/reports/AgedDues';
-import { useStored, useToday } from '../../../redux/hooks';
-import { readDuesToday } from '../../../storage/reports';
+import { useHistory } from '../../../components/reports/useHistory';
+import { useToday } from '../../../redux/hooks';
+import { readDuesToday } from '../../../storage/dues';
 
 export function DuesSection() {
   const navigation = useNavigation();
   const today = useToday();
-  const stored = useStored(useCallback(read => readDuesToday(read, today), [today]));
+  const stored = useHistory(useCallback(read => readDuesToday(read, today), [today]));
   return (
     <>
       <SectionTitle title="Dues today">

@@ -1,23 +1,18 @@
 import { type Report, salesWorking, taxLabel } from '@baytill/domain';
-import { Money, Notice, Row, RowGroup, SectionTitle } from '../../../components';
+import { Money, Row, RowGroup, SectionTitle } from '../../../components';
 import { FigureCard } from '../../../components/shifts/FigureCard';
 import { useMoney, useShop } from '../../../redux/hooks';
 import { ShareSection } from './ShareSection';
 
-/** What a bookkeeper copies out: sales, tenders, tax, and the money that was not sales. */
+/** What a bookkeeper copies out: sales, tenders and tax. */
 export function MoneySections({ report }: { report: Report }) {
   const { locale } = useShop();
   const money = useMoney();
-  const { duplicateCount } = report;
   return (
     <>
-      {report.traded && (
-        <>
-          <SectionTitle title="Gross to total" />
-          <FigureCard rows={salesWorking(report)} />
-          <ShareSection title="By tender" rows={report.byTender} />
-        </>
-      )}
+      <SectionTitle title="Summary" />
+      <FigureCard rows={salesWorking(report)} />
+      <ShareSection title="By tender" rows={report.byTender} />
       {report.taxByRate.some(rate => rate.rateBp > 0) && (
         <>
           <SectionTitle title="Tax by rate" />
@@ -32,18 +27,6 @@ export function MoneySections({ report }: { report: Report }) {
             ))}
           </RowGroup>
         </>
-      )}
-      {report.apart.length > 0 && (
-        <>
-          <SectionTitle title="Apart from sales" />
-          <FigureCard rows={report.apart} />
-        </>
-      )}
-      {duplicateCount > 0 && (
-        <Notice
-          icon="copy-outline"
-          message={`${duplicateCount} duplicate ${duplicateCount === 1 ? 'charge or refund is' : 'charges or refunds are'} left out of sales.`}
-        />
       )}
     </>
   );

@@ -1,10 +1,24 @@
-import { chartOf, type DayRange, formatNumber, type Report } from '@baytill/domain';
-import { useMemo } from 'react';
+import { chartOf, type DayRange, formatDayRange, formatNumber, type Report, stepRange } from '@baytill/domain';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { Card, Divider, EmptyState, Money, Txt } from '../../../components';
-import { useMoney, useShop } from '../../../redux/hooks';
+import { useMoney, useShop, useStored } from '../../../redux/hooks';
+import { readReport } from '../../../storage/reports';
 import { styles } from '../styles';
 import { BarChart } from './BarChart';
+
+/** An amount and not a percent, as a period that is still running would always look down. */
+function PeriodBefore({ range }: { range: DayRange }) {
+  const shop = useShop();
+  const money = useMoney();
+  const before = useMemo(() => stepRange(range, -1), [range]);
+  const { data } = useStored(useCallback(read => readReport(read, before), [before]));
+  return (
+    <Txt size={14} tone="slate">
+      {formatDayRange(before, shop)}: {data ? money(data.net) : '…'}
+    </Txt>
+  );
+}
 
 export function Overview({ report, range }: { report: Report; range: DayRange }) {
   const shop = useShop();
@@ -33,6 +47,7 @@ export function Overview({ report, range }: { report: Report; range: DayRange })
           Net sales
         </Txt>
         <Money size={money(report.net).length > 11 ? 28 : 40} align="left" amount={report.net} />
+        <PeriodBefore range={range} />
       </View>
       <BarChart title={`By ${chart.by}`} bars={chart.bars} />
       <Divider />

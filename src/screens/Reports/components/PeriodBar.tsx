@@ -73,7 +73,7 @@ export function PeriodBar({ range, onChange }: PeriodProps) {
     <View style={styles.periodBar}>
       <IconButton icon="chevron-back" label="Earlier" onPress={() => onChange(stepRange(range, -1))} />
       <Tap aria-label={`Days: ${shown}`} onPress={() => setChoosing(true)} style={[layout.row, styles.period]}>
-        <Icon name="calendar-outline" tone="brand" />
+        {range.from === range.to && <Icon name="calendar-outline" tone="brand" />}
         <Txt size={14} weight="semibold" align="center" style={layout.shrink}>
           {shown}
         </Txt>

@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button, Loadable, Row, RowGroup, SectionTitle } from '../../../components';
 import { ShiftRow } from '../../../components/shifts/ShiftRow';
-import { useStored } from '../../../redux/hooks';
+import { useHistory } from '../../../components/reports/useHistory';
 import { readShifts } from '../../../storage/shifts';
 
 const SHOWN = 4;
 
 export function ShiftsSection({ range }: { range: DayRange }) {
   const navigation = useNavigation();
-  const stored = useStored(useCallback(read => readShifts(read, { range, most: SHOWN + 1 }), [range]));
+  const stored = useHistory(useCallback(read => readShifts(read, { range, most: SHOWN + 1 }), [range]));
   return (
     <>
       <SectionTitle title="Shifts">

@@ -1,0 +1,73 @@
+import {
+  type AccountRow,
+  addMonths,
+  addTallies,
+  daysIn,
+  type DuesList,
+  listDues,
+  recordsOf,
+  settleAccount,
+  settleAccountAsAt,
+  type Settlement,
+  type Tallies,
+} from '@baytill/domain';
+import { batchesOf } from './inBatches';
+import type { Reader } from './Reader';
+
+// Long reads go in steps, between which the screen draws and a sale can be stored.
+const ACCOUNTS_PER_STEP = 500;
+const MONTHS_PER_STEP = 24;
+
+async function settleEach(
+  read: Reader,
+  customerIds: readonly string[],
+  settle: (accounts: AccountRow[][]) => Promise<Settlement[]> | Settlement[],
+) {
+  const settled: (Settlement & { id: string })[] = [];
+  for (const ids of batchesOf(customerIds, ACCOUNTS_PER_STEP)) {
+    const accounts = await settle((await read.indexes('account', ids)).map(rows => Object.values(rows)));
+    settled.push(...accounts.map((account, index) => ({ ...account, id: ids[index]! })));
+  }
+  return settled;
+}
+
+/** The customers with a balance, or perhaps a deposit, before the `later` changes. No other account needs reading. */
+async function unsettledBefore(read: Reader, later: Tallies = {}): Promise<string[]> {
+  return Object.entries(await read.index('balances'))
+    .filter(
+      ([id, { owed = 0, deposits = 0 }]) => owed !== (later[id]?.owed ?? 0) || deposits !== (later[id]?.deposits ?? 0),
+    )
+    .map(([id]) => id);
+}
+
+export async function readDuesToday(read: Reader, today: string): Promise<DuesList> {
+  const openIds = new Set(Object.keys(await read.index('open')));
+  const settled = await settleEach(read, await unsettledBefore(read), accounts =>
+    accounts.map(rows => settleAccount(rows, openIds)),
+  );
+  return listDues(settled, today);
+}
+
+/** Those unsettled at the end of the day's month, and those whose account moved during it. */
+async function unsettledAround(read: Reader, day: string, today: string): Promise<string[]> {
+  // One month past today, for records from a device whose clock ran ahead.
+  const [month, ...laterMonths] = new Set(daysIn({ from: day, to: addMonths(today, 1) }).map(each => each.slice(0, 7)));
+  const later: Tallies = {};
+  for (const months of batchesOf(laterMonths, MONTHS_PER_STEP)) {
+    (await read.indexes('balanceChanges', months)).reduce(addTallies, later);
+  }
+  return [
+    ...new Set([...(await unsettledBefore(read, later)), ...Object.keys(await read.index('balanceChanges', month))]),
+  ];
+}
+
+export async function readDuesAsAt(read: Reader, day: string, today: string, timeZone: string): Promise<DuesList> {
+  const settled = await settleEach(read, await unsettledAround(read, day, today), async accounts => {
+    const deposits = accounts.flat().filter(row => row.kind === 'deposit' && row.day <= day);
+    const found = await read.records(deposits.map(row => ({ entity: 'WorkOrder', id: row.orderId! })));
+    const orders = new Map(recordsOf(found, 'WorkOrder').map(order => [order.id, order]));
+    const ordersOf = (rows: AccountRow[]) => rows.flatMap(row => orders.get(row.orderId ?? '') ?? []);
+    return accounts.map(rows => settleAccountAsAt(rows, ordersOf(rows), day, timeZone));
+  });
+  return listDues(settled, day);
+}
