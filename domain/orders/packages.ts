@@ -30,7 +30,3 @@ export function savePackage(ctx: CommandContext, details: PackageDetails, stored
   checkBill(ctx.shop, details);
   return [{ entity: 'ServicePackage', record: { ...(stored ?? newRecord(ctx)), ...details, deleted: false } }];
 }
-
-export const deletePackage = (stored: ServicePackage): Change[] => [
-  { entity: 'ServicePackage', record: { ...stored, deleted: true } },
-];

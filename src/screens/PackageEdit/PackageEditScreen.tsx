@@ -12,6 +12,8 @@ import {
   TotalsCard,
   Txt,
 } from '../../components';
+import { DeleteButton } from '../../components/catalogue/DeleteButton';
+import { useAbandon } from '../../components/catalogue/useAbandon';
 import { ItemPicker, LineDialog } from '../../components/lines';
 import { LineList } from '../../components/orders/LineList';
 import type { RouteProps } from '../../types/routes';
@@ -21,6 +23,7 @@ export function PackageEditScreen({ navigation, route }: RouteProps<'PackageEdit
   const { form, stored, lines, linesError, bill, addLine, editLine, removeLine, save } = usePackageEdit(
     route.params.packageId,
   );
+  const abandon = useAbandon(form);
   const [adding, setAdding] = useState(false);
   const [editingId, setEditingId] = useState<string>();
   const editing = lines.find(({ id }) => id === editingId);
@@ -29,6 +32,7 @@ export function PackageEditScreen({ navigation, route }: RouteProps<'PackageEdit
     <FormScreen
       title={stored ? 'Edit package' : 'New package'}
       form={form}
+      secondary={stored && <DeleteButton entity="ServicePackage" id={stored.id} onDeleted={abandon} />}
       onSave={async details => {
         await save(details);
         toast.done('Package saved');

@@ -1,7 +1,6 @@
 import {
   asPackageLine,
   checkBill,
-  deletePackage,
   type PackageDetails,
   packageForm,
   type PackageLine,
@@ -41,6 +40,5 @@ export function usePackageEdit(packageId: string | undefined) {
     removeLine: (lineId: string) => setLines(lines.filter(({ id }) => id !== lineId)),
     save: (details: PackageDetails) =>
       commit((ctx, { state }) => savePackage(ctx, details, selectById(state, 'ServicePackage', packageId))),
-    remove: () => commit((_, { state }) => deletePackage(selectById(state, 'ServicePackage', packageId)!)),
   };
 }

@@ -1,0 +1,23 @@
+import { expect } from './fixtures';
+import type { Till } from './Till';
+
+export const seesStatus = (till: Till, status: string) =>
+  expect(till.page.getByRole('progressbar', { name: `Status: ${status}` })).toBeVisible();
+
+/** Adds a catalogue item or a package to the order that is open. */
+export async function addLine(till: Till, name: string, quantity?: string) {
+  const row = new RegExp(`^${name}`);
+  await till.tap('Add a line');
+  await till.tap(row);
+  await expect(till.page.getByRole('dialog')).toHaveCount(0);
+  if (quantity) {
+    await till.tap(row);
+    await till.fill({ Quantity: quantity });
+    await till.tap('Save');
+  }
+}
+
+export async function openShiftWhenAsked(till: Till) {
+  await till.fill({ 'Opening float': '50' });
+  await till.tap('Open Shift');
+}
