@@ -31,10 +31,10 @@ function invoiced(lines: BillLine[], discount?: AppliedDiscount, taxInclusive = 
   script.run(() => editOrder(job.order, { discount }));
   const { sale, payments } = sampleInvoice(script, shift, job.order.id);
   const standing = { sale, payments, refunds: [], stillOwed: 0 };
-  function refund(qtyOf: (line: BillLine) => number) {
+  function refund(qtyOf: (line: BillLine) => number, restock = false) {
     const quantities = Object.fromEntries(sale.lines.map(line => [line.id, qtyOf(line)]));
     return recordsOf(
-      refundSale(script.ctx, standing, { quantities, reason: 'Billed wrongly', tender: 'card', shift }),
+      refundSale(script.ctx, standing, { quantities, reason: 'Billed wrongly', tender: 'card', restock, shift }),
       'Refund',
     );
   }
@@ -179,6 +179,17 @@ describe('billing a refunded invoice again', () => {
       refund(({ qty }) => (qty === 4 ? 1 : 0)),
     );
     expect(priceBill(shop, { lines })).toMatchObject({ total: 900, lines: [{ qty: 1 }] });
+  });
+
+  test.each([true, false])('moves stock only where the refund did: %s', restock => {
+    const { shop, sale, refund } = invoiced([sampleLine(6000, { tracksStock: true })]);
+    expect(
+      refundedLines(
+        shop,
+        sale,
+        refund(() => 1, restock),
+      ),
+    ).toMatchObject([{ tracksStock: restock }]);
   });
 
   test('is refused once the tax mode has changed', () => {

@@ -43,4 +43,4 @@ export function declinedWork(
 
 /** Lines that another device added while this order was being invoiced. */
 export const unbilledLines = (lines: readonly WorkOrderLine[], sale: Sale) =>
-  lines.filter(line => line.state !== 'declined' && !sale.lines.some(({ id }) => id === line.id));
+  lines.filter(line => line.state === 'approved' && !sale.lines.some(({ id }) => id === line.id));

@@ -3,6 +3,7 @@ import { type BillLine, billLineSchema, type Records, type Refund, type Sale, ty
 import { refundableLines } from '../refunds/preview';
 import { RuleError } from '../RuleError';
 import { lineFromItem, lineTax } from '../sales/bill';
+import type { NewOrderLine } from './lines';
 
 /** The catalogue as it stands, by id. */
 export type PriceList = { [E in 'Item' | 'Category' | 'Tax' | 'ModifierGroup']: Record<string, Records[E]> };
@@ -40,7 +41,11 @@ export const repeatLine = (line: BillLine, list: PriceList): BillLine => ({
 export const carryLine = (line: BillLine, list: PriceList) => ({ ...repeatLine(line, list), carriedFromId: line.id });
 
 /** What was refunded of an invoice, at the prices that it charged. Each line takes its share of the bill's discount. */
-export function refundedLines(shop: Pick<Shop, 'taxInclusive'>, sale: Sale, refunds: readonly Refund[]): BillLine[] {
+export function refundedLines(
+  shop: Pick<Shop, 'taxInclusive'>,
+  sale: Sale,
+  refunds: readonly Refund[],
+): NewOrderLine[] {
   if (sale.taxInclusive !== shop.taxInclusive) {
     throw new RuleError('“Prices include tax” has changed since this invoice, so its prices no longer apply.');
   }
@@ -48,6 +53,9 @@ export function refundedLines(shop: Pick<Shop, 'taxInclusive'>, sale: Sale, refu
     const off = share(line.lineDiscount + line.saleDiscount, thousandths(returned), thousandths(line.qty));
     const asItWas = left === 0 && line.saleDiscount === 0;
     const discount = asItWas ? line.discount : off > 0 ? { kind: 'amount' as const, value: off } : null;
-    return returned > 0 ? { ...line, qty: returned, discount } : [];
+    // A part that never went back into stock must not leave it a second time.
+    const stillOut = refunds.some(refund => !refund.restock && refund.lines.some(({ lineId }) => lineId === line.id));
+    const tracksStock = line.tracksStock && !stillOut;
+    return returned > 0 ? { ...line, qty: returned, discount, tracksStock, carriedFromId: line.id } : [];
   });
 }

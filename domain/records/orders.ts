@@ -54,7 +54,7 @@ export const workOrderLineSchema = billLineSchema.extend({
   orderId: f.id,
   createdAt: f.instant,
   state: z.enum(['approved', 'proposed', 'declined']),
-  /** The declined line of an earlier order that this one takes up. */
+  /** The declined or refunded line of an earlier order that this one takes up. */
   carriedFromId: f.id.nullish(),
   /** The server's mark: the order was invoiced without this line. */
   notBilled: z.boolean().optional(),

@@ -89,9 +89,10 @@ test('an estimate is approved in part, and what was declined comes back at the n
   await till.sees('Add at least one line.');
   await addLine(till, 'Engine oil', '4.5');
   await addLine(till, 'Oil filter');
-  await till.look('package-edit');
   await till.tap('Save');
-  await till.sees('Package saved');
+  await till.tap(/^Oil service/);
+  await till.seesRow('Total', '$65.00');
+  await till.look('package-edit');
   await till.home();
 
   await till.tab('Service Desk');
@@ -145,18 +146,28 @@ test('an estimate is approved in part, and what was declined comes back at the n
 test('a stranger is checked in on one form, and cancelling leaves the deposit as credit', async ({
   device,
   garage,
+  stack,
 }) => {
   await garage.seed(script => sampleJob(script, { vehicle: sampleVehicle(script) }));
   const till = await device(garage.staff.advisor);
+  await till.tab('Settings');
+  await till.tap(/^Printer/);
+  await till.fill({ 'IP address': stack.printer.host, Port: String(stack.printer.port) });
+  await till.tap('Save');
+  await till.tab('Service Desk');
   await till.tap('New Work Order');
   await till.fill({ Plate: 'ab-12-cd', Name: 'Elm' });
   await till.look('check-in-matches');
   await till.tap(/AB12 CD$/);
-  await till.sees(/^This car already has order K7Q-1/);
+  await expect(till.button('Open order K7Q-1')).toBeVisible();
   await till.look('check-in-open-order');
   await till.tap('Change vehicle');
   await till.tap('Save');
   await till.sees('Enter the plate.');
+  await till.fill({ Plate: 'AB.12.CD' });
+  await till.tap('Save');
+  await till.sees(/^This plate is already registered/);
+  await till.tap('Change vehicle');
   await till.tap('No plate');
   await till.fill({ Name: 'Ana Ruiz', Phone: '415 555 0177' });
   await till.tap('Brakes');
@@ -183,6 +194,12 @@ test('a stranger is checked in on one form, and cancelling leaves the deposit as
   await till.sees('PO-7731');
   await till.text(/· Marco Bellini$/).scrollIntoViewIfNeeded();
   await till.look('work-order-job');
+  for (const [action, title] of Object.entries({ 'Print job card': 'Job card', 'Print estimate': 'Estimate' })) {
+    const paper = () => JSON.stringify(stack.printer.papers.at(-1) ?? '');
+    await fromMenu(till, action);
+    await expect.poll(paper).toMatch(new RegExp(`${title}.*PO-7731`));
+    expect(paper()).not.toContain('Wheel nut');
+  }
 
   await takeDeposit(till, '25.00');
   await fromMenu(till, 'Cancel order');
@@ -217,8 +234,10 @@ test('a past order gives a warranty, a repeat at today’s prices, and a new bil
   await till.seesRow('Total', '$75.50');
   await till.look('work-order-invoiced');
   await till.tap('Bill again');
-  await till.sees('1 × $11.00');
+  await till.tap('Save');
+  await till.seesRow('Total', '$11.00');
   await till.tap('Back');
+  await till.sees(/^What was refunded is on order/);
 
   await till.tap('Repeat');
   await till.fill({ Odometer: '94211' });

@@ -1,18 +1,23 @@
 import { COMMON_COMPLAINTS, formatNearTime, hasComplaint, toggleComplaint, usualPromises } from '@baytill/domain';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNow, useShop } from '../../redux/hooks';
-import { type BoundProps, Chip, DateDialog, Field, TextField } from '..';
+import { type BoundProps, Chip, Chips, DateDialog, PressField, TextField } from '..';
 
 type Bound<Values extends FieldValues> = Pick<BoundProps<Values>, 'form' | 'name'>;
 
 export function ComplaintField<Values extends FieldValues>({ form, name }: Bound<Values>) {
   const { field } = useController({ control: form.control, name });
   return (
-    <View style={styles.complaint}>
+    <View style={styles.withChips}>
       <TextField form={form} name={name} label="Complaint" kind="notes" placeholder="What the customer asks for" />
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
         {COMMON_COMPLAINTS.map(phrase => (
           <Chip
             key={phrase}
@@ -21,12 +26,11 @@ export function ComplaintField<Values extends FieldValues>({ form, name }: Bound
             onPress={() => field.onChange(toggleComplaint(field.value, phrase))}
           />
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
-/** Tapping the chosen time again takes the promise back. */
 export function PromisedField<Values extends FieldValues>({ form, name }: Bound<Values>) {
   const shop = useShop();
   const now = useNow();
@@ -35,19 +39,22 @@ export function PromisedField<Values extends FieldValues>({ form, name }: Bound<
   const [usual] = useState(() => usualPromises(now, shop.timeZone));
   const [picking, setPicking] = useState(false);
   const chosen: string | null = field.value;
+  const words = (instant: string) => formatNearTime(instant, now, shop);
+  const choices = usual.map(instant => ({ value: instant, label: words(instant) }));
   return (
-    <Field label="Promised time">
-      <View style={styles.chips}>
-        {(chosen && !usual.includes(chosen) ? [...usual, chosen] : usual).map(instant => (
-          <Chip
-            key={instant}
-            label={formatNearTime(instant, now, shop)}
-            selected={instant === chosen}
-            onPress={() => field.onChange(instant === chosen ? null : instant)}
-          />
-        ))}
-        <Chip label="Another time" onPress={() => setPicking(true)} />
-      </View>
+    <View style={styles.withChips}>
+      <PressField
+        label="Promised time"
+        icon="time-outline"
+        placeholder="None"
+        value={chosen && words(chosen)}
+        onPress={() => setPicking(true)}
+      />
+      <Chips
+        choices={chosen ? [...choices, { value: null, label: 'None' }] : choices}
+        value={chosen}
+        onChange={field.onChange}
+      />
       {picking && (
         <DateDialog
           title="Promised time"
@@ -57,11 +64,11 @@ export function PromisedField<Values extends FieldValues>({ form, name }: Bound<
           onClose={() => setPicking(false)}
         />
       )}
-    </Field>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  complaint: { gap: 6 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  withChips: { gap: 6 },
+  chips: { gap: 8 },
 });

@@ -1,7 +1,8 @@
 import {
-  formatDate,
+  formatNearDay,
   lineRate,
   repeatLine,
+  shopDay,
   type Warranty,
   warrantyEnd,
   warrantyLasts,
@@ -57,6 +58,7 @@ interface DeclinedWorkProps {
 export function DeclinedWork({ lines, action }: DeclinedWorkProps) {
   const navigation = useNavigation<StackNavigation>();
   const shop = useShop();
+  const today = useToday();
   const prices = useAppSelector(selectPriceList);
   return lines.length === 0 ? null : (
     <>
@@ -67,7 +69,7 @@ export function DeclinedWork({ lines, action }: DeclinedWorkProps) {
             key={line.id}
             icon={LINE_ICONS[line.type]}
             title={line.name}
-            detail={`${lineRate(repeatLine(line, prices), shop)} · ${formatDate(line.createdAt, shop)}`}
+            detail={`${lineRate(repeatLine(line, prices), shop)} · ${formatNearDay(shopDay(line.createdAt, shop.timeZone), today, shop)}`}
             trailing={action?.(line)}
             onPress={action ? undefined : () => navigation.push('WorkOrder', { orderId: line.orderId })}
           />

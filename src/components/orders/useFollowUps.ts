@@ -15,6 +15,7 @@ async function readFollowUps(read: Reader, vehicleIds: readonly string[]) {
   const refunds = recordsOf(await read.children(saleIds), 'Refund');
   return {
     orders,
+    lines,
     declined: declinedWork(orders, lines),
     warranties: sales.flatMap(sale => warrantiesOf(sale, refunds)),
   };

@@ -6,6 +6,8 @@ export const styles = StyleSheet.create({
   card: { gap: 12 },
   /** Lines a button up with the input beside it, below that input's label. */
   besideField: { marginTop: 26, minHeight: 50 },
+  /** A link's target is taller than the plate that it stands beside. */
+  besidePlate: { marginVertical: -8 },
   matches: {
     paddingHorizontal: 12,
     paddingTop: 8,

@@ -50,7 +50,7 @@ export function PackageEditScreen({ navigation, route }: RouteProps<'PackageEdit
           <LineList lines={bill.lines} onPress={setEditingId} />
           <TotalsCard bill={bill} />
           <Txt size={12} tone="muted">
-            Prices follow the catalogue, unless you type another here.
+            Prices follow the catalogue unless you type your own.
           </Txt>
         </>
       ) : (

@@ -4,7 +4,6 @@ import {
   isOpenOrder,
   odometerWarning,
   serviceStanding,
-  STATUS_NAMES,
   typedOdometer,
   type Vehicle,
   type WorkOrderLine,
@@ -47,12 +46,8 @@ export function KnownVehicle({
   );
   return (
     <>
-      {followUps.data?.orders.filter(isOpenOrder).map(({ id, number, status }) => (
-        <Notice
-          key={id}
-          icon="clipboard-outline"
-          message={`This car already has order ${number}, ${STATUS_NAMES[status].toLowerCase()}.`}
-        >
+      {followUps.data?.orders.filter(isOpenOrder).map(({ id, number }) => (
+        <Notice key={id} icon="clipboard-outline" message={`This car already has an open order, ${number}.`}>
           <Button kind="link" label="Open it" aria-label={`Open order ${number}`} onPress={() => onOpenOrder(id)} />
         </Notice>
       ))}
@@ -61,7 +56,13 @@ export function KnownVehicle({
           <View style={layout.row}>
             <DuesPill customerId={vehicle.customerId} />
             {canChange && (
-              <Button kind="link" label="Change" aria-label="Change vehicle" onPress={() => chooseVehicle(undefined)} />
+              <Button
+                kind="link"
+                label="Change"
+                aria-label="Change vehicle"
+                onPress={() => chooseVehicle(undefined)}
+                style={styles.besidePlate}
+              />
             )}
           </View>
         </VehicleSummary>

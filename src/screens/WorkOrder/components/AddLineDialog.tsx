@@ -40,7 +40,7 @@ export function AddLineDialog({ view: { order }, onClose }: SheetProps) {
   function added(stored: Change[]) {
     onClose();
     if (recordsOf(stored, 'WorkOrderLine').some(line => line.state === 'proposed')) {
-      toast.done('Added as proposed, for the customer to approve');
+      toast.done('Added as proposed');
     }
   }
   const addPackage = (chosen: ServicePackage) =>

@@ -2,9 +2,31 @@ import { sumOf, unbilledLines } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { BillRow, Button, Icon, Notice, SectionTitle, TotalsCard } from '../../../components';
 import { LineList, QuotedLines } from '../../../components/orders/LineList';
+import { useFollowUps } from '../../../components/orders/useFollowUps';
 import { useMoney } from '../../../redux/hooks';
 import type { OrderView } from '../hooks/useOrderView';
 import { useRepeat } from '../hooks/useRepeat';
+import { LinesInState } from './LinesInState';
+
+/** Says so where it has been done already, so that nobody bills it a third time by mistake. */
+function BillAgain({ view: { order, bill }, onPress }: { view: OrderView; onPress(): void }) {
+  const history = useFollowUps(order.vehicleId).data;
+  if (!history) {
+    return null;
+  }
+  const copies = history.lines.filter(line => !line.deleted && bill.lines.some(({ id }) => id === line.carriedFromId));
+  const later = history.orders.find(
+    ({ id, status }) => status !== 'cancelled' && copies.some(line => line.orderId === id),
+  );
+  const message = later
+    ? `What was refunded is on order ${later.number} now.`
+    : "What was refunded can go on a new order, at this invoice's prices.";
+  return (
+    <Notice mood={later ? 'warn' : 'neutral'} icon="arrow-undo-outline" message={message}>
+      <Button kind="link" label="Bill again" onPress={onPress} />
+    </Notice>
+  );
+}
 
 /** An invoiced order shows its sale as it was stored. Nothing here can be edited. */
 export function ClosedBill({ view }: { view: OrderView }) {
@@ -12,8 +34,8 @@ export function ClosedBill({ view }: { view: OrderView }) {
   const navigation = useNavigation();
   const money = useMoney();
   const { billAgain } = useRepeat(view);
-  const late = sale ? unbilledLines(lines, sale) : lines.filter(line => line.state === 'proposed');
-  const declined = lines.filter(line => line.state === 'declined' && !bill.lines.some(({ id }) => id === line.id));
+  const late = sale ? unbilledLines(lines, sale) : [];
+  const others = lines.filter(line => !bill.lines.some(({ id }) => id === line.id));
   const refunded = sumOf(refunds, refund => (refund.duplicateOf ? 0 : refund.total));
   return (
     <>
@@ -30,15 +52,7 @@ export function ClosedBill({ view }: { view: OrderView }) {
           {refunded > 0 && <BillRow label="Refunded" amount={-refunded} tone="bad" />}
         </TotalsCard>
       )}
-      {billAgain && (
-        <Notice
-          mood="neutral"
-          icon="arrow-undo-outline"
-          message="What was refunded can go on a new order, at this invoice's prices."
-        >
-          <Button kind="link" label="Bill again" onPress={billAgain} />
-        </Notice>
-      )}
+      {billAgain && <BillAgain view={view} onPress={billAgain} />}
       {!sale && deposit > 0 && (
         <Notice
           mood="neutral"
@@ -54,17 +68,13 @@ export function ClosedBill({ view }: { view: OrderView }) {
       )}
       {late.length > 0 && (
         <>
-          <SectionTitle title={sale ? 'Not billed' : 'Proposed'} />
-          {sale && <Notice message="These lines came from another device after invoicing. Bill them on a new order." />}
+          <SectionTitle title="Not billed" />
+          <Notice message="These lines came from another device after invoicing. The owner is asked to settle them." />
           <QuotedLines unbilled lines={late} customer={customer} />
         </>
       )}
-      {declined.length > 0 && (
-        <>
-          <SectionTitle title="Declined" />
-          <QuotedLines unbilled lines={declined} customer={customer} />
-        </>
-      )}
+      <LinesInState state="proposed" lines={others} customer={customer} />
+      <LinesInState state="declined" lines={others} customer={customer} />
     </>
   );
 }

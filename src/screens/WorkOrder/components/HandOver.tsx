@@ -8,11 +8,12 @@ import { styles } from '../styles';
 import type { OrderProps } from '../types';
 
 /** What may follow once the work is done. None of it stands in the way of the invoice. */
-export function HandOver({ view: { order, customer, bill, deposit }, show }: OrderProps) {
+export function HandOver({ view: { order, customer, bill, deposit, sale }, show }: OrderProps) {
   const shop = useShop();
   const today = useToday();
   const vehicle = useAppSelector(state => selectVehicle(state, order.vehicleId));
-  if (!vehicle || vehicle.deleted || (order.status !== 'completed' && order.status !== 'invoiced')) {
+  // A quick job goes straight to its invoice, so its next service can still be set that day.
+  if (!vehicle || vehicle.deleted || (order.status !== 'completed' && sale?.day !== today)) {
     return null;
   }
   const planned = describeNextService(vehicle, shop);

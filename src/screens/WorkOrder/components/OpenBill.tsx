@@ -1,12 +1,13 @@
-import { addOrderLines, carryLine, proposedLines, type WorkOrder, type WorkOrderLine } from '@baytill/domain';
+import { addOrderLines, carryLine, type WorkOrder, type WorkOrderLine } from '@baytill/domain';
 import { BillRow, Button, Loadable, Row, RowGroup, SectionTitle, TotalsCard } from '../../../components';
-import { LineList, QuotedLines } from '../../../components/orders/LineList';
+import { LineList } from '../../../components/orders/LineList';
 import { useFollowUps } from '../../../components/orders/useFollowUps';
 import { DeclinedWork } from '../../../components/orders/VehicleFollowUps';
 import { selectPriceList } from '../../../redux/selectors/orders';
 import { useJobCommit } from '../hooks/useJobCommit';
 import { styles } from '../styles';
 import type { OrderProps } from '../types';
+import { LinesInState } from './LinesInState';
 
 function DeclinedBefore({ order }: { order: WorkOrder }) {
   const change = useJobCommit(order.id);
@@ -33,9 +34,7 @@ function DeclinedBefore({ order }: { order: WorkOrder }) {
 }
 
 export function OpenBill({ view, show }: OrderProps) {
-  const { order, customer, bill, deposit } = view;
-  const proposed = proposedLines(view);
-  const declined = view.lines.filter(line => line.state === 'declined');
+  const { order, lines, customer, bill, deposit } = view;
   const add = () => show({ name: 'add' });
   const edit = (lineId: string) => show({ name: 'line', lineId });
   const left = bill.total - deposit;
@@ -59,25 +58,10 @@ export function OpenBill({ view, show }: OrderProps) {
           </>
         )}
       </TotalsCard>
-      {proposed.length > 0 && (
-        <>
-          <SectionTitle title="Proposed">
-            <Button
-              kind="link"
-              label="Record answer"
-              onPress={() => show({ name: 'approval' })}
-              style={styles.titleLink}
-            />
-          </SectionTitle>
-          <QuotedLines unbilled lines={proposed} customer={customer} onPress={edit} />
-        </>
-      )}
-      {declined.length > 0 && (
-        <>
-          <SectionTitle title="Declined" />
-          <QuotedLines unbilled lines={declined} customer={customer} onPress={edit} />
-        </>
-      )}
+      <LinesInState state="proposed" lines={lines} customer={customer} onPress={edit}>
+        <Button kind="link" label="Record answer" onPress={() => show({ name: 'approval' })} style={styles.titleLink} />
+      </LinesInState>
+      <LinesInState state="declined" lines={lines} customer={customer} onPress={edit} />
       <DeclinedBefore order={order} />
     </>
   );

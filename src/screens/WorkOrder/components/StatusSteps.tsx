@@ -5,9 +5,7 @@ import { styles } from '../styles';
 
 export function StatusSteps({ status }: { status: WorkOrderStatus }) {
   if (status === 'cancelled') {
-    return (
-      <Notice mood="neutral" icon="close-circle-outline" message="This order was cancelled. Nothing was billed." />
-    );
+    return <Notice mood="neutral" icon="close-circle-outline" message="Cancelled. Nothing was billed." />;
   }
   const steps = ['checked_in', status === 'awaiting_parts' ? status : 'in_progress', 'completed', 'invoiced'] as const;
   const at = steps.indexOf(status);

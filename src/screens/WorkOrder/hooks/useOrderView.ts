@@ -13,6 +13,7 @@ import { useCallback, useMemo } from 'react';
 import { type Loading, useAppSelector, useShop, useStored } from '../../../redux/hooks';
 import { selectOrderDeposit } from '../../../redux/selectors/dues';
 import { selectJob } from '../../../redux/selectors/orders';
+import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 import type { Reader } from '../../../storage/Reader';
 
 export interface OrderView extends Job {
@@ -47,6 +48,8 @@ export function useOrderView(orderId: string): Loading<OrderView | null> {
   const shop = useShop();
   const job = useAppSelector(state => selectJob(state, orderId));
   const deposit = useAppSelector(state => selectOrderDeposit(state, orderId));
+  // A first pull may bring an order a page before its lines.
+  const whole = useAppSelector(selectWorkingSetLoaded);
   const open = job !== undefined;
   const stored = useStored(useCallback(async read => (open ? null : readOrder(read, orderId)), [open, orderId]));
   const data = useMemo(() => {
@@ -55,5 +58,5 @@ export function useOrderView(orderId: string): Loading<OrderView | null> {
     const invoiceMissing = found?.order.saleId && !found.sale;
     return invoiceMissing ? null : found && { ...found, bill: found.sale ?? priceBill(shop, orderBill(found)) };
   }, [job, deposit, stored.data, shop]);
-  return { ...stored, data };
+  return { ...stored, data: whole ? data : undefined };
 }
