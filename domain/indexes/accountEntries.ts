@@ -14,8 +14,8 @@ export function accountRow({ entity, record }: Change<'Payment' | 'Adjustment'>)
   }
   return {
     ...when,
-    // A sale that a correction puts on account has been owed since it was made.
-    at: (record.tender === 'on_account' && record.replacesId && record.originalAt) || when.at,
+    // A debt that a correction writes has been owed since the original was made.
+    at: (amount > 0 && record.replacesId && record.originalAt) || when.at,
     kind: record.purpose,
     amount,
     tender: record.tender,

@@ -84,6 +84,6 @@ test.each(SHOPS)('random trading days match a plain ledger: $currency, inclusive
       await checkBooks(books, trader);
       expect(await books.report('2026-03-10', books.script.ctx.day)).toMatchObject({ net: 0, tax: 0, byCategory: [] });
     }),
-    { endOnFailure: true, seed: SHOPS.indexOf(shop), numRuns: Number(process.env.TRADING_RUNS ?? 15) },
+    { seed: SHOPS.indexOf(shop), numRuns: Number(process.env.TRADING_RUNS ?? 15) },
   ),
 );
