@@ -9,7 +9,7 @@ export const billLines = (shop: Shop, lines: readonly SaleLine[]): SlipPart =>
   lines.flatMap(line => [
     row(line.name, formatMoney(line.lineTotal + line.lineDiscount, shop), 'item'),
     ...[
-      lineRate(line, shop),
+      lineRate(line, shop) + (line.free ? ' at no charge' : ''),
       ...lineNotes({ ...line, discount: null }, shop),
       line.warranty?.months || line.warranty?.distance ? `Warranty for ${warrantyTerm(line.warranty, shop)}` : null,
     ].map(detail),

@@ -28,7 +28,7 @@ function twoSales(script: ShopScript) {
     staffNote: 'Slow to pay',
     customerReference: 'PO 5512',
   };
-  sampleSale(
+  const invoice = sampleSale(
     script,
     shift,
     [
@@ -54,7 +54,7 @@ function twoSales(script: ShopScript) {
   );
   script.now = today;
   sampleSale(script, shift, [sampleLine(1120)]);
-  return { shift, customer };
+  return { shift, invoice: invoice.sale };
 }
 
 async function openReceipts(till: Till) {
@@ -63,11 +63,18 @@ async function openReceipts(till: Till) {
 }
 
 test('a cashier finds any receipt, and can neither refund nor correct it', async ({ device, garage }) => {
-  await garage.seed(twoSales);
+  await garage.seed(script => {
+    const { shift, invoice } = twoSales(script);
+    script.add('Sale', { ...sampleSale(script, shift, [sampleLine(500)]).sale, duplicateOf: invoice.id });
+  });
   const till = await device(garage.staff.cashier);
   await till.connection('offline');
   await openReceipts(till);
   await till.sees('Today');
+  await till.tap(/^Sale K7Q-3.*Duplicate/);
+  await till.sees('DUPLICATE: not counted');
+  await till.look('receipt-duplicate');
+  await till.tap('Back');
   await till.tap('Go to a day');
   await till.page.getByLabel('Date').fill('2025-06-01');
   await till.tap('Done');

@@ -27,13 +27,16 @@ export function ReceiptsScreen() {
   if (list.loading.error) {
     return <WaitingScreen title="Receipts" from={list.loading} />;
   }
+  const unfinished = list.historyLoaded
+    ? list.searching && !list.loading.data && 'Searching older receipts…'
+    : 'Past receipts are still arriving on this device.';
   const notice =
     list.from && !list.searching ? (
       <Notice mood="info" icon="calendar-outline" message={`${formatDay(list.from, shop)} and before`}>
         <Button kind="link" label="Show newest" onPress={() => list.startFrom()} />
       </Notice>
     ) : (
-      !list.historyLoaded && <Notice mood="info" message="Past receipts are still arriving on this device." />
+      unfinished && <Notice mood="info" message={unfinished} />
     );
   return (
     <>

@@ -45,21 +45,22 @@ export function useReceiptList() {
   const [typed, setTyped] = useState('');
   const [count, setCount] = useState(DAYS_A_PAGE);
   const [from, setFrom] = useState<string>();
+  // All history starts to load when the search box is touched, while the user is still typing.
+  const [touched, setTouched] = useState(false);
   const query = useDeferredValue(typed.trim());
-  const { all, days, loading } = useReceiptDays(query ? Infinity : count);
-  const reading = !loading.data;
+  const { all, days, loading } = useReceiptDays(query || touched ? Infinity : count);
 
   const entries = useMemo(() => {
     if (query) {
-      return reading ? [] : findReceipts(days, query, shop);
+      return findReceipts(days, query, shop);
     }
     return days.slice(0, count).flatMap(day => (from && day.day > from ? [] : withHeading(day)));
-  }, [days, query, reading, count, from, shop]);
+  }, [days, query, count, from, shop]);
 
   return {
     entries,
     markOf: useMemo(() => receiptMarks(days), [days]),
-    search: { value: typed, onChange: setTyped },
+    search: { value: typed, onChange: setTyped, onFocus: () => setTouched(true) },
     searching: query !== '',
     loading,
     historyLoaded: useAppSelector(selectHistoryLoaded),
@@ -71,7 +72,7 @@ export function useReceiptList() {
       setCount(all.filter(later => day && later > day).length + DAYS_A_PAGE);
     },
     showMore() {
-      if (!query && !reading && count < all.length) {
+      if (!query && count <= days.length && count < all.length) {
         setCount(count + DAYS_A_PAGE);
       }
     },
