@@ -56,6 +56,14 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'There is no such route.' }));
   app.decorateRequest('session');
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('cache-control', reply.getHeader('cache-control') ?? 'no-store');
+    // During shutdown, a connection that is kept alive would hold the process open.
+    if (!app.server.listening) {
+      reply.header('connection', 'close');
+    }
+    done();
+  });
 
   const services = await openServices(app, config);
   await app.register(helmet);

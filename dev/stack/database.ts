@@ -16,7 +16,7 @@ export async function runSql(url: string, text: string, values?: unknown[]): Pro
   return rows;
 }
 
-const nameIn = (url: string) => escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+const nameIn = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
 const NO_SUCH_DATABASE = '3D000';
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
@@ -26,17 +26,20 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
         `PostgreSQL is unreachable at ${new URL(url).host} (${error.message || error.code}). Start it, or set DATABASE_URL.`,
       );
     }
-    return runSql(siblingUrl(url, 'postgres'), `create database ${nameIn(url)} encoding 'UTF8' template template0`);
+    return runSql(
+      siblingUrl(url, 'postgres'),
+      `create database ${escapeIdentifier(nameIn(url))} encoding 'UTF8' template template0`,
+    );
   });
 }
 
 export const dropDatabase = (url: string) =>
-  runSql(siblingUrl(url, 'postgres'), `drop database if exists ${nameIn(url)} with (force)`);
+  runSql(siblingUrl(url, 'postgres'), `drop database if exists ${escapeIdentifier(nameIn(url))} with (force)`);
 
-/** Ends every other connection to this one database. */
+/** Ends every connection to this one database. */
 export const cutConnections = (url: string) =>
   runSql(
-    url,
-    `select pg_terminate_backend(pid) from pg_stat_activity
-     where datname = current_database() and pid <> pg_backend_pid() and backend_type = 'client backend'`,
+    siblingUrl(url, 'postgres'),
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and backend_type = 'client backend'",
+    [nameIn(url)],
   );

@@ -26,7 +26,7 @@ export async function startServerProcess(
     stdio: onOutput ? 'pipe' : ['ignore', 'inherit', 'inherit'],
   });
   [child.stdout, child.stderr].forEach(stream => stream?.on('data', chunk => onOutput?.(String(chunk))));
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   const url = `http://127.0.0.1:${port}`;
   while (
     !(await fetch(`${url}/health`).then(

@@ -80,3 +80,8 @@ export async function apiClient(
     },
   };
 }
+
+export type ApiClient = Awaited<ReturnType<typeof apiClient>>;
+
+/** The owner of a new, empty shop, signed in. */
+export const newOwner = async (backend: Backend) => apiClient(backend, (await newTestShop(backend)).staff.owner.email);

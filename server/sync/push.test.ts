@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { type Change, LIMITS, opsFor, recordsOf } from '@baytill/domain';
+import { ENTITIES, sampleAction } from '../../test/support/everyEntity';
+import { type ApiClient, apiClient, newOwner, withBackend } from '../../test/support/testBackend';
+
+const backend = withBackend();
+let owner: ApiClient;
+let other: ApiClient;
+beforeAll(async () => {
+  owner = await newOwner(backend);
+  other = await apiClient(backend, owner.user.email);
+});
+
+const opsOf = (changes: Change[]) => opsFor(changes, randomUUID);
+const all = (ops: { id: string }[], status: string) => ops.map(({ id }) => ({ id, status }));
+const edited = ({ entity, record }: Change, fields: object) => ({ entity, record: { ...record, ...fields } }) as Change;
+
+describe.each(ENTITIES.filter(entity => entity !== 'User'))('a %s', entity => {
+  test('reaches another device once, however often it is sent, with fields that the server does not know', async () => {
+    const { cursor } = await other.pullAll();
+    const changes = sampleAction(entity, owner).map(change => edited(change, { fromNewerApp: { kept: [1] } }));
+    const ops = opsOf(changes);
+    for (const results of await Promise.all([owner.pushOps(ops), owner.pushOps(ops)])) {
+      expect(results).toEqual(all(ops, 'accepted'));
+    }
+    for (const pulled of [await other.pullAll(cursor), await other.pullAll()]) {
+      for (const change of changes) {
+        expect(pulled.changes.filter(({ record }) => record.id === change.record.id)).toMatchObject([
+          JSON.parse(JSON.stringify(change)),
+        ]);
+      }
+    }
+  });
+
+  test('is rejected with the field that is wrong', async () => {
+    const ops = opsOf(sampleAction(entity, owner)).map(op =>
+      op.entity === entity ? { ...op, payload: { ...op.payload, updatedAt: 'yesterday' } } : op,
+    );
+    const results = await owner.pushOps(ops);
+    expect(results).toMatchObject(all(ops, 'rejected'));
+    expect(results[0].message).toContain(`${entity}. updatedAt`);
+  });
+});
+
+test('a replayed or stale op changes nothing, and its sender pulls what stands', async () => {
+  const [customer] = sampleAction('Customer', owner);
+  const version = (name: string, day: number) =>
+    edited(customer!, { name, updatedAt: `2026-01-0${day}T00:00:00.000Z` });
+  const first = opsOf([version('First', 2)]);
+  await owner.pushOps(first);
+  await other.push([version('Latest', 3)]);
+  for (const ops of [
+    first,
+    [{ ...first[0]!, payload: version('Altered replay', 4).record }],
+    opsOf([version('Stale', 1)]),
+  ]) {
+    const { cursor } = await owner.pullAll();
+    expect(await owner.pushOps(ops)).toEqual(all(ops, 'accepted'));
+    expect((await owner.pullAll(cursor)).changes).toEqual([version('Latest', 3)]);
+  }
+});
+
+test('the shop comes from the token, not from the record', async () => {
+  const { cursor } = await other.pullAll();
+  await owner.push(sampleAction('Customer', owner).map(change => edited(change, { shopId: randomUUID() })));
+  expect(recordsOf((await other.pullAll(cursor)).changes, 'Customer')).toMatchObject([{ shopId: owner.shop.id }]);
+});
+
+test('a push may reach each limit, and past it is refused with the limit named', async () => {
+  const ops = Array.from({ length: LIMITS.opsPerPush + 1 }, () => opsOf(sampleAction('Customer', owner))).flat();
+  expect(await owner.pushOps(ops.slice(1))).toEqual(all(ops.slice(1), 'accepted'));
+  expect(await owner.call('/sync/push', { ops })).toMatchObject({
+    status: 400,
+    body: { message: 'ops: A push is limited to 500 ops.' },
+  });
+
+  const refusal = async (fields: object) =>
+    (await owner.pushOps([{ ...ops[0], payload: { ...ops[0]!.payload, ...fields } }]))[0].message;
+  expect(await refusal({ notes: 'x'.repeat(LIMITS.textLength + 1) })).toContain('2000');
+  expect(await refusal({ deep: [[[[[[[[1]]]]]]]] })).toContain('8 levels');
+  expect(await refusal({ wide: Array(200).fill('x'.repeat(LIMITS.textLength)) })).toContain('400 KB');
+});
