@@ -9,8 +9,8 @@ type VerifyBody = Proof & { device: { id: string; installationId: string; name: 
 export const signInService = backend.injectEndpoints({
   endpoints: build => ({
     reachServer: build.query<unknown, void>({ query: () => ({ url: '/health', token: '' }) }),
-    requestPasscode: build.mutation<unknown, string>({
-      query: email => ({ method: 'POST', url: '/auth/start', data: { email }, token: '' }),
+    requestPasscode: build.mutation<unknown, { email: string; installationId: string }>({
+      query: data => ({ method: 'POST', url: '/auth/start', data, token: '' }),
     }),
     verify: build.mutation<SignInReply, VerifyBody>({
       query: data => ({ method: 'POST', url: '/auth/verify', data, token: '' }),
@@ -18,4 +18,4 @@ export const signInService = backend.injectEndpoints({
   }),
 });
 
-export const { useReachServerQuery, useRequestPasscodeMutation } = signInService;
+export const { useReachServerQuery } = signInService;

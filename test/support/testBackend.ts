@@ -4,6 +4,7 @@ import { provisionShop, storeRecords } from '../../dev/seed/provision';
 import { ShopScript } from '../../dev/seed/ShopScript';
 import { devDatabaseUrl, dropDatabase, siblingUrl } from '../../dev/stack/database';
 import { type Backend, startBackend } from '../../dev/stack/startBackend';
+import { startSession } from '../../server/auth/sessions';
 
 export const newDatabaseUrl = () => siblingUrl(devDatabaseUrl(), `baytill_test_${randomUUID().slice(0, 8)}`);
 
@@ -52,14 +53,19 @@ export async function request(
   return { status: response.status, headers: response.headers, body: await response.json() };
 }
 
-/** Signs in over HTTP with the mailed passcode, as a new installation. */
-export async function apiClient(
-  { serverUrl, mail }: Backend,
-  email: string,
-  device = { id: 'test', installationId: randomUUID() as string, name: 'Test phone' },
-) {
+const newInstallation = () => ({ id: 'test', installationId: randomUUID() as string, name: 'Test phone' });
+
+/** Signs in over HTTP with the mailed passcode. */
+export async function apiClient({ serverUrl, mail }: Backend, email: string, device = newInstallation()) {
   const passcode = await mail.passcodeAfter(email, () => request(`${serverUrl}/auth/start`, { body: { email } }));
-  const reply: SignInReply = (await request(`${serverUrl}/auth/verify`, { body: { email, passcode, device } })).body;
+  return clientOf(serverUrl, (await request(`${serverUrl}/auth/verify`, { body: { email, passcode, device } })).body);
+}
+
+/** Skips the passcode, for tests that need many devices. */
+export const quickClient = async ({ serverUrl, db }: Backend, user: { id: string }) =>
+  clientOf(serverUrl, await startSession(db, user.id, { ...newInstallation(), address: '127.0.0.1' }));
+
+export function clientOf(serverUrl: string, reply: SignInReply) {
   const call = (path: string, body?: unknown, method?: string) =>
     request(serverUrl + path, { token: reply.token, body, method });
   const pushOps = async (ops: unknown[]) => (await call('/sync/push', { ops })).body.results;
@@ -81,7 +87,7 @@ export async function apiClient(
   };
 }
 
-export type ApiClient = Awaited<ReturnType<typeof apiClient>>;
+export type ApiClient = ReturnType<typeof clientOf>;
 
 /** The owner of a new, empty shop, signed in. */
 export const newOwner = async (backend: Backend) => apiClient(backend, (await newTestShop(backend)).staff.owner.email);

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { messageOf } from '../../../components';
 import { useDevices } from '../../../devices/useDevices';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { requestPasscode } from '../../../redux/thunks/passcode';
 import { signIn } from '../../../redux/thunks/session';
 import { isUnreachable } from '../../../services/backend';
-import { useReachServerQuery, useRequestPasscodeMutation } from '../../../services/signInService';
+import { useReachServerQuery } from '../../../services/signInService';
 
 const OFFLINE = 'Connect once to sign in.';
 
@@ -13,7 +14,6 @@ export function useSignIn() {
   const { network } = useDevices();
   const lastEmail = useAppSelector(state => state.profile.account?.email ?? '');
   const whyEnded = useAppSelector(state => state.session.message);
-  const [requestPasscode] = useRequestPasscodeMutation();
   const { error: probeError, refetch: probe } = useReachServerQuery();
   const [email, setEmail] = useState(lastEmail);
   const [sent, setSent] = useState(false);
@@ -33,7 +33,7 @@ export function useSignIn() {
     problem: isUnreachable(probeError) ? OFFLINE : refusal,
     sendPasscode: (to: string) =>
       attempt(async () => {
-        await requestPasscode(to).unwrap();
+        await dispatch(requestPasscode(to));
         setEmail(to);
         setSent(true);
       }),
