@@ -45,8 +45,8 @@ async function loadAccount(
 
 /** Loads every account or none. Loading the same ones again changes nothing. */
 export function loadAccounts(db: Db, accounts: readonly RetailAccount[]) {
-  const byShop = new Map<string, RetailAccount[]>();
-  accounts.forEach(account => byShop.set(account['shop id'], [...(byShop.get(account['shop id']) ?? []), account]));
+  const byShop = new Map<string, RetailAccount[]>(accounts.map(account => [account['shop id'], []]));
+  accounts.forEach(account => byShop.get(account['shop id'])!.push(account));
 
   return db.transaction().execute(async trx => {
     const shops = await trx.selectFrom('shops').select(['id', 'retail_id']).execute();

@@ -17,10 +17,11 @@ const COLUMNS = sql`id, entity, seq, body::text as json`;
 
 /** Records in sequence order, up to the one that fills a page. `stoppedAt` is set if there may be more. */
 async function walk(db: Db, shopId: string, which: RawBuilder<unknown>, order = sql`seq`) {
+  // A limit that the planner cannot see keeps it on the index. With stale statistics it would sort the whole shop.
   const { rows } = await sql<Row & { total: number }>`
     select ${COLUMNS}, total from (
       select *, sum(bytes) over (order by ${order} rows unbounded preceding) as total
-      from records where shop_id = ${shopId} and ${which} order by ${order} limit ${PAGE_RECORDS}
+      from records where shop_id = ${shopId} and ${which} order by ${order} limit (select ${PAGE_RECORDS}::int)
     ) page where total - bytes < ${PAGE_BYTES} order by ${order}
   `.execute(db);
   const last = rows.at(-1);

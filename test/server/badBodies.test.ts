@@ -144,9 +144,7 @@ test.each(['Shop', 'WorkOrder', 'Shift', 'Payment'] as const)(
 );
 
 test('no route fails on a bad body, query or path', async () => {
-  const routes = (await listRoutes(backend)).filter(
-    route => route.responses[200].content && (route.requestBody || route.parameters),
-  );
+  const routes = (await listRoutes(backend)).filter(route => route.requestBody || route.parameters);
   const plausible = {
     email: 'a@example.test',
     installationId: 'b',

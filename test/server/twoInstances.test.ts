@@ -12,7 +12,7 @@ const OPS_BETWEEN_FAULTS = 150;
 const backend = withBackend({ LOG_LEVEL: 'silent' });
 
 test('under 50 writers, a killed instance and cut connections lose, double and skip nothing', async () => {
-  const { shop, staff } = await newTestShop(backend);
+  const { shop, staff } = await newTestShop(backend, { currencyLocked: true });
   const second = await backend.startInstance();
   const urls = [backend.serverUrl, second.url];
   const [reader, ...writers] = await Promise.all(

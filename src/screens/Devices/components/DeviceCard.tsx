@@ -16,10 +16,11 @@ export function DeviceCard({ device }: { device: ShopDevice }) {
       <Row
         icon="phone-portrait-outline"
         title={name}
-        detail={[`Numbers start ${prefix}`, people.join(', ')].join('\n').trim()}
+        detail={[`Receipts start with ${prefix}`, people.join(', ')].join('\n').trim()}
       />
-      {pending + failed > 0 && (
+      {(current || pending + failed > 0) && (
         <View style={[layout.wrap, styles.pills]}>
+          {current && <Pill mood="good" label="This device" />}
           {failed > 0 && <Pill mood="bad" label={`${failed} failed`} />}
           {pending > 0 && <Pill mood="warn" label={`${pending} pending`} />}
         </View>
@@ -30,7 +31,6 @@ export function DeviceCard({ device }: { device: ShopDevice }) {
         <Txt size={14} weight="medium" tone="slate" style={layout.fill}>
           {lastSyncAt ? `Last sync: ${formatNearTime(lastSyncAt, now, shop)}` : 'Has not synced yet'}
         </Txt>
-        {current && <Pill mood="good" label="This device" />}
         {!current && people.length > 0 && (
           <Button kind="link" label="Sign out" aria-label={`Sign out ${name}, ${prefix}`} onPress={signOut} />
         )}
