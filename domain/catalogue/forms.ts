@@ -47,7 +47,7 @@ export const modifierGroupForm = (style: MoneyStyle) =>
     options: z
       .array(
         z.object({
-          name: typed.required('Name this option, or remove it.'),
+          name: typed.required('Enter its name.'),
           priceDelta: typed.orBlank(typed.amount(style, true)).transform(delta => delta ?? 0),
         }),
       )

@@ -48,14 +48,15 @@ function runsWithin(line: OcrLine): Run[] {
   );
 }
 
-/** Whether `next` carries on from `line` in letters of about the same size, beside it or below it. */
+/** Whether `next` carries on from `line`, beside it or below it. */
 function continues(line: OcrLine, next: OcrLine): boolean {
   const [shorter, taller] = [Math.min(line.height, next.height), Math.max(line.height, next.height)];
   const [across, down] = [centreX(next) - centreX(line), centreY(next) - centreY(line)];
   const wider = Math.max(line.width, next.width);
   const beside = Math.abs(down) < shorter / 2 && across > 0 && next.x - (line.x + line.width) < wider;
   const below = down >= shorter / 2 && down < taller * 2 && Math.abs(across) < wider / 2;
-  return shorter >= taller * 0.7 && (beside || below);
+  // A prefix beside the number is often smaller. Small print above or below it is a slogan.
+  return (beside && shorter >= taller * 0.5) || (below && shorter >= taller * 0.7);
 }
 
 /** What a reading's plate could be, the likeliest first. */

@@ -43,7 +43,7 @@ test('catalogue: a first item gets a new category, tax and modifier group offlin
   await till.fill({ Name: 'Fitting', 'Option 1': 'Fitted', Adds: '2' });
   await till.tap('Add option');
   await till.tap('Save');
-  await till.sees('Name this option, or remove it.');
+  await till.sees('Enter its name.');
   await till.look('modifier-group-edit');
   await till.tap('Remove option 2');
   await till.tap('Save');

@@ -45,7 +45,7 @@ const TextReader: Camera['TextReader'] = ({ torch, onStarted, onText }) => {
     <div className="camera" data-torch={torch} data-frames={count}>
       <input
         aria-label="What the camera sees"
-        placeholder="Preview camera sees: AB12 CD | A812 CD"
+        placeholder="Preview: type what the camera sees, like AB12 CD"
         title={SYNTAX}
         value={script}
         onChange={({ target }) => {

@@ -2,24 +2,24 @@ import type { CatalogueEntity } from '@baytill/domain';
 import type { IconName } from '../basics/Icon';
 
 export const KINDS: Record<CatalogueEntity, { title: string; noun: string; icon: IconName; purpose: string }> = {
-  Item: { title: 'Items', noun: 'item', icon: 'cube-outline', purpose: 'Parts, accessories, services and labour' },
+  Item: { title: 'Items', noun: 'item', icon: 'cube-outline', purpose: 'Parts, services and labour' },
   Category: {
     title: 'Categories',
     noun: 'category',
     icon: 'grid-outline',
-    purpose: 'Groups for the Counter and Reports',
+    purpose: 'How items are grouped',
   },
   ServicePackage: {
     title: 'Service packages',
     noun: 'service package',
     icon: 'layers-outline',
-    purpose: "A job's labour and parts in one tap",
+    purpose: 'A whole job in one tap',
   },
   ModifierGroup: {
     title: 'Modifier groups',
     noun: 'modifier group',
     icon: 'options-outline',
-    purpose: 'Options on an item, such as fitting',
+    purpose: 'Options, such as fitting',
   },
   Discount: { title: 'Discounts', noun: 'discount', icon: 'pricetag-outline', purpose: 'A percent or an amount off' },
   Tax: { title: 'Taxes', noun: 'tax', icon: 'calculator-outline', purpose: 'The rates that you charge' },

@@ -1,5 +1,9 @@
 import { createPlateMatcher } from '@baytill/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { selectFleet } from './vehicles';
 
-export const selectPlateMatcher = createSelector(selectFleet, fleet => createPlateMatcher(fleet.byPlate.keys()));
+// Every check-in changes a vehicle, but seldom a plate.
+const matcherOf = lruMemoize(createPlateMatcher, shallowEqual);
+
+export const selectPlateMatcher = createSelector(selectFleet, fleet => matcherOf([...fleet.byPlate.keys()]));

@@ -25,7 +25,7 @@ export function Suggestions({ plate, isKnown, vehicles, onPick }: PlateOffer & {
   }
   return (
     <>
-      <SectionTitle title={isKnown ? 'On file' : 'Is it one of these?'}>
+      <SectionTitle title={vehicles.length === 1 ? 'Is it this one?' : 'Is it one of these?'}>
         {!isKnown && (
           <View style={layout.shrink}>
             <Plate plate={plate} size={14} />
