@@ -95,7 +95,7 @@ test('the default tax is set with its tax, survives other taxes, and goes with i
   [script.shop] = recordsOf(made, 'Shop');
   expect(script.shop.defaultTaxId).toBe(tax.id);
   expect(saveTax(script.ctx, { name: 'Reduced', rateBp: 500, isDefault: false })).toHaveLength(1);
-  expect(deleteFromCatalogue(script.ctx, { entity: 'Tax', record: tax })).toMatchObject([
+  expect(deleteFromCatalogue(script.shop, { entity: 'Tax', record: tax })).toMatchObject([
     { record: { deleted: true } },
     { record: { defaultTaxId: null } },
   ]);

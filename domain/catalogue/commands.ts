@@ -1,7 +1,6 @@
 import { type CommandContext, newRecord } from '../command';
-import type { Category, Change, Item, Records, Tax } from '../records';
+import type { Category, Change, Item, Records, Shop, Tax } from '../records';
 import { RuleError } from '../RuleError';
-import { editShop } from '../shop';
 import { sortCategories } from './listing';
 
 export type CatalogueEntity = 'Item' | 'Category' | 'ModifierGroup' | 'Discount' | 'Tax' | 'ServicePackage';
@@ -72,8 +71,10 @@ export const saveDiscount = (
   stored?: Records['Discount'],
 ): Change[] => [saved(ctx, 'Discount', fields, stored)];
 
-const defaultTaxChange = (ctx: CommandContext, taxId: string, isDefault: boolean) =>
-  isDefault === (ctx.shop.defaultTaxId === taxId) ? [] : editShop(ctx, { defaultTaxId: isDefault ? taxId : null });
+const defaultTaxChange = (shop: Shop, taxId: string, isDefault: boolean): Change[] =>
+  isDefault === (shop.defaultTaxId === taxId)
+    ? []
+    : [{ entity: 'Shop', record: { ...shop, defaultTaxId: isDefault ? taxId : null } }];
 
 export function saveTax(
   ctx: CommandContext,
@@ -81,11 +82,11 @@ export function saveTax(
   stored?: Tax,
 ): Change[] {
   const tax = saved(ctx, 'Tax', fields, stored);
-  return [tax, ...defaultTaxChange(ctx, tax.record.id, isDefault)];
+  return [tax, ...defaultTaxChange(ctx.shop, tax.record.id, isDefault)];
 }
 
 /** Items that name the deleted record are left alone, as there may be thousands: to them it counts as none. */
-export const deleteFromCatalogue = (ctx: CommandContext, { entity, record }: Change<CatalogueEntity>): Change[] => [
+export const deleteFromCatalogue = (shop: Shop, { entity, record }: Change<CatalogueEntity>): Change[] => [
   { entity, record: { ...record, deleted: true } } as Change,
-  ...defaultTaxChange(ctx, record.id, false),
+  ...defaultTaxChange(shop, record.id, false),
 ];

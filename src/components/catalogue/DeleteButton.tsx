@@ -1,28 +1,26 @@
 import { type CatalogueEntity, type Change, deleteFromCatalogue, deletionWarning } from '@baytill/domain';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
-import { useCommit, useShop } from '../../redux/hooks';
 import { selectAll, selectById } from '../../redux/selectors/records';
+import { selectShop } from '../../redux/selectors/session';
 import type { RootState } from '../../redux/types';
-import { Button, toast, useConfirm } from '..';
+import { Button } from '../basics/Button';
+import { useDeletion } from '../dialog/useDeletion';
 
 /** Deletes a catalogue record, after saying what uses it. */
 export function DeleteButton({ entity, id, onDeleted }: { entity: CatalogueEntity; id: string; onDeleted(): void }) {
   const store = useStore<RootState>();
-  const shop = useShop();
-  const commit = useCommit();
-  const confirm = useConfirm();
+  const askToDelete = useDeletion();
   const target = (state: RootState) => ({ entity, record: selectById(state, entity, id) }) as Change<CatalogueEntity>;
 
-  async function remove() {
+  function remove() {
     const shown = store.getState();
-    const { name } = target(shown).record;
-    const message = deletionWarning(target(shown), shop, kind => selectAll(shown, kind));
-    if (await confirm({ title: `Delete ${name}?`, message, yes: 'Delete', no: 'Keep' })) {
-      await commit((ctx, { state }) => deleteFromCatalogue(ctx, target(state)));
-      toast.done(`${name} deleted`);
-      onDeleted();
-    }
+    return askToDelete({
+      name: target(shown).record.name,
+      consequence: deletionWarning(target(shown), selectShop(shown), kind => selectAll(shown, kind)),
+      changes: state => deleteFromCatalogue(selectShop(state), target(state)),
+      onDeleted,
+    });
   }
 
   return <Button kind="danger" icon="trash-outline" label="Delete" onPress={remove} style={styles.button} />;
