@@ -44,10 +44,13 @@ test('plate scan never guesses: it waits for two readings to agree, and asks abo
     .poll(async () => Number(await till.page.locator('.camera').getAttribute('data-frames')))
     .toBeGreaterThan(4);
   await expect(till.button(/Corolla/)).toBeVisible();
+  await till.fill({ [CAMERA]: 'MX70 LPX' });
+  await till.sees('MX70LPX');
+  await till.look('plate-scan-suggestions');
 
   await till.fill({ [CAMERA]: 'MX70 LPD' });
+  await expect(till.button('Register vehicle')).toHaveCount(0);
   await expect(till.button(/Yaris|Prius/)).toHaveCount(2);
-  await till.look('plate-scan-suggestions');
   await till.tap(/Prius/);
   await seesVehicle(till, 'MX7O LPD');
 });

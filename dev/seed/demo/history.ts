@@ -31,7 +31,7 @@ export function playDay(garage: Garage, opens: number, ends: number, happenings:
 export const counterSales = (garage: Garage, count: number) =>
   Array.from({ length: count }, (): Happening => [garage.dice.between(3, 97), () => sellOverCounter(garage)]);
 
-function wholeJob(garage: Garage, vehicleId: string, promisedAt: string, leavesHalf: boolean): Happening[] {
+function wholeJob(garage: Garage, vehicleId: string, promisedAt: string, leavesPart: boolean): Happening[] {
   const { dice } = garage;
   const [arrives, done] = [dice.between(2, 25), dice.between(55, 85)];
   let orderId = '';
@@ -42,7 +42,7 @@ function wholeJob(garage: Garage, vehicleId: string, promisedAt: string, leavesH
       garage.as('advisor', ctx => addOrderLines(ctx, jobOf(garage, orderId), extra, 'proposed'));
     }
   }
-  if (!leavesHalf && dice.chance(0.03)) {
+  if (!leavesPart && dice.chance(0.03)) {
     return [
       [arrives, checkIn],
       [arrives + 5, () => garage.as('advisor', ctx => cancelOrder(ctx, garage.get('WorkOrder', orderId)))],
@@ -52,7 +52,7 @@ function wholeJob(garage: Garage, vehicleId: string, promisedAt: string, leavesH
     [arrives, checkIn],
     [arrives + 5, () => startWork(garage, orderId)],
     [done, () => advance(garage, orderId, 'completed')],
-    [done + dice.between(2, 12), () => invoice(garage, orderId, { leavesHalf })],
+    [done + dice.between(2, 12), () => invoice(garage, orderId, { leavesPart })],
   ];
 }
 
@@ -69,7 +69,7 @@ function settleStatement(garage: Garage, name: string): void {
 }
 
 const PETTY_CASH = ['Milk and coffee', 'Courier for parts', 'Window cleaner', 'Rags and gloves'];
-/** The ages, in days, of the invoices that people have left half paid. */
+/** The ages, in days, of the invoices that people have left partly paid. */
 const DEBT_AGES = [104, 73, 44, 19, 5];
 const SUNDAY = 0;
 

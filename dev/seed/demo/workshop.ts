@@ -65,13 +65,13 @@ export function startWork(garage: Garage, orderId: string): void {
   advance(garage, orderId, 'in_progress');
 }
 
-/** Fleets put it on account. Others pay, unless they leave half for later. */
-export function invoice(garage: Garage, orderId: string, { leavesHalf = false } = {}): void {
+/** Fleets put it on account. Others pay, unless they leave a part for later. */
+export function invoice(garage: Garage, orderId: string, { leavesPart = false } = {}): void {
   const job = jobOf(garage, orderId);
   const vehicle = garage.get('Vehicle', job.order.vehicleId);
   const bill = orderBill(job);
   const { total } = priceBill(garage.script.shop, bill);
-  const paid = leavesHalf ? [byCard(garage, Math.round(total / 2))] : payInFull(garage, total);
+  const paid = leavesPart ? [byCard(garage, garage.money(10 * garage.dice.between(2, 8)))] : payInFull(garage, total);
   const tenders: Tender[] = isFleets(garage, vehicle) ? [{ tender: 'on_account', amount: total }] : paid;
   garage.as('advisor', ctx =>
     finishSale(ctx, { ...bill, saleId: ctx.newId(), shift: garage.shift, tenders, job: { order: job.order, vehicle } }),

@@ -25,7 +25,7 @@ export function ItemEditScreen({ navigation, route }: RouteProps<'ItemEdit'>) {
       form={form}
       onSave={async fields => {
         await save(fields);
-        toast.done(`${fields.name} saved`);
+        toast.done('Item saved');
         navigation.goBack();
       }}
       secondary={id ? <DeleteButton entity="Item" id={id} onDeleted={abandon} /> : null}

@@ -28,7 +28,7 @@ export function ModifierGroupEditScreen({ navigation, route }: RouteProps<'Modif
       form={form}
       onSave={async fields => {
         await save(fields);
-        toast.done(`${fields.name} saved`);
+        toast.done('Modifier group saved');
         navigation.goBack();
       }}
       secondary={id ? <DeleteButton entity="ModifierGroup" id={id} onDeleted={abandon} /> : null}

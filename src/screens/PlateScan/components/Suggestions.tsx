@@ -25,13 +25,15 @@ export function Suggestions({ plate, isKnown, vehicles, onPick }: PlateOffer & {
   }
   return (
     <>
-      <SectionTitle title={vehicles.length === 1 ? 'Is it this one?' : 'Is it one of these?'}>
-        {!isKnown && (
-          <View style={layout.shrink}>
-            <Plate plate={plate} size={14} />
-          </View>
-        )}
-      </SectionTitle>
+      {!isKnown && (
+        <View style={layout.row}>
+          <Plate plate={plate} />
+          <Txt size={14} tone="slate">
+            is not on file.
+          </Txt>
+        </View>
+      )}
+      <SectionTitle title={vehicles.length === 1 ? 'Is it this one?' : 'Is it one of these?'} />
       <RowGroup>
         {vehicles.map(vehicle => (
           <Suggestion key={vehicle.id} vehicle={vehicle} onPick={onPick} />
