@@ -8,6 +8,8 @@ import { addOrderLines, type NewOrderLine } from './lines';
 
 export interface Arrival {
   vehicle: Vehicle;
+  /** Who is billed, where that is not today's owner. */
+  customerId?: string;
   odometer?: number | null;
   complaint?: string | null;
   promisedAt?: string | null;
@@ -19,7 +21,15 @@ export interface Arrival {
 /** The new order first, then its lines, and the vehicle if its odometer has moved. */
 export function checkIn(
   ctx: CommandContext,
-  { vehicle, odometer = null, complaint, promisedAt, customerReference, lines = [] }: Arrival,
+  {
+    vehicle,
+    customerId = vehicle.customerId,
+    odometer = null,
+    complaint,
+    promisedAt,
+    customerReference,
+    lines = [],
+  }: Arrival,
 ): Change[] {
   if (vehicle.deleted) {
     throw new RuleError('This vehicle has been deleted.');
@@ -28,7 +38,7 @@ export function checkIn(
     ...newRecord(ctx),
     ...ctx.nextNumber('WorkOrder'),
     vehicleId: vehicle.id,
-    customerId: vehicle.customerId,
+    customerId,
     status: 'checked_in',
     complaint: complaint ?? '',
     odometerIn: odometer,
@@ -65,7 +75,7 @@ export function checkInStranger(ctx: CommandContext, { plate, name, phone, custo
 const readOdometer = (vehicle: Vehicle, odometer: number | null): Change[] =>
   odometer === null || odometer === vehicle.odometer ? [] : [{ entity: 'Vehicle', record: { ...vehicle, odometer } }];
 
-export type ArrivalEdits = Pick<WorkOrder, 'complaint' | 'odometerIn' | 'promisedAt'>;
+type ArrivalEdits = Pick<WorkOrder, 'complaint' | 'odometerIn' | 'promisedAt'>;
 
 /** A corrected reading reaches the vehicle too, unless that has had a newer one since. */
 export function correctArrival(order: WorkOrder, vehicle: Vehicle | undefined, edits: ArrivalEdits): Change[] {

@@ -33,7 +33,7 @@ export function assertOpenOrder(order: WorkOrder): void {
   }
 }
 
-export type OrderEdits = Partial<
+type OrderEdits = Partial<
   Pick<
     WorkOrder,
     | 'complaint'

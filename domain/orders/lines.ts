@@ -43,7 +43,7 @@ function lineOf(job: Job, lineId: string): WorkOrderLine {
   return line;
 }
 
-export type LineEdits = Partial<Omit<BillLine, 'id'> & Pick<WorkOrderLine, 'state'>>;
+type LineEdits = Partial<Omit<BillLine, 'id'> & Pick<WorkOrderLine, 'state'>>;
 
 export const editOrderLine = (ctx: CommandContext, job: Job, lineId: string, edits: LineEdits): Change[] =>
   writeLines(ctx, job, [{ ...lineOf(job, lineId), ...edits }]);

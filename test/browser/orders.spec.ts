@@ -217,7 +217,8 @@ test('a past order gives a warranty, a repeat at today’s prices, and a new bil
   await garage.seed(script => {
     const shift = sampleShift(script);
     const vehicle = sampleVehicle(script, { odometer: 84_210, nextService: { day: addDays(script.ctx.day, 5) } });
-    sampleDebt(script, shift, vehicle, 4000);
+    const buyer = sampleCustomer(script, { name: 'Ana Ruiz' });
+    sampleDebt(script, shift, { ...vehicle, customerId: buyer.id }, 4000);
     const pads = { name: 'Brake pads', itemId: addPart(script, 'Brake pads', 7000).id };
     const lines = [sampleLine(6450, { ...pads, warranty: { months: 12, distance: 10_000 } }), sampleLine(1100)];
     const job = sampleJob(script, { vehicle, odometer: 84_210, complaint: 'Brakes squeal', lines });
@@ -226,6 +227,7 @@ test('a past order gives a warranty, a repeat at today’s prices, and a new bil
     script.run(ctx => refundSale(ctx, { ...invoice, refunds: [], stillOwed: 0 }, refund));
     // As another device would, from its copy of the open order.
     script.run(ctx => addOrderLines(ctx, job, [sampleLine(980, { name: 'Brake fluid' })]));
+    script.add('Vehicle', { ...vehicle, customerId: buyer.id });
   });
   const till = await device(garage.staff.advisor);
   await openVehicle(till);
@@ -236,6 +238,7 @@ test('a past order gives a warranty, a repeat at today’s prices, and a new bil
   await till.tap('Bill again');
   await till.tap('Save');
   await till.seesRow('Total', '$11.00');
+  await till.sees('Elm Farm');
   await till.tap('Back');
   await till.sees(/^What was refunded is on order/);
 
@@ -249,6 +252,7 @@ test('a past order gives a warranty, a repeat at today’s prices, and a new bil
   await till.look('check-in-known');
   await till.tap('Save');
   await till.seesRow('Total', '$90.80');
+  await till.sees('Ana Ruiz');
 
   await till.tap(/^Brake pads 1 × \$70\.00/);
   await till.look('order-line');

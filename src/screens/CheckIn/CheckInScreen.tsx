@@ -23,7 +23,13 @@ export function CheckInScreen({ navigation, route: { params } }: RouteProps<'Che
       }}
     >
       {vehicle ? (
-        <KnownVehicle {...checkIn} vehicle={vehicle} canChange={!params.vehicleId} onOpenOrder={openOrder} />
+        <KnownVehicle
+          {...checkIn}
+          vehicle={vehicle}
+          customerId={params.repeat?.customerId ?? vehicle.customerId}
+          canChange={!params.vehicleId}
+          onOpenOrder={openOrder}
+        />
       ) : (
         <StrangerFields {...checkIn} />
       )}

@@ -1,7 +1,10 @@
-import type { BillLine, WorkOrder } from '@baytill/domain';
+import type { Arrival, NewOrderLine } from '@baytill/domain';
 
 /** What a new order takes over from the past one with this number. */
-export type Repeat = Pick<WorkOrder, 'complaint' | 'customerReference'> & { number: string; lines: BillLine[] };
+export type Repeat = Pick<Arrival, 'complaint' | 'customerId' | 'customerReference'> & {
+  number: string;
+  lines: NewOrderLine[];
+};
 
 export type OrderRoutes = {
   /** Without a vehicle it starts by finding or registering one. */

@@ -22,6 +22,7 @@ import { styles } from '../styles';
 
 interface KnownVehicleProps extends CheckInState {
   vehicle: Vehicle;
+  customerId: string;
   canChange: boolean;
   onOpenOrder(orderId: string): void;
 }
@@ -30,6 +31,7 @@ interface KnownVehicleProps extends CheckInState {
 export function KnownVehicle({
   form,
   vehicle,
+  customerId,
   canChange,
   chooseVehicle,
   carries,
@@ -52,9 +54,9 @@ export function KnownVehicle({
         </Notice>
       ))}
       <Card style={styles.card}>
-        <VehicleSummary vehicleId={vehicle.id}>
+        <VehicleSummary vehicleId={vehicle.id} customerId={customerId}>
           <View style={layout.row}>
-            <DuesPill customerId={vehicle.customerId} />
+            <DuesPill customerId={customerId} />
             {canChange && (
               <Button
                 kind="link"

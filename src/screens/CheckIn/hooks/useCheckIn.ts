@@ -42,6 +42,7 @@ export function useCheckIn({ plate = '', repeat, ...start }: StackRoutes['CheckI
         return checkIn(ctx, {
           ...values,
           vehicle: selectVehicle(state, vehicle.id)!,
+          customerId: repeat?.customerId,
           customerReference: repeat?.customerReference,
           lines: [...(repeat?.lines ?? []), ...carried.map(line => carryLine(line, selectPriceList(state)))],
         });

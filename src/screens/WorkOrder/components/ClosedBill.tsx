@@ -69,7 +69,7 @@ export function ClosedBill({ view }: { view: OrderView }) {
       {late.length > 0 && (
         <>
           <SectionTitle title="Not billed" />
-          <Notice message="These lines came from another device after invoicing. The owner is asked to settle them." />
+          <Notice message="These lines came from another device after invoicing, and went to the owner to bill or waive." />
           <QuotedLines unbilled lines={late} customer={customer} />
         </>
       )}

@@ -9,7 +9,6 @@ import type { OrderProps } from '../types';
 
 type Action = { label: string; onPress(): unknown };
 
-/** The same two buttons serve every state, so that each one's rest stops a double tap from taking two steps. */
 export function OpenFooter(props: OrderProps) {
   const money = useMoney();
   const { step, invoice } = useOrderSteps(props);
