@@ -4,6 +4,8 @@ import type { SyncLink } from './SyncLink';
 import { syncRound } from './syncRound';
 import { SyncWorker, type WorkerHooks } from './SyncWorker';
 
+const SESSION_ENDED = 4401;
+
 /** A shop's worker. From `start` on, it wakes when the network changes and when the server nudges. */
 export function createSync(link: SyncLink, network: Network, hooks: Omit<WorkerHooks, 'round'>) {
   const worker = new SyncWorker({ ...hooks, round: () => syncRound(link) });
@@ -13,7 +15,14 @@ export function createSync(link: SyncLink, network: Network, hooks: Omit<WorkerH
     worker,
     start() {
       const token = () => link.tokens.get(link.session()?.user.id);
-      const live = keepSocket(network, { path: '/sync/live', token, onMessage: wake, longestWaitMs: 60_000 });
+      const live = keepSocket(network, {
+        path: '/sync/live',
+        token,
+        onMessage: wake,
+        // The round then meets its 401, so a device that the owner signs out locks at once.
+        onClose: code => code === SESSION_ENDED && wake(),
+        longestWaitMs: 60_000,
+      });
       stops.push(live.stop, network.onChange(wake));
       wake();
     },

@@ -100,6 +100,20 @@ describe('a wrong clock', () => {
     expect([wrong, right].map(device => device.state.records.stock[itemId])).toEqual([8, 8]);
   });
 
+  test("does not let a retried op undo the same device's later edit", async () => {
+    const device = await shop.device();
+    device.clock.error = YEAR_MS;
+    const { id } = await device.save('Customer', { name: 'First' });
+    const rejected = device.db.queue[0]!.ops[0]!.id;
+    await device.save('Customer', { id, name: 'Second' });
+    shop.server.rejects = op => op.id === rejected && 'Not now.';
+    await device.sync();
+    shop.server.rejects = () => false;
+    await retryFailed(device.db);
+    await device.sync();
+    expect(shop.server.get('Customer', id).name).toBe('Second');
+  });
+
   test('does not let a retried op undo what was done since', async () => {
     const [wrong, right] = [await shop.device(), await shop.device()];
     const { id } = await right.save('Customer', { name: 'Old' });

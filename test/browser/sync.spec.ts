@@ -15,6 +15,9 @@ async function otherDevice(stack: Stack, { email }: { email: string }) {
   return clerk;
 }
 
+const confirm = (till: Till, name: string | RegExp) =>
+  till.page.getByRole('dialog').getByRole('button', { name }).click();
+
 async function addCustomer(till: Till, name: string) {
   await till.tap('New Customer');
   await till.fill({ Name: name });
@@ -53,7 +56,7 @@ test('queued changes are named, a refused one is retried, and another device see
 
   await till.page.unrouteAll();
   await till.tap(/^Retry Customer: Northside/);
-  await till.sees('Nothing is waiting');
+  await till.sees('Nothing to send');
   // Far sooner than the timer, so it was the server's nudge.
   await second.sees('Elm Farm');
 });
@@ -68,10 +71,7 @@ test("a queue waits through another shop's session, and goes to its own shop onl
   const signOut = async () => {
     await till.tab('Settings');
     await till.tap(/^Sign out/);
-    await till.page
-      .getByRole('dialog')
-      .getByRole('button', { name: /^Sign out/ })
-      .click();
+    await confirm(till, /^Sign out/);
   };
   const customersOf = async ({ email }: { email: string }) =>
     domain.recordsOf((await (await apiClient(stack, email)).pullAll()).changes, 'Customer');
@@ -157,10 +157,7 @@ test('the owner settles what two devices did twice while apart', async ({ garage
   await till.tap('Refund $10.00');
   await till.fill({ Reason: 'Charged twice' });
   await till.tap(/^Refund/);
-  await till.page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Refund/ })
-    .click();
+  await confirm(till, /^Refund/);
   await till.sees(/^Print/);
   await till.tap('Back');
   await till.sees(/No money is left over/);
@@ -169,8 +166,8 @@ test('the owner settles what two devices did twice while apart', async ({ garage
   await till.seesRow('In credit', '$125.00');
   await till.look('attention-account');
 
-  await till.tap('Pay back $125.00');
   await till.tap('Pay back');
+  await confirm(till, 'Pay back');
   await till.sees(/^Print/);
   await till.tap('Back');
   await till.seesRow('Owes now', '$0.00');

@@ -7,7 +7,7 @@ import { HeadlessDevice } from '../support/HeadlessDevice';
 import { MemoryServer } from '../support/MemoryServer';
 import { Dice } from './Dice';
 import { OPENING } from './openingShop';
-import { checkPush } from './pushChecks';
+import { checkPush, checkUnsent } from './stepChecks';
 import { randomWork } from './work';
 
 const DAY_MS = 86_400_000;
@@ -137,7 +137,10 @@ export class History {
 
   private async sync(phone: Phone): Promise<void> {
     try {
-      await this.unlessCrashed(phone, phone.app.sync());
+      await this.unlessCrashed(
+        phone,
+        phone.app.sync().then(() => checkUnsent(phone.app.db)),
+      );
     } catch (error) {
       assert(error instanceof RequestError, error);
       if (error.status === 401) {

@@ -26,8 +26,8 @@ export function SyncScreen() {
       empty={
         <EmptyState
           icon="checkmark-done-outline"
-          title="Nothing is waiting"
-          message="Every change made on this device has been sent."
+          title="Nothing to send"
+          message="The server has all of this device’s work."
         />
       }
       footer={

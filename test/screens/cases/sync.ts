@@ -2,7 +2,7 @@ import { sampleLine, sampleSale, sampleShift } from '../../support/samples';
 import type { ScreenCases } from '../ScreenCase';
 
 export const sync: ScreenCases = {
-  Sync: () => ({ shows: 'Nothing is waiting' }),
+  Sync: () => ({ shows: 'Nothing to send' }),
   NeedsAttention(script) {
     const shift = sampleShift(script);
     const [first, second] = [1, 2].map(() => sampleSale(script, shift, [sampleLine(1250)]).sale);

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { BillRow, Button, toast } from '../../../components';
 import { PayBackDialog, WriteOffDialog } from '../../../components/receipts/accountDialogs';
 import { useShiftGate } from '../../../components/shifts/useShiftGate';
-import { useAppSelector, useCommit, useMoney } from '../../../redux/hooks';
+import { useAppSelector, useCommit } from '../../../redux/hooks';
 import { selectDues } from '../../../redux/selectors/dues';
 import { layout } from '../../../styles/layout';
 import { styles } from '../styles';
@@ -35,7 +35,6 @@ interface SettleActionsProps {
 
 export function SettleActions({ record, walkIn }: SettleActionsProps) {
   const navigation = useNavigation();
-  const money = useMoney();
   const commit = useCommit();
   const dues = useDues(record);
   const { ensureShift, shiftPrompt } = useShiftGate();
@@ -50,7 +49,7 @@ export function SettleActions({ record, walkIn }: SettleActionsProps) {
 
   const steps: SettleActionsProps['walkIn'][] = [
     !customerId && walkIn,
-    dues < 0 && { label: `Pay back ${money(-dues)}`, needsShift: true, run: () => setDialog('pay_back') },
+    dues < 0 && { label: 'Pay back', needsShift: true, run: () => setDialog('pay_back') },
     dues > 0 && { label: 'Collect', run: () => navigation.navigate('Payment', { kind: 'dues', customerId }) },
     dues > 0 && { label: 'Write off', run: () => setDialog('write_off') },
     { label: 'Mark as done', run: done },

@@ -29,8 +29,8 @@ const useTwin = (entity: 'Sale' | 'Refund', { id, duplicateOf }: Sale | Refund) 
 
 const Figures = ({ first, second }: { first?: Sale | Refund; second: Sale | Refund }) => (
   <BillCard>
-    {first && <BillRow label={`${showNumber(first)} by ${first.authorName} stands`} amount={first.total} />}
-    <BillRow label={`${showNumber(second)} by ${second.authorName} does not count`} amount={second.total} />
+    {first && <BillRow label={`First: ${showNumber(first)}`} amount={first.total} />}
+    <BillRow label={`Duplicate: ${showNumber(second)}`} amount={second.total} />
     <AccountRow record={second} />
   </BillCard>
 );
@@ -49,7 +49,7 @@ export function DuplicateCharge({ sale, at }: ConflictOf<'charge'>) {
           icon="copy-outline"
           title={`${subject} was charged twice`}
           at={at}
-          story={`Two devices charged it while they were apart. ${moved > 0 ? `The ${money(moved)} taken the second time ${where}.` : 'No money is left over from the second charge.'}`}
+          story={`Two devices charged it while they were apart. ${moved > 0 ? `The ${money(moved)} that ${sale.authorName} took the second time ${where}.` : 'No money is left over from the second charge.'}`}
           links={{ 'See the receipt': () => navigation.navigate('Receipt', { kind: 'sale', id: sale.id }) }}
         >
           <Figures first={first} second={sale} />
@@ -90,7 +90,7 @@ export function DuplicateRefund({ refund, at }: ConflictOf<'refund'>) {
           icon="return-down-back-outline"
           title={`Sale ${refund.saleNumber} was refunded twice`}
           at={at}
-          story={`Two devices refunded the same goods while they were apart. ${moved < 0 ? `The ${money(-moved)} paid the second time ${where}.` : 'No money went out the second time.'}`}
+          story={`Two devices refunded the same goods while they were apart. ${moved < 0 ? `The ${money(-moved)} that ${refund.authorName} paid the second time ${where}.` : 'No money went out the second time.'}`}
           links={{ 'See the refund': () => navigation.navigate('Receipt', { kind: 'refund', id: refund.id }) }}
         >
           <Figures first={first} second={refund} />

@@ -16,18 +16,15 @@ function Progress({ percent }: { percent: number }) {
   }[stage];
   return (
     <>
-      <View style={layout.row}>
-        <View
-          role="progressbar"
-          aria-label="Sync progress"
-          aria-valuenow={percent}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          style={styles.track}
-        >
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
-        <Txt size={14} weight="semibold" figures>{`${percent}%`}</Txt>
+      <View
+        role="progressbar"
+        aria-label="Sync progress"
+        aria-valuenow={percent}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        style={styles.track}
+      >
+        <View style={[styles.done, { width: `${percent}%` }]} />
       </View>
       <Txt size={14} tone="slate">
         {doing}
