@@ -20,6 +20,7 @@ import { PressField } from '../form/Field';
 import { FormDialog } from '../form/FormFrames';
 import { TextField } from '../form/TextField';
 import { useZodForm } from '../form/useZodForm';
+import { AmountField } from '../money/AmountField';
 import { TenderFields } from './TenderFields';
 
 interface AccountDialogProps {
@@ -46,14 +47,7 @@ export function WriteOffDialog({ customerId, onClose }: AccountDialogProps) {
         toast.done(`${money(values.amount)} written off`);
       }}
     >
-      <TextField
-        form={form}
-        name="amount"
-        label="Amount"
-        kind="decimal"
-        suffix={shop.currency}
-        hint={`They owe ${money(dues)}. The oldest debt goes first.`}
-      />
+      <AmountField form={form} hint={`They owe ${money(dues)}. The oldest debt goes first.`} />
       <TextField form={form} name="reason" label="Reason" />
     </FormDialog>
   );
@@ -77,14 +71,7 @@ export function OpeningDuesDialog({ customerId, onClose }: AccountDialogProps) {
           toast.done('Dues updated');
         }}
       >
-        <TextField
-          form={form}
-          name="amount"
-          label="Amount"
-          kind="signed"
-          suffix={shop.currency}
-          hint="Start with a minus for credit."
-        />
+        <AmountField form={form} kind="signed" hint="Start with a minus for credit." />
         <PressField
           label="Owed since"
           icon="calendar-outline"
@@ -132,14 +119,7 @@ export function PayBackDialog({ customerId, onClose }: AccountDialogProps) {
         navigation.navigate('Receipt', { kind: 'dues', id: payment!.record.id, fresh: true });
       }}
     >
-      <TextField
-        form={form}
-        name="amount"
-        label="Amount"
-        kind="decimal"
-        suffix={shop.currency}
-        hint={`They have ${money(credit)} of credit.`}
-      />
+      <AmountField form={form} hint={`They have ${money(credit)} of credit.`} />
       <TenderFields form={form} label="Give back by" tenders={MONEY_TENDERS} />
     </FormDialog>
   );
