@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Entity, opsFor, recordProblem } from '@baytill/domain';
 import fc from 'fast-check';
-import { sql } from 'kysely';
+import { runSql } from '../../dev/stack/database';
 import { ENTITIES, sampleAction } from '../support/everyEntity';
 import { type ApiClient, newOwner, quickClient, withBackend } from '../support/testBackend';
 import { listRoutes } from './listRoutes';
@@ -161,7 +161,6 @@ test('no route fails on a bad body, query or path', async () => {
   );
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...routes), fc.nat(), anything, inAddress, async (route, where, json, text) => {
-      await sql`delete from rate_limits`.execute(backend.db);
       const fields = route.requestBody?.content['application/json'].schema.properties;
       const body =
         fields &&
@@ -176,6 +175,9 @@ test('no route fails on a bad body, query or path', async () => {
       const query = route.parameters ? `?${pick<{ name: string }>(route.parameters, where).name}=${text}` : '';
       const path = route.path.replace(/{\w+}/, () => (body ? owner.user.id : text));
       const reply = await send(route.method, path + query, owner, body);
+      if (reply.status === 429) {
+        await runSql(backend.databaseUrl, 'delete from rate_limits');
+      }
       expect(reply.status).toBeLessThan(500);
       expect({ ...(await reply.json()) }).toMatchObject(reply.ok ? {} : { message: expect.any(String) });
     }),
