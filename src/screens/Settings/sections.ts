@@ -73,6 +73,13 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         route: 'Devices',
         needs: 'manage',
       },
+      {
+        title: 'Needs attention',
+        detail: 'Conflicts between devices',
+        icon: 'flag-outline',
+        route: 'NeedsAttention',
+        needs: 'manage',
+      },
     ],
   },
   {
