@@ -4,6 +4,7 @@ import type { Camera } from './Camera';
 import type { CrashReporter } from './CrashReporter';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PrinterAddress, ReceiptPrinter } from './ReceiptPrinter';
+import type { ShareSheet } from './ShareSheet';
 
 /** All that a phone provides. An entry point builds it and hands it to App. */
 export interface Devices {
@@ -17,6 +18,7 @@ export interface Devices {
   crashes: CrashReporter;
   printer(address: PrinterAddress): ReceiptPrinter;
   camera: Camera;
+  shareSheet: ShareSheet;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -8,6 +8,7 @@ import { createCrashReporter } from './crashReporter';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { printer } from './printer';
+import { shareSheet } from './shareSheet';
 import { DatePicker, Gradient } from './views';
 
 declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
@@ -23,6 +24,7 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   crashes: createCrashReporter(sentryDsn),
   printer,
   camera,
+  shareSheet,
   Gradient,
   DatePicker,
 });

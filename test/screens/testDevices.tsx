@@ -29,6 +29,7 @@ export function testDevices(): Devices {
     crashes: { identify() {}, report() {} },
     printer: () => ({ print: async () => {} }),
     camera: { requestAccess: async () => true, hasAccess: async () => true, TextReader: () => <View /> },
+    shareSheet: { shareText: async () => {}, download: () => Promise.reject(new Error('Offline')) },
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: () => <View />,
   };

@@ -3,6 +3,7 @@ import type { Devices } from '../../../src/devices/Devices';
 import { scriptedCamera } from './camera';
 import { switchedNetwork } from './network';
 import { printer } from './printer';
+import { shareSheet } from './shareSheet';
 import { DatePicker, Gradient } from './views';
 
 /** A browser has no dialler or device settings, so the tool bar shows what a phone would open. */
@@ -25,6 +26,7 @@ export const browserDevices = (): Devices => ({
   crashes: { identify() {}, report() {} },
   printer,
   camera: scriptedCamera(document.querySelector('#camera')!),
+  shareSheet,
   Gradient,
   DatePicker,
 });
