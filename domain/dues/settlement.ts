@@ -7,7 +7,7 @@ import { daysBetween, shopDay } from '../time';
 import { standingPayments } from './correct';
 
 /** What is left of a sale on account, an adjustment, or money paid out to the customer. */
-export interface Debt {
+interface Debt {
   id: string;
   saleId?: string;
   orderId?: string;

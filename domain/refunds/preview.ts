@@ -61,7 +61,7 @@ function returnOf({ line, returned, left, earlier }: RefundableLine, qty: number
   };
 }
 
-export interface RefundPreview extends Pick<Refund, 'lines' | 'total' | 'taxTotal'> {
+interface RefundPreview extends Pick<Refund, 'lines' | 'total' | 'taxTotal'> {
   /** The part that cancels what the sale still owes. */
   toAccount: number;
   asMoney: number;

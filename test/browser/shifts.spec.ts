@@ -74,7 +74,11 @@ test('a shift left open overnight is continued, or counted before a new one open
   await till.look('shift-overnight');
 });
 
-test('a shared drawer shows a late arrival, and the owner abandons a lost shift', async ({ device, garage }) => {
+test('a shared drawer shows a late arrival, and the owner abandons a lost shift', async ({
+  device,
+  garage,
+  stack: { printer },
+}) => {
   await garage.seed(script => {
     sampleSale(script, sampleShift(script, 5000), [sampleLine(2000, { taxRateBp: 2000 })]);
     script.device = { prefix: 'L05', name: 'Lost phone' };
@@ -118,4 +122,14 @@ test('a shared drawer shows a late arrival, and the owner abandons a lost shift'
   await office.sees(/^Expected cash was \$74.00 at the close.* \$62.00\.$/);
   await office.sees('Balanced');
   await office.look('shift-summary');
+
+  await office.tap('Print');
+  await office.tap('Set up');
+  await office.fill({ 'IP address': printer.host, Port: String(printer.port) });
+  await office.tap('Save');
+  await office.tap('Print');
+  await office.sees('Printed');
+  expect(printer.papers.at(-1).lines.map(line => line.text)).toContainEqual(
+    expect.stringMatching(/^Expected cash +\$62.00$/),
+  );
 });

@@ -58,6 +58,15 @@ export class Books {
     return { changes, refund: recordsOf(changes, 'Refund')[0], payments: recordsOf(changes, 'Payment') };
   }
 
+  /** Takes the server's copies, once it has accepted all that was queued. */
+  async pull(changes: Change[]) {
+    await this.db.settleQueue(
+      this.db.queue.map(({ seq }) => seq),
+      action => action,
+    );
+    await this.db.takePulled(changes, {});
+  }
+
   summary = (shiftId = this.shift.id) => readShift(this.db.read, shiftId);
   report = (from = this.script.ctx.day, to = from) => readReport(this.db.read, { from, to });
   account = (customerId: string) => readAccount(this.db.read, customerId);

@@ -86,9 +86,9 @@ describe('expected cash', () => {
     const { payments } = await books.sell([sampleLine(2000)]);
     await books.closeShift(5000);
     books.script.now = '2026-03-12T09:00:00.000Z';
-    // Two devices each correct it, unaware of the other.
-    await books.run(ctx => correctPayment(ctx, payments[0], [], { tender: 'card' }));
-    await books.run(ctx => correctPayment(ctx, payments[0], [], { tender: 'card' }));
+    // Two devices each correct it, and the other's correction reaches the server first.
+    await books.run(ctx => correctPayment(ctx, payments[0], [], { tender: 'transfer' }));
+    await books.pull(correctPayment(books.script.ctx, payments[0], [], { tender: 'card' }));
     expect(await books.summary()).toMatchObject({ expected: 5000, difference: 0, sinceClose: -2000 });
     expect(byLabel((await books.report('2026-03-10')).byTender)).toEqual({ Card: 2000 });
   });
@@ -189,11 +189,7 @@ describe('reports', () => {
     const marked = again
       .flatMap(({ changes }) => changes)
       .map(({ entity, record }) => ({ entity, record: { ...record, duplicateOf: first.sale.id } }) as Change);
-    await books.db.settleQueue(
-      books.db.queue.map(({ seq }) => seq),
-      [],
-    );
-    await books.db.takePulled(marked, {});
+    await books.pull(marked);
 
     const report = await books.report();
     expect(report).toMatchObject({ saleCount: 1, duplicateCount: 2, total: 5000, byTender: [{ amount: 5000 }] });

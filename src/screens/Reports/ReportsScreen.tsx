@@ -3,17 +3,17 @@ import { type ReactNode, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chips, HeaderPill, Loadable, TabScreen, useIsWide } from '../../components';
 import { LastSyncNote } from '../../components/reports/LastSyncNote';
+import { PeriodBar } from '../../components/reports/PeriodBar';
 import { useHistory } from '../../components/reports/useHistory';
+import { PERIOD_CHOICES, usePeriod } from '../../components/reports/usePeriod';
 import { readReport } from '../../storage/reports';
 import { layout } from '../../styles/layout';
 import { ApartSection } from './components/ApartSection';
 import { DuesSection } from './components/DuesSection';
 import { MoneySections } from './components/MoneySections';
 import { Overview } from './components/Overview';
-import { PeriodBar } from './components/PeriodBar';
 import { ShiftsSection } from './components/ShiftsSection';
 import { SoldSections } from './components/SoldSections';
-import { PERIOD_CHOICES, usePeriod } from './hooks/usePeriod';
 import { styles } from './styles';
 
 /** Side by side on a tablet, one after the other on a phone. */
@@ -30,7 +30,7 @@ function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
 
 export function ReportsScreen() {
   const navigation = useNavigation();
-  const { range, name, chooseName, chooseDays } = usePeriod();
+  const { range, name, chooseName, chooseDays } = usePeriod('Today');
   const stored = useHistory(useCallback(read => readReport(read, range), [range]));
   return (
     <TabScreen

@@ -1,6 +1,6 @@
 import { type DayRange, REPORT_PERIODS } from '@baytill/domain';
 import { useMemo, useState } from 'react';
-import { useToday } from '../../../redux/hooks';
+import { useToday } from '../../redux/hooks';
 
 type PeriodName = keyof typeof REPORT_PERIODS;
 
@@ -8,9 +8,9 @@ const NAMES = Object.keys(REPORT_PERIODS) as PeriodName[];
 export const PERIOD_CHOICES = NAMES.map(name => ({ value: name, label: name }));
 
 /** The days in view. A named period moves on at midnight; chosen days stay. */
-export function usePeriod() {
+export function usePeriod(first: PeriodName) {
   const today = useToday();
-  const [chosen, choose] = useState<PeriodName | DayRange>('Today');
+  const [chosen, choose] = useState<PeriodName | DayRange>(first);
   const range = useMemo(() => (typeof chosen === 'string' ? REPORT_PERIODS[chosen](today) : chosen), [chosen, today]);
   const nameOf = (days: DayRange) =>
     NAMES.find(name => {

@@ -1,11 +1,12 @@
 import { type DayRange, dayRangeForm, formatDay, formatDayRange, stepRange } from '@baytill/domain';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { DateDialog, FormDialog, Icon, IconButton, PressField, Tap, Txt, useZodForm } from '../../../components';
-import { useShop, useToday } from '../../../redux/hooks';
-import { layout } from '../../../styles/layout';
-import { styles } from '../styles';
+import { StyleSheet, View } from 'react-native';
+import { DateDialog, FormDialog, Icon, IconButton, PressField, Tap, Txt, useZodForm } from '..';
+import { radius, TARGET } from '../../constants/metrics';
+import { palette } from '../../constants/palette';
+import { useShop, useToday } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
 
 interface PeriodProps {
   range: DayRange;
@@ -87,3 +88,17 @@ export function PeriodBar({ range, onChange }: PeriodProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  periodBar: {
+    flex: 1,
+    maxWidth: 480,
+    paddingHorizontal: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.input,
+    backgroundColor: palette.card,
+  },
+  period: { flex: 1, minHeight: 48, justifyContent: 'center' },
+  noStep: { width: TARGET },
+});
