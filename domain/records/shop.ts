@@ -26,6 +26,9 @@ export const shopSchema = z.object({
   /** Advisors and cashiers may do each other's work. */
   staffCover: z.boolean().optional(),
   checklistDismissed: z.boolean().optional(),
+  /** Answers to the checklist that no other setting would show. */
+  odometerUnitChosen: z.boolean().optional(),
+  chargesTax: z.boolean().optional(),
   /** The server's mark, set at the first sale. */
   currencyLocked: z.boolean().optional(),
 });

@@ -1,0 +1,3 @@
+export * from './checklist';
+export * from './exports';
+export * from './imports';
