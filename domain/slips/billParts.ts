@@ -1,18 +1,20 @@
 import { formatMoney, sumOf } from '../money';
 import { warrantyTerm } from '../orders';
-import type { SaleLine, Shop } from '../records';
+import type { BillLine, SaleLine, Shop } from '../records';
 import { discountText, lineNotes, lineRate, type PricedBill, taxByRate, taxLabel } from '../sales';
 import { detail, row, type SlipPart, words } from './slip';
+
+/** What is printed under a line, but for its discount. */
+export const lineRemarks = (shop: Shop, line: BillLine): string[] => [
+  ...lineNotes({ ...line, discount: null }, shop),
+  ...(line.warranty?.months || line.warranty?.distance ? [`Warranty for ${warrantyTerm(line.warranty, shop)}`] : []),
+];
 
 /** Each line at its full price with its discount beneath, so that the column adds up. */
 export const billLines = (shop: Shop, lines: readonly SaleLine[]): SlipPart =>
   lines.flatMap(line => [
     row(line.name, formatMoney(line.lineTotal + line.lineDiscount, shop), 'item'),
-    ...[
-      lineRate(line, shop) + (line.free ? ' at no charge' : ''),
-      ...lineNotes({ ...line, discount: null }, shop),
-      line.warranty?.months || line.warranty?.distance ? `Warranty for ${warrantyTerm(line.warranty, shop)}` : null,
-    ].map(detail),
+    ...[lineRate(line, shop) + (line.free ? ' at no charge' : ''), ...lineRemarks(shop, line)].map(detail),
     line.discount && row(discountText(line.discount, shop), formatMoney(-line.lineDiscount, shop), 'detail'),
   ]);
 

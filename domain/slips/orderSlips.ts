@@ -68,34 +68,48 @@ export function jobCardSlip(shop: Shop, job: PrintedJob): Slip {
 }
 
 /** What the job comes to if the customer agrees to all that is proposed. */
-export function estimateSlip(shop: Shop, job: PrintedJob): Slip {
+export function estimateParts(shop: Shop, job: PrintedJob) {
   const { order, deposit = 0 } = job;
   const offered = job.lines.filter(line => line.state !== 'declined');
   const bill = priceBill(shop, { ...orderBill(job), lines: offered });
   const inState = (state: WorkOrderLine['state']) => bill.lines.filter((_, index) => offered[index]!.state === state);
   const [approved, proposed] = [inState('approved'), inState('proposed')];
   const approval = order.approvals?.[order.approvals.length - 1];
-  return slipOf(
-    shopHeader(shop),
-    jobFacts(shop, 'Estimate', job),
-    passage('Complaint', order.complaint),
-    billLines(shop, approved),
-    under('For your approval', billLines(shop, proposed)),
-    [
-      ...billTotals(shop, bill),
-      proposed.length > 0 &&
-        approved.length > 0 &&
-        row('Without proposed work', formatMoney(priceBill(shop, orderBill(job)).total, shop)),
-      deposit > 0 && row('Deposit held', formatMoney(deposit, shop)),
-    ],
-    under(
+  const totals: SlipPart = [
+    ...billTotals(shop, bill),
+    proposed.length > 0 &&
+      approved.length > 0 &&
+      row('Without proposed work', formatMoney(priceBill(shop, orderBill(job)).total, shop)),
+    deposit > 0 && row('Deposit held', formatMoney(deposit, shop)),
+  ];
+  return {
+    approved,
+    proposed,
+    total: bill.total,
+    totals,
+    declined: under(
       'Declined, not included',
       job.lines.map(line => line.state === 'declined' && detail(line.name)),
     ),
-    passage('Note', order.customerNote),
-    approval && proposed.length === 0
-      ? [row('Approved by', approval.by), row(APPROVAL_WAYS[approval.how], formatDateTime(approval.at, shop))]
-      : toFillIn('Approved by'),
+    signature:
+      approval && proposed.length === 0
+        ? [row('Approved by', approval.by), row(APPROVAL_WAYS[approval.how], formatDateTime(approval.at, shop))]
+        : toFillIn('Approved by'),
+  };
+}
+
+export function estimateSlip(shop: Shop, job: PrintedJob): Slip {
+  const { approved, proposed, totals, declined, signature } = estimateParts(shop, job);
+  return slipOf(
+    shopHeader(shop),
+    jobFacts(shop, 'Estimate', job),
+    passage('Complaint', job.order.complaint),
+    billLines(shop, approved),
+    under('For your approval', billLines(shop, proposed)),
+    totals,
+    declined,
+    passage('Note', job.order.customerNote),
+    signature,
     [words('centred', 'This is not an invoice.'), ...shopFooter(shop)],
   );
 }

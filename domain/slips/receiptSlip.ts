@@ -1,6 +1,8 @@
+import { standingPayments } from '../dues';
 import { formatMoney, sumOf } from '../money';
 import { showNumber } from '../numbering';
 import type { Customer, Payment, Refund, Sale, Shop, WorkOrder } from '../records';
+import type { SaleStanding } from '../refunds';
 import { changeDue, lineQuantity, taxLabel, tenderLabel } from '../sales';
 import { formatDateTime } from '../time';
 import { billLines, billTotals } from './billParts';
@@ -81,8 +83,22 @@ function tenders(shop: Shop, payments: readonly Payment[], sign = 1): SlipPart {
   ];
 }
 
-function saleParts(shop: Shop, { record: sale, payments, refunds, owed }: SaleReceipt): SlipPart[] {
-  const money = (minor: number) => formatMoney(minor, shop);
+export const receiptOfSale = ({ sale, payments, refunds, stillOwed }: SaleStanding): SaleReceipt => ({
+  kind: 'sale',
+  record: sale,
+  payments: standingPayments(payments.filter(({ purpose }) => purpose !== 'refund')),
+  refunds,
+  owed: stillOwed,
+});
+
+/** How a sale was paid, and what has been refunded since. */
+export const salePayments = (shop: Shop, { payments, refunds }: SaleReceipt, sign = 1): SlipPart => [
+  ...tenders(shop, payments, sign),
+  ...refunds.map(refund => row(`Refund ${showNumber(refund)}`, formatMoney(-refund.total, shop))),
+];
+
+function saleParts(shop: Shop, receipt: SaleReceipt): SlipPart[] {
+  const { record: sale, payments, owed } = receipt;
   const wentOnAccount = payments.some(payment => payment.tender === 'on_account' && !payment.fromDeposit);
   return [
     [
@@ -93,11 +109,7 @@ function saleParts(shop: Shop, { record: sale, payments, refunds, owed }: SaleRe
     ],
     billLines(shop, sale.lines),
     billTotals(shop, sale),
-    [
-      ...tenders(shop, payments),
-      ...refunds.map(refund => row(`Refund ${showNumber(refund)}`, money(-refund.total))),
-      wentOnAccount && row('Still owed', money(owed), 'strong'),
-    ],
+    [...salePayments(shop, receipt), wentOnAccount && row('Still owed', formatMoney(owed, shop), 'strong')],
     passage('Note', sale.customerNote),
   ];
 }

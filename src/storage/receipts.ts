@@ -1,4 +1,11 @@
-import { type Payment, type Receipt, type ReceiptRow, recordsOf, standingPayments } from '@baytill/domain';
+import {
+  type Payment,
+  type Receipt,
+  receiptOfSale,
+  type ReceiptRow,
+  recordsOf,
+  standingPayments,
+} from '@baytill/domain';
 import { readAccount, readSaleStanding } from './accounts';
 import type { Reader } from './Reader';
 
@@ -13,11 +20,7 @@ function found<T>(record: T | undefined): T {
   return record;
 }
 
-async function saleReceipt(read: Reader, id: string): Promise<Receipt> {
-  const { sale, payments, refunds, stillOwed } = await readStanding(read, id);
-  const own = payments.filter(({ purpose }) => purpose !== 'refund');
-  return { kind: 'sale', record: sale, payments: standingPayments(own), refunds, owed: stillOwed };
-}
+const saleReceipt = async (read: Reader, id: string) => receiptOfSale(await readStanding(read, id));
 
 async function refundReceipt(read: Reader, id: string): Promise<Receipt> {
   const record = found(await read.record('Refund', id));
