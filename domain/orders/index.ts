@@ -5,6 +5,7 @@ export * from './forms';
 export * from './job';
 export * from './lines';
 export * from './packages';
+export * from './photos';
 export * from './promised';
 export * from './repeat';
 export * from './status';
