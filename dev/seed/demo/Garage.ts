@@ -7,6 +7,7 @@ import {
   type CommandContext,
   type Entity,
   isOpenShift,
+  type Item,
   lineFromItem,
   type Records,
   type Role,
@@ -16,21 +17,24 @@ import type { ShopScript } from '../ShopScript';
 
 /** A script with staff, dice, and a memory of each record's latest version. */
 export class Garage {
-  readonly dice = new Dice(20_190_412);
   private readonly latest: Partial<Record<Entity, Map<string, AnyRecord>>> = {};
 
   constructor(
     readonly script: ShopScript,
     private readonly staff: Record<Role, Author>,
+    readonly dice = new Dice(20_190_412),
   ) {}
 
-  /** Runs a command as the person with that role, and returns the id of its first record. */
-  as(role: Role, command: (ctx: CommandContext) => Change[]): string {
+  /** Runs a command as the person with that role. */
+  run(role: Role, command: (ctx: CommandContext) => Change[]): Change[] {
     this.script.author = this.staff[role];
     const changes = this.script.run(command);
     changes.forEach(({ entity, record }) => (this.latest[entity] ??= new Map()).set(record.id, record));
-    return changes[0]!.record.id;
+    return changes;
   }
+
+  /** The same, returning the id of its first record. */
+  as = (...args: Parameters<Garage['run']>) => this.run(...args)[0]!.record.id;
 
   get = <E extends Entity>(entity: E, id: string | null | undefined) =>
     this.latest[entity]?.get(id ?? '') as Records[E];
@@ -49,8 +53,9 @@ export class Garage {
 
   discount = (name: string) => appliedDiscountSchema.parse(this.named('Discount', name));
 
-  line(name: string, qty: number): BillLine {
-    const item = this.named('Item', name);
+  line = (name: string, qty: number) => this.lineOf(this.named('Item', name), qty);
+
+  lineOf(item: Item, qty: number): BillLine {
     const links = { category: this.get('Category', item.categoryId), tax: this.get('Tax', item.taxId) };
     const modifiers = item.modifierGroupIds
       .map(id => this.get('ModifierGroup', id))

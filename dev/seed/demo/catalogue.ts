@@ -4,7 +4,7 @@ import type { Garage } from './Garage';
 import { AISLES, MODIFIER_GROUPS, WORK, type Work } from './priceList';
 
 /** An EAN-13 from the range kept for a shop's own use. */
-function inStoreBarcode(serial: number): string {
+export function inStoreBarcode(serial: number): string {
   const digits = String(200_100_000_000 + serial);
   const sum = [...digits].reduce((total, digit, index) => total + Number(digit) * (index % 2 ? 3 : 1), 0);
   return digits + ((10 - (sum % 10)) % 10);

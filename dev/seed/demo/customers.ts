@@ -8,11 +8,11 @@ export const FLEETS = {
   'Elm Farm': { model: 'Toyota Hilux', size: 3, plate: 'AB12 CD', address: 'Elm Lane' },
 };
 
-const FIRST_NAMES =
+export const FIRST_NAMES =
   'Aisha Ben Carmen Dmitri Elena Femi Grace Hugo Ingrid José Kenji Leila Mateo Nora Owen Paula Ravi Sofia Tomás Uma Viktor Wendy Zoë';
-const LAST_NAMES =
+export const LAST_NAMES =
   "Abbott Becker Chen Diallo Evans Fischer García Haddad Ito Jensen Kowalski Larsen Müller Nguyen O'Brien Patel Quinn Rossi Silva";
-const MODELS = [
+export const MODELS = [
   ...['Toyota Corolla', 'Toyota RAV4', 'Honda Civic', 'Ford Focus', 'Ford Fiesta', 'Volkswagen Golf', 'Mazda CX-5'],
   ...['Nissan Qashqai', 'Hyundai Tucson', 'Kia Sportage', 'BMW 320d', 'Audi A3', 'Subaru Outback', 'Volvo XC60'],
 ];
@@ -26,7 +26,12 @@ function addCustomer(garage: Garage, details: CustomerDetails): string {
   return garage.as('advisor', ctx => saveCustomer(ctx, { ...details, phone, email }));
 }
 
-function addVehicle(garage: Garage, customerId: string, title: string, plate = garage.dice.like('AB12 CDE')): void {
+export function addVehicle(
+  garage: Garage,
+  customerId: string,
+  title: string,
+  plate = garage.dice.like('AB12 CDE'),
+): void {
   const { dice } = garage;
   const [make, model] = title.split(' ');
   const age = dice.between(2, 12);

@@ -6,11 +6,11 @@ const SHELVES = Object.values(AISLES)
   .flatMap(aisle => Object.entries(aisle.items))
   .flatMap(([name, { shelf }]) => (shelf ? { name, shelf } : []));
 
-const enter = (garage: Garage, item: Item, kind: StockEntry['kind'], qty: number) =>
+export const enterStock = (garage: Garage, item: Item, kind: StockEntry['kind'], qty: number) =>
   garage.as('owner', ctx => [{ entity: 'StockEntry', record: { ...newAuthored(ctx), itemId: item.id, kind, qty } }]);
 
 export const countStock = (garage: Garage, counts = SHELVES) =>
-  counts.forEach(({ name, shelf }) => enter(garage, garage.named('Item', name), 'count', shelf));
+  counts.forEach(({ name, shelf }) => enterStock(garage, garage.named('Item', name), 'count', shelf));
 
 /** Fills every shelf that is half empty. */
 export function takeDelivery(garage: Garage): void {
@@ -19,7 +19,7 @@ export function takeDelivery(garage: Garage): void {
     const item = garage.named('Item', name);
     const { qty } = stockLevel(moves.flatMap(byItem => byItem.get(item.id) ?? []));
     if (qty <= shelf / 2) {
-      enter(garage, item, 'received', Math.floor(shelf - qty));
+      enterStock(garage, item, 'received', Math.floor(shelf - qty));
     }
   }
 }
