@@ -3,6 +3,7 @@ import { deviceRoutes } from './devices/routes';
 import { displayRoutes } from './display/routes';
 import type { Feature } from './http/feature';
 import { healthRoute } from './http/health';
+import { photoRoutes } from './photos/routes';
 import { staffRoutes } from './staff/routes';
 import { syncRoutes } from './sync/routes';
 import { vehicleCatalogueRoutes } from './vehicleCatalogue/routes';
@@ -15,4 +16,5 @@ export const FEATURES: Feature[] = [
   staffRoutes,
   vehicleCatalogueRoutes,
   displayRoutes,
+  photoRoutes,
 ];

@@ -1,9 +1,10 @@
 import { Migrator } from 'kysely';
 import * as core from './migrations/001_core';
 import * as displays from './migrations/002_displays';
+import * as photos from './migrations/004_photos';
 import type { Db } from './tables';
 
-const MIGRATIONS = { '001_core': core, '002_displays': displays };
+const MIGRATIONS = { '001_core': core, '002_displays': displays, '004_photos': photos };
 
 /** Safe from several instances at once: the migrator takes a lock. */
 export async function migrate(db: Db): Promise<void> {

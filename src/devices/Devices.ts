@@ -2,7 +2,9 @@ import type { ComponentType } from 'react';
 import type { Clock, DatePickerProps, DeviceIdentity, GradientProps, Keychain, Links, Network } from './basics';
 import type { Camera } from './Camera';
 import type { CrashReporter } from './CrashReporter';
+import type { Folder } from './Folder';
 import type { KeyValueStore } from './KeyValueStore';
+import type { PhotoPicker } from './PhotoPicker';
 import type { PrinterAddress, ReceiptPrinter } from './ReceiptPrinter';
 import type { ShareSheet } from './ShareSheet';
 
@@ -19,6 +21,10 @@ export interface Devices {
   printer(address: PrinterAddress): ReceiptPrinter;
   camera: Camera;
   shareSheet: ShareSheet;
+  openFolder(name: string): Folder;
+  photoPicker: PhotoPicker;
+  /** Whether a field has the keyboard. While none has, a barcode scanner may. */
+  isTyping(): boolean;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

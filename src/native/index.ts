@@ -1,12 +1,14 @@
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Linking } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 import { getDeviceName, getModel, getUniqueId } from 'react-native-device-info';
 import type { Devices } from '../devices/Devices';
 import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
+import { openFolder } from './folders';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
+import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { shareSheet } from './shareSheet';
 import { DatePicker, Gradient } from './views';
@@ -25,6 +27,9 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   printer,
   camera,
   shareSheet,
+  openFolder,
+  photoPicker,
+  isTyping: () => Boolean(TextInput.State.currentlyFocusedInput()),
   Gradient,
   DatePicker,
 });

@@ -3,6 +3,14 @@ import { View } from 'react-native';
 import type { Devices } from '../../src/devices/Devices';
 import { MemoryStore } from '../support/MemoryStore';
 
+const Picture = () => <View />;
+const camera = {
+  requestAccess: async () => true,
+  hasAccess: async () => true,
+  TextReader: Picture,
+  BarcodeReader: Picture,
+};
+
 /** A phone with no connection, held in memory. */
 export function testDevices(): Devices {
   const stores: Record<string, MemoryStore> = {};
@@ -28,8 +36,18 @@ export function testDevices(): Devices {
     links: { open: async () => {}, openSettings: async () => {} },
     crashes: { identify() {}, report() {} },
     printer: () => ({ print: async () => {} }),
-    camera: { requestAccess: async () => true, hasAccess: async () => true, TextReader: () => <View /> },
+    camera,
     shareSheet: { shareText: async () => {}, download: () => Promise.reject(new Error('Offline')) },
+    openFolder: () => ({
+      list: async () => [],
+      adopt: async () => {},
+      write: async () => {},
+      read: async () => '',
+      remove: async () => {},
+      locate: async name => 'file:///' + name,
+    }),
+    photoPicker: { take: async () => [], choose: async () => [] },
+    isTyping: () => false,
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: () => <View />,
   };

@@ -1,7 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Devices } from '../../../src/devices/Devices';
 import { scriptedCamera } from './camera';
+import { openFolder } from './folders';
 import { switchedNetwork } from './network';
+import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { shareSheet } from './shareSheet';
 import { DatePicker, Gradient } from './views';
@@ -27,6 +29,9 @@ export const browserDevices = (): Devices => ({
   printer,
   camera: scriptedCamera(document.querySelector('#camera')!),
   shareSheet,
+  openFolder,
+  photoPicker,
+  isTyping: () => document.activeElement!.matches('input, textarea, select:open, :active, :focus-visible:not(select)'),
   Gradient,
   DatePicker,
 });

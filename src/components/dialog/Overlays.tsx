@@ -4,6 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 
 const ShowContext = createContext<(id: string, node: ReactNode) => void>(() => {});
+const CoveredContext = createContext(false);
+
+/** Whether a dialog stands over this. */
+export const useIsCovered = () => useContext(CoveredContext);
 
 /**
  * The layer that dialogs are drawn in. They are plain views here, not native
@@ -19,11 +23,11 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <ShowContext value={show}>
       <View collapsable={false} aria-hidden={layers.size > 0} style={layout.fill}>
-        {children}
+        <CoveredContext value={layers.size > 0}>{children}</CoveredContext>
       </View>
       {[...layers].map(([id, node], index) => (
         <View key={id} aria-hidden={index < layers.size - 1} style={StyleSheet.absoluteFill}>
-          {node}
+          <CoveredContext value={index < layers.size - 1}>{node}</CoveredContext>
         </View>
       ))}
     </ShowContext>

@@ -10,11 +10,20 @@ import { recordsReducer } from '../slices/recordsSlice';
 import { sessionSlice } from '../slices/sessionSlice';
 import { syncReducer } from '../slices/syncSlice';
 import { tendersSlice } from '../slices/tendersSlice';
+import { unsentPhotosSlice } from '../slices/unsentPhotosSlice';
 
 /** The small slices that redux-persist keeps. Records and the queue have their own atomic commit. */
 export const PERSISTED = [profileSlice, drawerSlice, cartSlice, tendersSlice, pairingsSlice, printerSlice] as const;
 
-export const rootReducer = combineSlices(...PERSISTED, sessionSlice, servingSlice, receiptDaysSlice, backend, {
-  records: recordsReducer,
-  sync: syncReducer,
-});
+export const rootReducer = combineSlices(
+  ...PERSISTED,
+  sessionSlice,
+  servingSlice,
+  receiptDaysSlice,
+  unsentPhotosSlice,
+  backend,
+  {
+    records: recordsReducer,
+    sync: syncReducer,
+  },
+);

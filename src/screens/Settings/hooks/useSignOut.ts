@@ -6,7 +6,7 @@ import { signOut } from '../../../redux/thunks/session';
 export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const unsynced = useAppSelector(state => selectQueue(state).length);
+  const unsynced = useAppSelector(state => selectQueue(state).length + Object.keys(state.unsentPhotos).length);
   const message =
     unsynced > 0
       ? `${unsynced === 1 ? '1 change has' : `${unsynced} changes have`} not synced yet. Nothing is lost, but other devices will not see that work until someone signs in here again.`
