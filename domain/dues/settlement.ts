@@ -74,10 +74,11 @@ export function settleAccount(rows: readonly AccountRow[], openOrderIds: Readonl
   };
 }
 
-function wasOpenOn(order: WorkOrder, day: string, timeZone: string): boolean {
-  const closedAt = order.timeline?.find(step => !isOpenOrder(step))?.at ?? order.updatedAt;
-  return isOpenOrder(order) || shopDay(closedAt, timeZone) > day;
-}
+/** When a closed order's deposit stopped being held. */
+export const releasedAt = (order: WorkOrder) => order.timeline?.find(step => !isOpenOrder(step))?.at ?? order.updatedAt;
+
+const wasOpenOn = (order: WorkOrder, day: string, timeZone: string) =>
+  isOpenOrder(order) || shopDay(releasedAt(order), timeZone) > day;
 
 /** The account as it stood at the end of a day. `orders` are those that its deposits name. */
 export const settleAccountAsAt = (
