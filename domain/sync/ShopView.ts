@@ -63,7 +63,7 @@ export class ShopView {
     );
   }
 
-  /** A customer's open orders, and all that moves their balance. */
+  /** A customer's open orders, their deleted vehicles, and all that moves their balance. */
   ofCustomer(id: string): Held[] {
     return this.relatedBy(byCustomer(id)).filter(held => customerOf(held) === id);
   }

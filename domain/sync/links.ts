@@ -8,7 +8,7 @@ import { isSaleTender } from './actionProblem';
 export interface Links {
   /** A vehicle's plate, or the id of the order, ticket or sale that the record hangs from. */
   link: string | null;
-  /** The customer whose dues or open work the record bears on. */
+  /** The customer whose dues or open work the record bears on, or who may bring a deleted vehicle back. */
   customerId: string | null;
   /** Whether a first pull sends it before the history. */
   working: boolean;
@@ -36,6 +36,9 @@ export function linkOf({ entity, record }: Change): string | null | undefined {
 export function customerOf(change: Change): string | null | undefined {
   if (change.entity === 'Payment' || change.entity === 'Adjustment') {
     return accountRow(change) && change.record.customerId;
+  }
+  if (change.entity === 'Vehicle') {
+    return change.record.deleted ? change.record.customerId : null;
   }
   return change.entity === 'WorkOrder' && isOpenRecord(change) ? change.record.customerId : null;
 }

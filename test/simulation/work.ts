@@ -3,6 +3,7 @@ import { selectDues, selectOrderDeposit } from '../../src/redux/selectors/dues';
 import { selectJob } from '../../src/redux/selectors/orders';
 import { selectAll } from '../../src/redux/selectors/records';
 import { selectCurrentShift } from '../../src/redux/selectors/shifts';
+import { selectCustomerVehicles, selectInWorkshop } from '../../src/redux/selectors/vehicles';
 import type { HeldEntity } from '../../src/redux/slices/recordsSlice';
 import type { Command } from '../../src/redux/thunks/commit';
 import { readSaleStanding } from '../../src/storage/accounts';
@@ -115,8 +116,14 @@ export const randomWork =
     function deleteCustomer() {
       const customer = any('Customer');
       const hasOpenOrder = selectAll(state, 'WorkOrder').some(order => order.customerId === customer.id);
+      const vehicles = selectCustomerVehicles(state, customer.id);
       const dues = selectDues(state, customer.id);
-      return domain.deleteCustomer(ctx.shop, customer, { dues, hasOpenOrder, vehicles: [], inWorkshop: new Set() });
+      return domain.deleteCustomer(ctx.shop, customer, {
+        dues,
+        hasOpenOrder,
+        vehicles,
+        inWorkshop: selectInWorkshop(state),
+      });
     }
 
     async function refund() {

@@ -104,6 +104,16 @@ describe.each([
     ]);
   });
 
+  test('a restored customer gets back the vehicles deleted with them, and not one scrapped before', async () => {
+    const [scrapped, van] = [await a.addVehicle('OLD 1', customer.id), await a.addVehicle('VAN 1', customer.id)];
+    await shared(a.save('Vehicle', { id: scrapped.id, deleted: true }));
+    await b.sell({ customer, tenders: [{ tender: 'on_account', amount: 1000 }] });
+    const ties = { dues: 0, hasOpenOrder: false, vehicles: [van], inWorkshop: new Set<string>() };
+    await a.commit(ctx => domain.deleteCustomer(ctx.shop, customer, ties));
+    await meet();
+    expect([scrapped, van].map(({ id }) => a.state.records.Vehicle[id].deleted)).toEqual([true, false]);
+  });
+
   test("B's vehicle stands alone when A deletes its own of the same plate unawares", async () => {
     const [mine, theirs] = [await a.addVehicle('AB12 CD'), await b.addVehicle('AB12 CD')];
     await a.sync();
