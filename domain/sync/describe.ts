@@ -1,5 +1,7 @@
+import { sumOf } from '../money';
 import { showNumber } from '../numbering';
 import { type Change, type Entity, isDeleted, isFinishedSale, type Payment } from '../records';
+import { MOVEMENT_NAMES } from '../shifts';
 
 const KINDS: Record<Entity, string> = {
   Shop: 'Shop details',
@@ -23,7 +25,7 @@ const KINDS: Record<Entity, string> = {
   Payment: 'Payment',
   Adjustment: 'Dues adjustment',
   Shift: 'Shift',
-  CashMovement: 'Pay in',
+  CashMovement: 'Cash movement',
   Mail: 'E-mail',
 };
 
@@ -53,7 +55,7 @@ export function describeChange({ entity, record }: Change): string {
     case 'Shift':
       return `${kind} ${record.closedAt ? 'closed' : record.abandoned ? 'abandoned' : 'opened'}`;
     case 'CashMovement':
-      return `${record.type === 'pay_in' ? kind : 'Pay out'}: ${record.reason}`;
+      return `${MOVEMENT_NAMES[record.type]}: ${record.reason}`;
     case 'StockEntry':
       return record.kind === 'count' ? kind : 'Stock received';
     case 'Mail':
@@ -65,25 +67,19 @@ export function describeChange({ entity, record }: Change): string {
   }
 }
 
-/** The kinds that an action is named after before any other that it holds. */
-const LEADING: readonly Entity[] = ['Refund', 'Sale', 'WorkOrder'];
+const amountIn = ({ record }: Change) => ('amount' in record ? record.amount : 0);
 
-/** The name of an action, and the money that it moved if any. */
+/** An action by the name of its main record, with the money that it moved if any. */
 export function describeAction(changes: readonly Change[]): { title: string; amount?: number } {
-  const main =
-    changes.find(({ entity, record }) => LEADING.includes(entity) && 'number' in record && 'shiftId' in record) ??
-    changes.find(({ entity }) => LEADING.includes(entity)) ??
-    changes[0]!;
-  const { entity, record } = main;
-  const alike =
-    entity === 'Sale' || entity === 'Payment' ? 0 : changes.filter(other => other.entity === entity).length - 1;
-  const title =
-    describeChange(main) + (alike > 0 ? ` and ${alike} more` : '') + (isDeleted(record) ? ' (deleted)' : '');
-  if (entity === 'Sale' || entity === 'Refund') {
-    return { title, amount: record.total };
+  for (const change of changes) {
+    if (change.entity === 'Refund' || (change.entity === 'Sale' && !change.record.saleId)) {
+      return { title: describeChange(change), amount: change.record.total };
+    }
   }
-  const amounts = changes.flatMap(change =>
-    change.entity === entity && 'amount' in change.record ? change.record.amount : [],
-  );
-  return { title, amount: amounts.reduce((sum, amount) => sum + amount, 0) || undefined };
+  const main = changes.find(({ entity }) => entity === 'WorkOrder') ?? changes[0]!;
+  const more = main.entity === 'Payment' ? 0 : changes.filter(({ entity }) => entity === main.entity).length - 1;
+  return {
+    title: describeChange(main) + (more > 0 ? ` and ${more} more` : '') + (isDeleted(main.record) ? ' (deleted)' : ''),
+    amount: sumOf(changes, amountIn) || undefined,
+  };
 }

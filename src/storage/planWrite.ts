@@ -1,4 +1,4 @@
-import { type AnyRecord, type Change, indexEntries, isOpenRecord, isResident, recordKey } from '@baytill/domain';
+import { type AnyRecord, type Change, changeKey, indexEntries, isOpenRecord, isResident } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes, type Figures } from './draftIndexes';
 import { historyKey } from './keys';
@@ -24,7 +24,7 @@ const refOf = ({ entity, record }: Change) => ({ entity, id: record.id });
 
 /** Works out every value that storing these records changes, and writes none. */
 export async function planWrite(store: KeyValueStore, incoming: readonly Change[], prepare: Prepare): Promise<Plan> {
-  const latest = [...new Map(incoming.map(change => [recordKey(change.entity, change.record.id), change])).values()];
+  const latest = [...new Map(incoming.map(change => [changeKey(change), change])).values()];
   const draft = new TableDraft(store);
   const stored = await readRecords(store, latest.map(refOf), draft);
 

@@ -2,7 +2,7 @@ import { type AnyRecord, type Change, changeKey, recordKey, supersedes } from '@
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { removePrefixed, writeTexts } from './inBatches';
 import { UNCONFIRMED_TABLE } from './keys';
-import type { QueuedAction } from './queue';
+import { opKey, type QueuedAction } from './queue';
 import { createReader, readRecords, refOfKey } from './Reader';
 import { TableDraft } from './TableDraft';
 import { readTables } from './tables';
@@ -21,11 +21,7 @@ export async function listUnconfirmed(store: KeyValueStore, queue: readonly Queu
     store,
     ops.map(op => ({ entity: op.entity, id: op.entityId })),
   );
-  const queued = new Set(
-    ops
-      .filter((op, index) => op.payload.updatedAt === stored[index]?.updatedAt)
-      .map(op => recordKey(op.entity, op.entityId)),
-  );
+  const queued = new Set(ops.filter((op, index) => op.payload.updatedAt === stored[index]?.updatedAt).map(opKey));
   const rows = (await listRecords(store))
     .filter(ref => ref.entity !== 'User')
     .map(ref => rowOf(recordKey(ref.entity, ref.id)))
