@@ -21,9 +21,12 @@ async function newScene() {
   const { pairId, token } = (await request(`${backend.serverUrl}/display/pair`, { body: { code } })).body;
   const holding = (credential: string) => clientOf(backend.serverUrl, { ...owner, token: credential });
   const till = (await owner.call('/devices')).body.find(({ prefix }) => prefix === cashier.device.prefix);
+  const [photo] = sampleAction('Photo', owner);
+  await owner.push([photo]);
+  await owner.call(`/photos/${photo.record.id}`, { picture: '/9j/' }, 'PUT');
   return {
     callers: { owner, advisor, cashier, rival, display: holding(token), revoked, nobody: holding('') },
-    ids: { staff: staff.advisor.id, devices: till.id, display: pairId },
+    ids: { staff: staff.advisor.id, devices: till.id, display: pairId, photos: photo.record.id },
   };
 }
 
@@ -60,6 +63,9 @@ const ROUTES: Record<string, { admits: string[]; body?: () => object; socket?: t
   'POST /devices/{id}/sign-out': { admits: ['owner'] },
   'GET /catalogue/makes': { admits: ANY_SESSION },
   'GET /catalogue/models?make=Ford': { admits: ANY_SESSION },
+  'PUT /photos/{id}': { admits: ['owner', 'advisor'], body: () => ({ picture: '/9j/' }) },
+  'GET /photos/{id}': { admits: ['owner', 'advisor'] },
+  'POST /photos/missing': { admits: ['owner', 'advisor', 'rival'], body: () => ({ ids: [] }) },
   'GET /display': { admits: ANY_SESSION },
   'DELETE /display': { admits: ANY_SESSION },
   'POST /display/code': { admits: ANY_SESSION },
