@@ -2,7 +2,14 @@ import type { Entity, Role } from '@baytill/domain';
 import type { ColumnType, Generated, Kysely } from 'kysely';
 
 export interface Tables {
-  shops: { id: string; seq: Generated<number>; epoch: string; retail_id: string | null; created_at: Generated<Date> };
+  shops: {
+    id: string;
+    seq: Generated<number>;
+    epoch: string;
+    retail_id: string | null;
+    restored_at: Date | null;
+    created_at: Generated<Date>;
+  };
   users: {
     id: string;
     shop_id: string;
