@@ -1,6 +1,7 @@
 import { type CommandContext, newRecord } from '../command';
 import type { Category, Change, Item, Records, Shop, Tax } from '../records';
 import { RuleError } from '../RuleError';
+import { barcodeKey } from './barcodes';
 import { sortCategories } from './listing';
 
 export type CatalogueEntity = 'Item' | 'Category' | 'ModifierGroup' | 'Discount' | 'Tax' | 'ServicePackage';
@@ -19,8 +20,9 @@ const CODE_NAMES = { sku: 'SKU', barcode: 'barcode' } as const;
 export function saveItem(ctx: CommandContext, fields: Fields<'Item'>, items: readonly Item[], stored?: Item): Change[] {
   for (const field of ['sku', 'barcode'] as const) {
     const code = fields[field];
+    const holds = (item?: Item) => code && barcodeKey(item?.[field] ?? '') === barcodeKey(code);
     // Two devices can give the same code offline, and that must not block other edits.
-    const holder = code && !sameText(stored?.[field], code) && items.find(item => sameText(item[field], code));
+    const holder = !holds(stored) && items.find(holds);
     if (holder) {
       throw new RuleError(`${holder.name} already has this ${CODE_NAMES[field]}.`, field);
     }

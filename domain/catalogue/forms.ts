@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import type { MoneyStyle } from '../money';
 import { ITEM_TYPES } from '../records';
+import { typedStock } from '../stock';
 import * as typed from '../typed';
 
 /** A field that its form is hiding: whatever it still holds is dropped. */
@@ -15,8 +16,12 @@ const pricing = (style: MoneyStyle) =>
 
 const stockKeeping = (locale: string) =>
   z.discriminatedUnion('tracksStock', [
-    z.object({ tracksStock: z.literal(true), lowStock: typed.orBlank(typed.decimal(locale)) }),
-    z.object({ tracksStock: z.literal(false), lowStock: hidden }),
+    z.object({
+      tracksStock: z.literal(true),
+      lowStock: typed.orBlank(typedStock(locale)),
+      firstCount: typed.orBlank(typedStock(locale)),
+    }),
+    z.object({ tracksStock: z.literal(false), lowStock: hidden, firstCount: hidden }),
   ]);
 
 export const itemForm = (style: MoneyStyle) =>

@@ -1,3 +1,4 @@
+export * from './barcodes';
 export * from './commands';
 export * from './forms';
 export * from './listing';

@@ -1,7 +1,9 @@
 import { type CommandContext, newRecord } from '../command';
+import { addQty } from '../money';
 import { type BillLine, billLineSchema, type Change, type LineState, type WorkOrderLine } from '../records';
 import { RuleError } from '../RuleError';
 import { checkBill } from '../sales/bill';
+import { twinLine } from '../sales/cart';
 import { assertOpenOrder, type Job } from './job';
 
 /** A line from the catalogue, a package or an earlier order. The order's copy gets an id of its own. */
@@ -15,11 +17,13 @@ function writeLines(ctx: CommandContext, job: Job, written: readonly WorkOrderLi
 }
 
 /** Lines start approved, or proposed once the customer has approved an estimate. */
+const firstState = ({ order }: Job): LineState => (order.approvals?.length ? 'proposed' : 'approved');
+
 export function addOrderLines(
   ctx: CommandContext,
   job: Job,
   lines: readonly NewOrderLine[],
-  state: LineState = job.order.approvals?.length ? 'proposed' : 'approved',
+  state = firstState(job),
 ): Change[] {
   // Lines are listed by their time, so each gets its own.
   const first = Math.max(Date.parse(ctx.now), ...job.lines.map(line => Date.parse(line.createdAt) + 1));
@@ -33,6 +37,17 @@ export function addOrderLines(
     carriedFromId: line.carriedFromId,
   }));
   return writeLines(ctx, job, added);
+}
+
+/** A second scan of a part raises its line's quantity, as at the Counter. */
+export function addScannedLine(ctx: CommandContext, job: Job, scanned: BillLine): Change[] {
+  const twin = twinLine(
+    job.lines.filter(line => line.state === firstState(job) && !line.free),
+    scanned,
+  );
+  return twin
+    ? writeLines(ctx, job, [{ ...twin, qty: addQty(twin.qty, scanned.qty) }])
+    : addOrderLines(ctx, job, [scanned]);
 }
 
 function lineOf(job: Job, lineId: string): WorkOrderLine {

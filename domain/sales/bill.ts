@@ -12,6 +12,7 @@ import {
   type Tax,
 } from '../records';
 import { RuleError } from '../RuleError';
+import { takesStock } from '../stock/standing';
 
 /** What is about to be charged: a cart, or an order's approved lines. */
 export interface Bill {
@@ -63,6 +64,7 @@ function asCharged(source: BillLine, taxInclusive: boolean, taxExempt: boolean):
       unitPrice: 0,
       modifiers: line.modifiers.map(({ name }) => ({ name, priceDelta: 0 })),
       discount: null,
+      tracksStock: takesStock(line),
     };
   }
   if (!taxExempt) {

@@ -7,14 +7,19 @@ import * as typed from '../typed';
 import type { Bill } from './bill';
 import { assertUncharged, draftSale } from './finishSale';
 
-const terms = ({ itemId, unitPrice, taxRateBp, modifiers, discount }: BillLine) =>
-  JSON.stringify([itemId, unitPrice, taxRateBp, modifiers, discount?.id, discount?.value]);
+const terms = ({ itemId, unitPrice, taxRateBp, modifiers, discount, tracksStock }: BillLine) =>
+  JSON.stringify([itemId, unitPrice, taxRateBp, modifiers, discount?.id, discount?.value, !tracksStock]);
 
-/** More of the same item on the same terms raises its line's quantity. */
-export function withLine(lines: readonly BillLine[], added: BillLine): BillLine[] {
+/** The line that has the same item on the same terms. */
+export function twinLine<Line extends BillLine>(lines: readonly Line[], added: BillLine): Line | undefined {
   // An amount comes off once a line, so joining two such lines would lose one discount.
   const joins = (line: BillLine) => line.itemId && line.discount?.kind !== 'amount';
-  const twin = joins(added) && lines.find(line => joins(line) && terms(line) === terms(added));
+  return lines.find(line => joins(added) && joins(line) && terms(line) === terms(added));
+}
+
+/** More of the same raises its line's quantity. */
+export function withLine(lines: readonly BillLine[], added: BillLine): BillLine[] {
+  const twin = twinLine(lines, added);
   return twin
     ? lines.map(line => (line === twin ? { ...line, qty: addQty(line.qty, added.qty) } : line))
     : [...lines, added];

@@ -1,1 +1,3 @@
+export * from './entries';
 export * from './level';
+export * from './standing';

@@ -29,3 +29,19 @@ export function stockLevel(moves: readonly StockMove[]): StockLevel {
     .filter(move => move.kind !== 'count')
     .reduce(applyMove, count ? { qty: count.qty, countedAt: count.at } : { qty: 0 });
 }
+
+/** An item's movements, newest first, each with the level that it left and by how much it changed that. */
+export function stockLedger(moves: readonly StockMove[]) {
+  const isCount = (move: StockMove) => Number(move.kind === 'count');
+  let level = 0;
+  return [...moves]
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at) || isCount(a) - isCount(b) || (a.id < b.id ? -1 : 1))
+    .map(move => {
+      const change = isCount(move) ? addQty(move.qty, -level) : move.qty;
+      level = addQty(level, change);
+      return { ...move, change, level };
+    })
+    .reverse();
+}
+
+export type LedgerMove = ReturnType<typeof stockLedger>[number];

@@ -14,4 +14,6 @@ export interface Camera {
   hasAccess(): Promise<boolean>;
   /** `onText` must be memoised. It may be given the same result many times. */
   TextReader: ComponentType<CameraPictureProps & { onText(frame: TextFrame): void }>;
+  /** Reports a code again and again while it is in view. */
+  BarcodeReader: ComponentType<CameraPictureProps & { onCode(code: string): void }>;
 }

@@ -8,6 +8,7 @@ import {
   useFrameOutput,
   Camera as VisionCamera,
 } from 'react-native-vision-camera';
+import { type TargetBarcodeFormat, useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { useTextRecognition } from 'react-native-vision-camera-ocr-plus';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Camera, CameraPictureProps } from '../devices/Camera';
@@ -16,6 +17,8 @@ const PERMISSION = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.
 /** On Android the recogniser can read only RGB buffers. */
 const PIXEL_FORMAT = Platform.OS === 'ios' ? 'yuv' : 'rgb';
 const RECOGNITION = { language: 'latin', frameSkipThreshold: 3 } as const;
+/** No QR codes: on a box of parts those are the maker's web address. */
+const PRODUCT_CODES: TargetBarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'code-128', 'code-39', 'itf'];
 const DEGREES = { up: 0, left: 90, down: 180, right: 270 };
 
 interface PictureProps extends CameraPictureProps {
@@ -85,8 +88,18 @@ const TextReader: Camera['TextReader'] = ({ onText, ...picture }) => {
   return <Picture {...picture} output={output} onScreenRotation={setScreenRotation} />;
 };
 
+const BarcodeReader: Camera['BarcodeReader'] = ({ onCode, ...picture }) => {
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: PRODUCT_CODES,
+    onBarcodeScanned: codes => codes.forEach(({ rawValue }) => rawValue && onCode(rawValue)),
+    onError: picture.onFailure,
+  });
+  return <Picture {...picture} output={output} />;
+};
+
 export const camera: Camera = {
   requestAccess: async () => (await request(PERMISSION)) === RESULTS.GRANTED,
   hasAccess: async () => (await check(PERMISSION)) === RESULTS.GRANTED,
   TextReader,
+  BarcodeReader,
 };

@@ -34,3 +34,9 @@
 .camera figure div::before {
   content: attr(data-text);
 }
+.camera .bars {
+  margin-top: 8px;
+  padding-top: 52px;
+  background: repeating-linear-gradient(90deg, #111 0 2px, #fff 0 4px, #111 0 8px, #fff 0 11px) 0 0 / 100% 48px
+    no-repeat;
+}

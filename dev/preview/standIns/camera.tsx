@@ -1,6 +1,6 @@
 import type { TextFrame } from '@baytill/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { Camera } from '../../../src/devices/Camera';
+import type { Camera, CameraPictureProps } from '../../../src/devices/Camera';
 import './camera.css';
 
 const FRAME_MS = 250;
@@ -23,6 +23,16 @@ function frameOf(reading: string, shake: number): TextFrame {
   return { width: 1280, height: 720, rotation: 90, screenRotation: 0, lines };
 }
 
+function useFrames(onStarted: CameraPictureProps['onStarted'], onFrame: () => unknown): void {
+  const start = useEffectEvent(() => onStarted({ hasTorch: true }));
+  const capture = useEffectEvent(onFrame);
+  useEffect(() => {
+    start();
+    const timer = setInterval(() => capture(), FRAME_MS);
+    return () => clearInterval(timer);
+  }, []);
+}
+
 /** Plays the typed readings in a loop. */
 const TextReader: Camera['TextReader'] = ({ torch, onStarted, onText }) => {
   const [script, setScript] = useState('');
@@ -30,16 +40,10 @@ const TextReader: Camera['TextReader'] = ({ torch, onStarted, onText }) => {
   const readings = script.split('|');
   const reading = readings[count % readings.length]!;
 
-  const start = useEffectEvent(() => onStarted({ hasTorch: true }));
-  const capture = useEffectEvent(() => {
+  useFrames(onStarted, () => {
     onText(frameOf(reading, count % 3));
     setCount(count + 1);
   });
-  useEffect(() => {
-    start();
-    const timer = setInterval(() => capture(), FRAME_MS);
-    return () => clearInterval(timer);
-  }, []);
 
   return (
     <div className="camera" data-torch={torch} data-frames={count}>
@@ -62,10 +66,26 @@ const TextReader: Camera['TextReader'] = ({ torch, onStarted, onText }) => {
   );
 };
 
+/** Keeps seeing the code that was last entered. */
+const BarcodeReader: Camera['BarcodeReader'] = ({ torch, onStarted, onCode }) => {
+  const [code, setCode] = useState('');
+  useFrames(onStarted, () => code && onCode(code));
+  return (
+    <div className="camera" data-torch={torch}>
+      <input
+        aria-label="What the camera sees"
+        placeholder="Preview: type a barcode, then Enter"
+        onKeyDown={({ key, currentTarget }) => key === 'Enter' && setCode(currentTarget.value)}
+      />
+      <figure aria-hidden>{code && <div className="bars" data-text={code} />}</figure>
+    </div>
+  );
+};
+
 /** A camera whose permission is the tool bar's switch. */
 export function scriptedCamera(permission: HTMLSelectElement): Camera {
   const hasAccess = async () => permission.value === 'allowed';
   // On a phone the permission changes in its settings, and the app then comes back into view.
   permission.addEventListener('change', () => document.dispatchEvent(new Event('visibilitychange')));
-  return { requestAccess: hasAccess, hasAccess, TextReader };
+  return { requestAccess: hasAccess, hasAccess, TextReader, BarcodeReader };
 }

@@ -2,7 +2,8 @@ import { addQty, type BillLine, formatNumber, lineNotes, type SaleLine } from '@
 import { StyleSheet, View } from 'react-native';
 import { TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
-import { useMoney, useShop } from '../../redux/hooks';
+import { useAppSelector, useMoney, useShop } from '../../redux/hooks';
+import { selectCartWarning } from '../../redux/selectors/stock';
 import { layout } from '../../styles/layout';
 import { IconButton, Money, Tap, Txt } from '..';
 import { useCart } from './useCart';
@@ -20,6 +21,7 @@ export function CartLine({ line, priced, narrow, onEdit }: CartLineProps) {
   const shop = useShop();
   const money = useMoney();
   const cart = useCart();
+  const warning = useAppSelector(state => selectCartWarning(state, line.itemId));
   const { name, qty, unit } = line;
   const step = (by: number) => cart.replace({ ...line, qty: addQty(qty, by) });
   const notes = lineNotes(priced, shop);
@@ -33,6 +35,11 @@ export function CartLine({ line, priced, narrow, onEdit }: CartLineProps) {
         <Txt size={14} tone="muted" numberOfLines={3}>
           {(qty === 1 && notes.length > 0 ? notes : [each, ...notes]).join(' · ')}
         </Txt>
+        {warning ? (
+          <Txt size={12} weight="medium" tone="warn">
+            {warning}
+          </Txt>
+        ) : null}
       </Tap>
       <View style={narrow ? styles.stacked : layout.row}>
         <View style={styles.stepper}>

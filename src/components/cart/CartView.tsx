@@ -63,7 +63,7 @@ export function CartView({ narrow }: { narrow: boolean }) {
           <CartLine key={line.id} line={line} priced={bill.lines[index]!} narrow={narrow} onEdit={setEditing} />
         ))}
         {lines.length === 0 && (
-          <EmptyState icon="cart-outline" title="The cart is empty" message="Tap an item to start a sale." />
+          <EmptyState icon="cart-outline" title="The cart is empty" message="Tap or scan an item to start a sale." />
         )}
       </ScrollView>
       <CartLinks />

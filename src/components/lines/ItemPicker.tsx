@@ -1,8 +1,12 @@
 import { type BillLine, type Item, searchItems } from '@baytill/domain';
 import { type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../redux/hooks';
 import { selectItems } from '../../redux/selectors/catalogue';
 import { Divider, Money, PickerDialog, Row, Txt } from '..';
+import { ScannerInput } from '../barcodes/ScannerInput';
+import { useItemScan } from '../barcodes/useItemScan';
+import { StockLeft } from '../stock/StockLeft';
 import { LINE_ICONS } from './icons';
 import { useNewLine } from './useNewLine';
 
@@ -19,7 +23,12 @@ const describe = (item: Item) => ({
   title: item.name,
   detail: item.sku,
   icon: LINE_ICONS[item.type],
-  trailing: <ItemPrice price={item.price} />,
+  trailing: (
+    <View style={styles.figures}>
+      <ItemPrice price={item.price} />
+      <StockLeft item={item} />
+    </View>
+  ),
 });
 
 interface ItemPickerProps {
@@ -36,6 +45,7 @@ export function ItemPicker({ onLine, onClose, extra }: ItemPickerProps) {
     await onLine(line);
     onClose();
   });
+  const { onCode } = useItemScan(addItem);
   const firstRows = (query: string) => (
     <>
       <Row
@@ -46,6 +56,7 @@ export function ItemPicker({ onLine, onClose, extra }: ItemPickerProps) {
       />
       {extra?.(query)}
       <Divider />
+      <ScannerInput onCode={onCode} />
     </>
   );
   return (
@@ -63,3 +74,7 @@ export function ItemPicker({ onLine, onClose, extra }: ItemPickerProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end' },
+});

@@ -1,4 +1,4 @@
-import { type CatalogueEntity, type Records, sortByName, sortCategories } from '@baytill/domain';
+import { type CatalogueEntity, createCodeFinder, type Records, sortByName, sortCategories } from '@baytill/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectAll } from './records';
@@ -10,6 +10,8 @@ export const selectSorted = <E extends CatalogueEntity>(state: RootState, entity
   byName(selectAll(state, entity));
 
 export const selectItems = (state: RootState) => selectSorted(state, 'Item');
+
+export const selectCodeFinder = createSelector(selectItems, createCodeFinder);
 
 export const selectCategories = createSelector((state: RootState) => selectAll(state, 'Category'), sortCategories);
 

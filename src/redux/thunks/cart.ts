@@ -1,8 +1,18 @@
-import { type BillLine, checkBill, formatTime, parkTicket, RuleError, ticketLines, voidTicket } from '@baytill/domain';
+import {
+  type BillLine,
+  checkBill,
+  formatTime,
+  parkTicket,
+  RuleError,
+  ticketLines,
+  voidTicket,
+  withLine,
+} from '@baytill/domain';
 import { newId } from '../../devices/newId';
 import { CART, selectCartBill, selectPartPayment } from '../selectors/checkout';
 import { selectById } from '../selectors/records';
 import { selectShop } from '../selectors/session';
+import { selectCartWarning } from '../selectors/stock';
 import { type Cart, cartEmptied, cartReplaced } from '../slices/cartSlice';
 import type { AppThunk, RootState } from '../types';
 import { commit } from './commit';
@@ -15,6 +25,15 @@ export const editCart =
     const next = { ...cart, saleId: cart.saleId ?? newId(devices), ...edit(cart) };
     checkBill(selectShop(getState()), next);
     dispatch(cartReplaced(next));
+  };
+
+/** Returns a warning if the shelf cannot cover the line, which goes in all the same. */
+export const addToCart =
+  (line: BillLine): AppThunk<string | null> =>
+  (dispatch, getState) => {
+    dispatch(editCart(({ lines }) => ({ lines: withLine(lines, line) })));
+    const warning = selectCartWarning(getState(), line.itemId);
+    return warning && `${line.name} added. ${warning}`;
   };
 
 /** Returns the way to put the line back, which does nothing once that sale has left the cart. */

@@ -3,10 +3,12 @@ import { Screen, useIsWide } from '../../components';
 import { CartView } from '../../components/cart/CartView';
 import { ChargeButtons } from '../../components/cart/ChargeButtons';
 import { ParkButton } from '../../components/cart/ParkButton';
+import { useCartScan } from '../../components/cart/useCartScan';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 
 export function CartScreen({ navigation }: RouteProps<'Cart'>) {
+  const { scanner } = useCartScan();
   const footer = (
     <>
       <ParkButton onParked={navigation.goBack} />
@@ -18,6 +20,7 @@ export function CartScreen({ navigation }: RouteProps<'Cart'>) {
       <View style={[layout.fill, layout.column, layout.padded]}>
         <CartView narrow={!useIsWide()} />
       </View>
+      {scanner}
     </Screen>
   );
 }

@@ -19,7 +19,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     borderLeftWidth: 5,
   },
-  tileFoot: { justifyContent: 'flex-end', rowGap: 0 },
+  tileFoot: { justifyContent: 'flex-end', alignItems: 'flex-end', rowGap: 0 },
+  left: { flexGrow: 1 },
   count: {
     position: 'absolute',
     top: -7,

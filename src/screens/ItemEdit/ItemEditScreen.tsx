@@ -10,14 +10,15 @@ import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 import { LinkField } from './components/LinkField';
 import { ModifierSection } from './components/ModifierSection';
+import { StockSection } from './components/StockSection';
 import { useItemEdit } from './hooks/useItemEdit';
 
 const TYPE_CHOICES = ITEM_TYPES.map(value => ({ value, label: ITEM_TYPE_NAMES[value] }));
 
 export function ItemEditScreen({ navigation, route }: RouteProps<'ItemEdit'>) {
   const { id } = route.params;
-  const { shop, form, groups, categoryChoices, taxChoices, save } = useItemEdit(route.params);
-  const [openPrice, tracksStock] = useWatch({ control: form.control, name: ['openPrice', 'tracksStock'] });
+  const { shop, item, form, groups, categoryChoices, taxChoices, save } = useItemEdit(route.params);
+  const openPrice = useWatch({ control: form.control, name: 'openPrice' });
   const abandon = useAbandon(form);
   return (
     <FormScreen
@@ -62,29 +63,7 @@ export function ItemEditScreen({ navigation, route }: RouteProps<'ItemEdit'>) {
         <SwitchField form={form} name="openPrice" label="Open price" hint="Ask for the price at each sale." />
         <LinkField form={form} name="taxId" label="Tax" choices={taxChoices} Editor={TaxDialog} />
       </Card>
-      <SectionTitle title="Codes and stock" />
-      <Card style={layout.stack}>
-        <TextField form={form} name="sku" label="SKU" kind="code" />
-        <TextField form={form} name="barcode" label="Barcode" kind="code" />
-        <TextField
-          form={form}
-          name="cost"
-          label="Cost"
-          kind="decimal"
-          suffix={shop.currency}
-          hint="What you pay for one, before tax. Only owners see it."
-        />
-        <SwitchField form={form} name="tracksStock" label="Track stock" hint="Each sale lowers the level." />
-        {tracksStock && (
-          <TextField
-            form={form}
-            name="lowStock"
-            label="Low-stock level"
-            kind="decimal"
-            hint="At or below this, it counts as low."
-          />
-        )}
-      </Card>
+      <StockSection form={form} item={item} />
       <ModifierSection form={form} groups={groups} />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { countStock } from '@baytill/domain';
 import type { ShopScript } from '../../../dev/seed/ShopScript';
 import type { ScreenCases } from '../ScreenCase';
 
@@ -13,6 +14,7 @@ function wiperBlade(script: ShopScript) {
     modifierGroupIds: [group.id],
     tracksStock: true,
   });
+  script.run(ctx => countStock(ctx, [{ itemId: item.id, qty: 0 }], ''));
   return { group, item };
 }
 
@@ -21,4 +23,7 @@ export const catalogue: ScreenCases = {
   CatalogueList: script => ({ params: { kind: 'Item' }, shows: wiperBlade(script).item.name }),
   ItemEdit: script => ({ params: { id: wiperBlade(script).item.id }, shows: 'Low-stock level' }),
   ModifierGroupEdit: script => ({ params: { id: wiperBlade(script).group.id }, shows: 'Option 1' }),
+  Stock: script => ({ shows: wiperBlade(script).item.name }),
+  ItemStock: script => ({ params: { itemId: wiperBlade(script).item.id }, shows: 'Counted' }),
+  StockSheet: script => ({ params: { kind: 'count', itemId: wiperBlade(script).item.id }, shows: '0 expected' }),
 };

@@ -2,7 +2,9 @@ import type { Item } from '@baytill/domain';
 import { memo, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Chips, IconButton, SearchBox } from '../../../components';
+import { CameraScan } from '../../../components/barcodes/CameraScan';
 import { useCart } from '../../../components/cart/useCart';
+import { useCartScan } from '../../../components/cart/useCartScan';
 import { useNewLine } from '../../../components/lines';
 import { LIST_WINDOW } from '../../../constants/metrics';
 import { layout } from '../../../styles/layout';
@@ -39,6 +41,7 @@ const Tiles = memo(({ items, columns, onPress, empty }: TilesProps) => (
 export function ItemGrid({ width }: { width: number }) {
   const { items, categories, categoryId, showCategory, query, setQuery } = useItemFinder();
   const { addItem, addOneOff, dialog } = useNewLine(useCart().add);
+  const { onCode, onSearched, scanner } = useCartScan();
   const columns = Math.max(2, Math.floor(width / NARROWEST_TILE / useWindowDimensions().fontScale));
   const choices = [{ value: null, label: 'All' }, ...categories.map(({ id, name }) => ({ value: id, label: name }))];
   const oneOff = () => addOneOff(query.trim());
@@ -49,14 +52,21 @@ export function ItemGrid({ width }: { width: number }) {
       <View style={styles.finder}>
         <View style={layout.row}>
           <View style={layout.fill}>
-            <SearchBox value={query} onChange={setQuery} placeholder="Item name or SKU" />
+            <SearchBox
+              value={query}
+              onChange={setQuery}
+              onSubmitEditing={onSearched(() => setQuery(''))}
+              placeholder="Item name or SKU"
+            />
           </View>
+          <CameraScan onCode={onCode} />
           <IconButton filled icon="create-outline" tone="ink" label="One-off line" onPress={oneOff} />
         </View>
         {categories.length > 0 && <Chips choices={choices} value={categoryId} onChange={showCategory} />}
       </View>
       <Tiles key={`${columns} ${categoryId}`} items={items} columns={columns} onPress={addItem} empty={empty} />
       {dialog}
+      {scanner}
     </View>
   );
 }

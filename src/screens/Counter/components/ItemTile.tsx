@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Card, Txt } from '../../../components';
 import { ItemPrice } from '../../../components/lines';
+import { StockLeft } from '../../../components/stock/StockLeft';
 import { palette } from '../../../constants/palette';
 import { useAppSelector, useRecord } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
@@ -26,6 +27,9 @@ export const ItemTile = memo(({ item, columns, onPress }: ItemTileProps) => {
           {item.name}
         </Txt>
         <View style={[layout.wrap, styles.tileFoot]}>
+          <View style={styles.left}>
+            <StockLeft item={item} />
+          </View>
           <ItemPrice price={item.price} />
         </View>
         <Count value={inCart} />

@@ -1,4 +1,4 @@
-import { amountAsText, itemForm, numberAsText, saveItem, taxLabel } from '@baytill/domain';
+import { amountAsText, countStock, itemForm, numberAsText, saveItem, taxLabel } from '@baytill/domain';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import { useZodForm } from '../../../components';
@@ -36,16 +36,26 @@ export function useItemEdit({ id, ...given }: CatalogueRoutes['ItemEdit']) {
     modifierGroupIds: item?.modifierGroupIds.filter(groupId => ifLive(groupId, groups)) ?? [],
     tracksStock: item?.tracksStock ?? false,
     lowStock: typeof item?.lowStock === 'number' ? numberAsText(item.lowStock, shop.locale) : '',
+    firstCount: '',
   });
+
+  const save = ({ openPrice: _, firstCount, ...fields }: z.output<typeof schema>) =>
+    commit((ctx, { state }) => {
+      const stored = selectById(state, 'Item', id);
+      const saved = saveItem(ctx, fields, selectAll(state, 'Item'), stored);
+      const startsTracking = fields.tracksStock && !stored?.tracksStock;
+      const counts = startsTracking ? [{ itemId: saved[0]!.record.id, qty: firstCount ?? 0 }] : [];
+      return [...saved, ...countStock(ctx, counts)];
+    });
 
   return {
     shop,
+    item,
     form,
     groups,
     categoryChoices: categories.map(category => ({ value: category.id, label: category.name })),
     taxChoices: taxes.map(tax => ({ value: tax.id, label: taxLabel(tax, shop.locale) })),
-    save: ({ openPrice: _, ...fields }: z.output<typeof schema>) =>
-      commit((ctx, { state }) => saveItem(ctx, fields, selectAll(state, 'Item'), selectById(state, 'Item', id))),
+    save,
   };
 }
 

@@ -1,5 +1,7 @@
 import { addOrderLines, carryLine, type WorkOrder, type WorkOrderLine } from '@baytill/domain';
+import { View } from 'react-native';
 import { BillRow, Button, Loadable, Row, RowGroup, SectionTitle, TotalsCard } from '../../../components';
+import { CameraScan } from '../../../components/barcodes/CameraScan';
 import { LineList } from '../../../components/orders/LineList';
 import { useFollowUps } from '../../../components/orders/useFollowUps';
 import { DeclinedWork } from '../../../components/orders/VehicleFollowUps';
@@ -8,6 +10,8 @@ import { useJobCommit } from '../hooks/useJobCommit';
 import { styles } from '../styles';
 import type { OrderProps } from '../types';
 import { LinesInState } from './LinesInState';
+import { OrderScan } from './OrderScan';
+import { StockWarnings } from './StockWarnings';
 
 function DeclinedBefore({ order }: { order: WorkOrder }) {
   const change = useJobCommit(order.id);
@@ -41,6 +45,9 @@ export function OpenBill({ view, show }: OrderProps) {
   return (
     <>
       <SectionTitle title="Labour and parts">
+        <View style={styles.titleLink}>
+          <OrderScan orderId={order.id} Reader={CameraScan} />
+        </View>
         <Button kind="link" label="+ Add" aria-label="Add a line" onPress={add} style={styles.titleLink} />
       </SectionTitle>
       {bill.lines.length > 0 ? (
@@ -50,6 +57,7 @@ export function OpenBill({ view, show }: OrderProps) {
           <Row icon="add" title="Nothing to bill yet" detail="Add labour, parts or a package" onPress={add} />
         </RowGroup>
       )}
+      <StockWarnings lines={lines} />
       <TotalsCard bill={bill}>
         {deposit > 0 && (
           <>

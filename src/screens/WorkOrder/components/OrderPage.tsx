@@ -1,6 +1,7 @@
 import { isOpenOrder, showNumber } from '@baytill/domain';
 import { useState } from 'react';
 import { type BarFrame, Body, EmptyState, Loadable, type Tone } from '../../../components';
+import { ScannerInput } from '../../../components/barcodes/ScannerInput';
 import { useOrderView } from '../hooks/useOrderView';
 import type { OrderProps, Sheet } from '../types';
 import { ClosedBill } from './ClosedBill';
@@ -9,6 +10,7 @@ import { HandOver } from './HandOver';
 import { JobDetails } from './JobDetails';
 import { OpenBill } from './OpenBill';
 import { OrderMenu } from './OrderMenu';
+import { OrderScan } from './OrderScan';
 import { OrderSheet } from './OrderSheet';
 import { StatusSteps } from './StatusSteps';
 import { Timeline } from './Timeline';
@@ -46,6 +48,7 @@ export function OrderPage({ orderId, Frame, menuTone }: { orderId: string; Frame
       <Body footer={open ? <OpenFooter view={view} show={show} /> : view && <ClosedFooter view={view} />}>
         <Loadable from={loading}>{found => (found ? <Sections view={found} show={show} /> : NOT_HERE)}</Loadable>
       </Body>
+      {open && <OrderScan orderId={orderId} Reader={ScannerInput} />}
       {view && sheet && (open || sheet.name === 'nextService') && (
         <OrderSheet sheet={sheet} view={view} show={show} onClose={() => show(undefined)} />
       )}

@@ -1,0 +1,54 @@
+import { formatNumber, type Item, searchItems } from '@baytill/domain';
+import { useMemo, useState } from 'react';
+import { Chips, EmptyState, ListScreen } from '../../components';
+import { SheetButtons } from '../../components/stock/SheetButtons';
+import { useAppSelector, useShop } from '../../redux/hooks';
+import { selectLowItems, selectStockedItems } from '../../redux/selectors/stock';
+import { selectHistoryLoaded } from '../../redux/selectors/sync';
+import type { RouteProps } from '../../types/routes';
+import { StockRow } from './components/StockRow';
+
+const renderRow = (item: Item) => <StockRow item={item} />;
+
+export function StockScreen({ navigation }: RouteProps<'Stock'>) {
+  const { locale } = useShop();
+  const loaded = useAppSelector(selectHistoryLoaded);
+  const all = useAppSelector(selectStockedItems);
+  const low = useAppSelector(selectLowItems);
+  const [onlyLow, setOnlyLow] = useState(false);
+  const [query, setQuery] = useState('');
+  const listed = onlyLow ? low : all;
+  const entries = useMemo(() => (loaded ? searchItems(listed, query) : []), [loaded, listed, query]);
+  const any = loaded && all.length > 0;
+  const choices = [
+    { value: false, label: `All · ${formatNumber(all.length, locale)}` },
+    { value: true, label: `Low stock · ${formatNumber(low.length, locale)}` },
+  ];
+  return (
+    <ListScreen
+      title="Stock"
+      entries={entries}
+      loading={!loaded}
+      search={any ? { value: query, onChange: setQuery, placeholder: 'Name, SKU or barcode' } : undefined}
+      header={any && <Chips choices={choices} value={onlyLow} onChange={setOnlyLow} />}
+      renderRow={renderRow}
+      empty={
+        any ? (
+          <EmptyState
+            icon="checkmark-done-outline"
+            title="Nothing is running low"
+            message="An item shows here once it falls to its low-stock level."
+          />
+        ) : (
+          <EmptyState
+            icon="cube-outline"
+            title="No item tracks stock yet"
+            message="Turn on Track stock for an item, and each sale lowers its level."
+            action={{ label: 'Open items', onPress: () => navigation.navigate('CatalogueList', { kind: 'Item' }) }}
+          />
+        )
+      }
+      footer={any && <SheetButtons />}
+    />
+  );
+}
