@@ -2,9 +2,17 @@ import { Migrator } from 'kysely';
 import * as core from './migrations/001_core';
 import * as displays from './migrations/002_displays';
 import * as photos from './migrations/004_photos';
+import * as documents from './migrations/005_documents';
+import * as imports from './migrations/006_imports';
 import type { Db } from './tables';
 
-const MIGRATIONS = { '001_core': core, '002_displays': displays, '004_photos': photos };
+const MIGRATIONS = {
+  '001_core': core,
+  '002_displays': displays,
+  '004_photos': photos,
+  '005_documents': documents,
+  '006_imports': imports,
+};
 
 /** Safe from several instances at once: the migrator takes a lock. */
 export async function migrate(db: Db): Promise<void> {

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Clock, DatePickerProps, DeviceIdentity, GradientProps, Keychain, Links, Network } from './basics';
 import type { Camera } from './Camera';
 import type { CrashReporter } from './CrashReporter';
+import type { FilePicker } from './FilePicker';
 import type { Folder } from './Folder';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PhotoPicker } from './PhotoPicker';
@@ -25,6 +26,7 @@ export interface Devices {
   photoPicker: PhotoPicker;
   /** Whether a field has the keyboard. While none has, a barcode scanner may. */
   isTyping(): boolean;
+  filePicker: FilePicker;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -5,6 +5,7 @@ import { getDeviceName, getModel, getUniqueId } from 'react-native-device-info';
 import type { Devices } from '../devices/Devices';
 import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
+import { filePicker } from './filePicker';
 import { openFolder } from './folders';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
@@ -30,6 +31,7 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   openFolder,
   photoPicker,
   isTyping: () => Boolean(TextInput.State.currentlyFocusedInput()),
+  filePicker,
   Gradient,
   DatePicker,
 });

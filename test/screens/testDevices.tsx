@@ -48,6 +48,7 @@ export function testDevices(): Devices {
     }),
     photoPicker: { take: async () => [], choose: async () => [] },
     isTyping: () => false,
+    filePicker: { pickSpreadsheet: async () => null },
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: () => <View />,
   };

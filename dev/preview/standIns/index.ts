@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Devices } from '../../../src/devices/Devices';
 import { scriptedCamera } from './camera';
+import { filePicker } from './filePicker';
 import { openFolder } from './folders';
 import { switchedNetwork } from './network';
 import { photoPicker } from './photoPicker';
@@ -32,6 +33,7 @@ export const browserDevices = (): Devices => ({
   openFolder,
   photoPicker,
   isTyping: () => document.activeElement!.matches('input, textarea, select:open, :active, :focus-visible:not(select)'),
+  filePicker,
   Gradient,
   DatePicker,
 });
