@@ -1,3 +1,4 @@
+export * from './access';
 export * from './catalogue';
 export * from './command';
 export * from './customers';

@@ -16,6 +16,10 @@ const proxy = z.union(
 const origin = z
   .url({ protocol: /^https?$/, error: 'must list origins, such as https://example.com.' })
   .transform(url => new URL(url).origin);
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must list SHA-256 fingerprints: 32 pairs each, such as 14:6D:E9:…');
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'silent'] as const;
 
 const settings = z.object({
@@ -26,6 +30,12 @@ const settings = z.object({
   PORT: z.coerce.number('must be a number from 0 to 65535.').int().min(0).max(65_535).default(4000),
   TRUSTED_PROXY: list(proxy),
   CORS_ORIGINS: list(origin),
+  PASSKEY_DOMAIN: z.hostname('must be a bare domain, such as baytill.example.com.').toLowerCase().optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits, such as A1B2C3D4E5.')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: list(fingerprint),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}.`).default('info'),
 });
 

@@ -3,6 +3,8 @@ import { deviceRoutes } from './devices/routes';
 import { displayRoutes } from './display/routes';
 import type { Feature } from './http/feature';
 import { healthRoute } from './http/health';
+import { wellKnownRoutes } from './passkeys/relyingParty';
+import { passkeyRoutes } from './passkeys/routes';
 import { photoRoutes } from './photos/routes';
 import { staffRoutes } from './staff/routes';
 import { syncRoutes } from './sync/routes';
@@ -11,6 +13,8 @@ import { vehicleCatalogueRoutes } from './vehicleCatalogue/routes';
 export const FEATURES: Feature[] = [
   healthRoute,
   authRoutes,
+  passkeyRoutes,
+  wellKnownRoutes,
   syncRoutes,
   deviceRoutes,
   staffRoutes,

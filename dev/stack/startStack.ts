@@ -13,7 +13,10 @@ export async function startStack({
   ...options
 }: BackendOptions & { previewPort?: number; printerPort?: number; builtIn?: string }) {
   const port = await getPort({ port: previewPort });
-  const backend = await startBackend(options);
+  const backend = await startBackend({
+    ...options,
+    settings: { PASSKEY_DOMAIN: 'localhost', CORS_ORIGINS: `http://localhost:${port}`, ...options.settings },
+  });
   const printer = await startTcpPrinter(await getPort({ port: printerPort }));
   const preview = await startPreview({
     port,

@@ -1,10 +1,18 @@
-import { recordFields as f, SCHEMAS, staffMemberSchema, typed } from '@baytill/domain';
+import {
+  type PasskeyAssertion,
+  passkeyAssertionSchema,
+  recordFields as f,
+  SCHEMAS,
+  staffMemberSchema,
+  typed,
+} from '@baytill/domain';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import type { Feature } from '../http/feature';
 import { emptyReply, messageReply, unchecked } from '../http/openApi';
 import { addressOf } from '../http/rateLimit';
-import { mailPasscode, redeemPasscode } from './passcodes';
+import { redeemAssertion } from '../passkeys/signIn';
+import { mailPasscode, redeemPasscode, type Visitor } from './passcodes';
 import { bearerToken, endSessions, hashToken, signedIn, startSession } from './sessions';
 import { createSignInLimits } from './signInLimits';
 
@@ -24,14 +32,16 @@ const start = {
 };
 
 const verify = {
-  summary: 'Trade a passcode for a session token',
+  summary: 'Trade an e-mail and its passcode, or a passkey assertion, for a session token',
   security: [],
   body: z.object({
-    email: typed.email,
+    email: typed.email.optional(),
     passcode: z
       .string()
       .max(20)
-      .overwrite(text => text.replace(/[\s-]/g, '')),
+      .overwrite(text => text.replace(/[\s-]/g, ''))
+      .optional(),
+    assertion: passkeyAssertionSchema.optional().describe('The answer to a challenge from /auth/challenge'),
     device: z.object({ id: deviceText, installationId: deviceText, name: deviceText }),
   }),
   response: {
@@ -50,6 +60,26 @@ const signOut = { summary: "End the caller's session", response: { 200: emptyRep
 export const authRoutes: Feature = async (app, services) => {
   const { db, mailer, inBackground } = services;
   const limits = createSignInLimits(services);
+  const assertions = services.rateLimit({ name: 'passkey-assertion', tries: 100, minutes: 15 });
+
+  async function userByPasscode(visitor: Required<Visitor>, passcode: string): Promise<string> {
+    const forgive = await limits.spend('guess', visitor);
+    const userId = await redeemPasscode(db, visitor, passcode);
+    if (!userId) {
+      throw new HttpError(401, 'That passcode is wrong or has expired.');
+    }
+    await forgive();
+    return userId;
+  }
+
+  async function userByPasskey(assertion: PasskeyAssertion, address: string): Promise<string> {
+    await assertions.spend(address);
+    const userId = await redeemAssertion(services, assertion);
+    if (!userId) {
+      throw new HttpError(401, 'That passkey was not accepted. It may have been removed. Sign in with a passcode.');
+    }
+    return userId;
+  }
 
   app.post('/auth/start', { schema: start }, async request => {
     const visitor = { ...request.body, address: addressOf(request) };
@@ -60,15 +90,15 @@ export const authRoutes: Feature = async (app, services) => {
   });
 
   app.post('/auth/verify', { schema: verify }, async request => {
-    const { email, passcode, device } = request.body;
-    const visitor = { email, address: addressOf(request), installationId: device.installationId };
-    const forgive = await limits.spend('guess', visitor);
-    const userId = await redeemPasscode(db, visitor, passcode);
-    if (!userId) {
-      throw new HttpError(401, 'That passcode is wrong or has expired.');
+    const { email, passcode, assertion, device } = request.body;
+    const claim = { ...device, address: addressOf(request) };
+    if (assertion) {
+      return startSession(db, await userByPasskey(assertion, claim.address), claim);
     }
-    await forgive();
-    return startSession(db, userId, { ...device, address: visitor.address });
+    if (email === undefined || passcode === undefined) {
+      throw new HttpError(400, 'Send an email and its passcode, or a passkey assertion.');
+    }
+    return startSession(db, await userByPasscode({ ...claim, email }, passcode), claim);
   });
 
   app.post('/auth/sign-out', { onRequest: signedIn(db), schema: signOut }, async request => {

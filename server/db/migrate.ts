@@ -1,6 +1,7 @@
 import { Migrator } from 'kysely';
 import * as core from './migrations/001_core';
 import * as displays from './migrations/002_displays';
+import * as passkeys from './migrations/003_passkeys';
 import * as photos from './migrations/004_photos';
 import * as documents from './migrations/005_documents';
 import * as imports from './migrations/006_imports';
@@ -9,6 +10,7 @@ import type { Db } from './tables';
 const MIGRATIONS = {
   '001_core': core,
   '002_displays': displays,
+  '003_passkeys': passkeys,
   '004_photos': photos,
   '005_documents': documents,
   '006_imports': imports,

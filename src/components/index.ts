@@ -19,6 +19,7 @@ export * from './dialog/Toasts';
 export * from './form/DateDialog';
 export * from './form/Field';
 export * from './form/FormFrames';
+export * from './form/Keypad';
 export * from './form/SearchBox';
 export * from './form/TextField';
 export * from './form/Toggle';

@@ -5,6 +5,7 @@ import type { CrashReporter } from './CrashReporter';
 import type { FilePicker } from './FilePicker';
 import type { Folder } from './Folder';
 import type { KeyValueStore } from './KeyValueStore';
+import type { Passkeys } from './Passkeys';
 import type { PhotoPicker } from './PhotoPicker';
 import type { PrinterAddress, ReceiptPrinter } from './ReceiptPrinter';
 import type { ShareSheet } from './ShareSheet';
@@ -22,6 +23,7 @@ export interface Devices {
   printer(address: PrinterAddress): ReceiptPrinter;
   camera: Camera;
   shareSheet: ShareSheet;
+  passkeys: Passkeys;
   openFolder(name: string): Folder;
   photoPicker: PhotoPicker;
   /** Whether a field has the keyboard. While none has, a barcode scanner may. */

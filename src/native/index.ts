@@ -9,6 +9,7 @@ import { filePicker } from './filePicker';
 import { openFolder } from './folders';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
+import { passkeys } from './passkeys';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { shareSheet } from './shareSheet';
@@ -28,6 +29,7 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   printer,
   camera,
   shareSheet,
+  passkeys,
   openFolder,
   photoPicker,
   isTyping: () => Boolean(TextInput.State.currentlyFocusedInput()),

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { DisplayFeed } from '../components/display/DisplayFeed';
 import { useDevices } from '../devices/useDevices';
 import { useAppSelector, useShop } from '../redux/hooks';
+import { selectTakesOverCounter } from '../redux/selectors/people';
 import { selectAuthor } from '../redux/selectors/session';
 import type { TabRoutes } from '../types/routes';
 import { TABS } from './areas';
@@ -17,6 +18,7 @@ const drawTabBar = (props: BottomTabBarProps) => <PillTabBar {...props} />;
 export function HomeTabs() {
   const { role } = useAppSelector(selectAuthor);
   const shop = useShop();
+  const first = useAppSelector(selectTakesOverCounter) ? 'Counter' : undefined;
   const { crashes } = useDevices();
   useEffect(() => {
     crashes.identify({ shopId: shop.id, role });
@@ -26,7 +28,7 @@ export function HomeTabs() {
   return (
     <>
       <DisplayFeed />
-      <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Navigator initialRouteName={first} tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
         {NAMES.map(name => {
           const component = TABS[name];
           return (

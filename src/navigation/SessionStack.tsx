@@ -11,17 +11,19 @@ import { HomeTabs } from './HomeTabs';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const NAMES = Object.keys(SCREENS) as (keyof StackRoutes)[];
 
-const selectSignedIn = (state: RootState) => state.session.phase === 'open';
+const selectFirst = ({ session: { phase } }: RootState) =>
+  phase === 'open' ? 'Home' : phase === 'locked' ? 'Lock' : 'SignIn';
 
 const selectAllowed = (state: RootState) =>
   NAMES.filter(name => {
     const { needs } = SCREENS[name]!;
-    return needs === 'signed_out' ? !selectSignedIn(state) : selectSignedIn(state) && selectCan(state, needs);
+    const { phase } = state.session;
+    return needs === 'signed_out' || needs === 'locked' ? phase === needs : phase === 'open' && selectCan(state, needs);
   });
 
 /** Only the screens that this person may use exist, so signing out or losing a role closes the rest. */
 export function SessionStack() {
-  const first = useAppSelector(selectSignedIn) ? 'Home' : 'SignIn';
+  const first = useAppSelector(selectFirst);
   const allowed = useAppSelector(selectAllowed, shallowEqual);
   return (
     <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>

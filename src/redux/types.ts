@@ -3,14 +3,17 @@ import type { Devices } from '../devices/Devices';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import type { BackendAccess } from '../services/backend';
 import type { Http } from '../services/http';
+import type { PinVault } from '../services/PinVault';
 import type { TokenVault } from '../services/TokenVault';
 import type { ShopDb } from '../storage/ShopDb';
+import type { PhotoShelf } from '../sync/PhotoShelf';
 import type { SyncWorker } from '../sync/SyncWorker';
 import type { rootReducer } from './stores/rootReducer';
 
 export interface OpenShop {
   db: ShopDb;
   worker: SyncWorker;
+  photos: PhotoShelf;
   start(): void;
   stop(): void;
 }
@@ -20,6 +23,7 @@ export interface Runtime extends BackendAccess {
   devices: Devices;
   http: Http;
   tokens: TokenVault;
+  pins: PinVault;
   /** The database that belongs to the device rather than to a shop. */
   deviceStore: KeyValueStore;
   /** Resolves once the persisted slices are on disk. */

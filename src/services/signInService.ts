@@ -1,8 +1,8 @@
-import type { SignInReply } from '@baytill/domain';
+import type { PasskeyAssertion, SignInReply } from '@baytill/domain';
 import { backend } from './backend';
 
 /** What proves who is signing in. */
-export type Proof = { email: string; passcode: string };
+export type Proof = { email: string; passcode: string } | { assertion: PasskeyAssertion };
 
 type VerifyBody = Proof & { device: { id: string; installationId: string; name: string } };
 

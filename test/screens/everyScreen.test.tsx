@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SCREENS, TABS } from '../../src/navigation/areas';
 import { sampleScript } from '../support/samples';
+import { access } from './cases/access';
 import { catalogue } from './cases/catalogue';
 import { counter } from './cases/counter';
 import { desk } from './cases/desk';
@@ -15,6 +16,7 @@ import { cacheSession, renderApp } from './renderApp';
 import { testDevices } from './testDevices';
 
 const CASES = {
+  ...access,
   ...catalogue,
   ...counter,
   ...desk,
@@ -42,7 +44,7 @@ test.each([...Object.keys(TABS), ...Object.keys(SCREENS)])('%s renders with no c
   const { params, shows } = CASES[name](script);
   const devices = testDevices();
   if (SCREENS[name]?.needs !== 'signed_out') {
-    await cacheSession(devices, script);
+    await cacheSession(devices, script, SCREENS[name]?.needs === 'locked' ? '2580' : undefined);
   }
   const open = await renderApp(devices);
   await (name in TABS ? open('Home', { screen: name }) : open(name, params));

@@ -3,16 +3,22 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import App from '../../App';
 import type { ShopScript } from '../../dev/seed/ShopScript';
 import type { Devices } from '../../src/devices/Devices';
+import { PinVault } from '../../src/services/PinVault';
+import { TokenVault } from '../../src/services/TokenVault';
 import { ShopDb } from '../../src/storage/ShopDb';
 
-/** Leaves a device as a sign-in and a whole first pull of the script's records would. */
-export async function cacheSession(devices: Devices, { shop, author, device, changes }: ShopScript) {
+/** Leaves a device as a sign-in and a whole first pull of the script's records would. With a PIN, it starts locked. */
+export async function cacheSession(devices: Devices, { shop, author, device, changes }: ShopScript, pin?: string) {
   const account = { ...author, shopId: shop.id, authSubject: author.id, email: 'dana@example.com' };
   await devices.openStorage('baytill-device').setMany({
     installation: 'test',
     'persist:state': JSON.stringify({ profile: JSON.stringify({ account, device }) }),
   });
-  await devices.keychain.write(JSON.stringify({ [author.id]: 'token' }));
+  const tokens = new TokenVault(devices.keychain);
+  await tokens.set(author.id, 'token');
+  if (pin) {
+    await new PinVault(tokens, devices.randomBytes).set(account, pin);
+  }
   const db = await ShopDb.open(devices.openStorage(`baytill-shop-${shop.id}`), () => {});
   await db.takePulled([{ entity: 'Shop', record: shop }, ...changes], { firstPull: undefined });
 }

@@ -38,6 +38,7 @@ export function testDevices(): Devices {
     printer: () => ({ print: async () => {} }),
     camera,
     shareSheet: { shareText: async () => {}, download: () => Promise.reject(new Error('Offline')) },
+    passkeys: { create: async () => null, sign: async () => null },
     openFolder: () => ({
       list: async () => [],
       adopt: async () => {},

@@ -4,10 +4,11 @@ import { publish } from '../../server/bus/publish';
 import { displayTopic } from '../../server/display/pairings';
 import { ENTITIES, sampleAction } from '../support/everyEntity';
 import { type ApiClient, clientOf, newTestShop, quickClient, request, withBackend } from '../support/testBackend';
+import { PASSKEY_DOMAIN, PASSKEY_SETTINGS, TestPasskey } from '../support/TestPasskey';
 import { openSocket } from '../support/testSocket';
 import { listRoutes } from './listRoutes';
 
-const backend = withBackend();
+const backend = withBackend(PASSKEY_SETTINGS);
 
 /** A shop whose cashier's till has a display, and everyone who might call on it. */
 async function newScene() {
@@ -21,12 +22,14 @@ async function newScene() {
   const { pairId, token } = (await request(`${backend.serverUrl}/display/pair`, { body: { code } })).body;
   const holding = (credential: string) => clientOf(backend.serverUrl, { ...owner, token: credential });
   const till = (await owner.call('/devices')).body.find(({ prefix }) => prefix === cashier.device.prefix);
+  await new TestPasskey().addTo(cashier);
+  const [passkey] = (await cashier.call('/passkeys')).body.passkeys;
   const [photo] = sampleAction('Photo', owner);
   await owner.push([photo]);
   await owner.call(`/photos/${photo.record.id}`, { picture: '/9j/' }, 'PUT');
   return {
     callers: { owner, advisor, cashier, rival, display: holding(token), revoked, nobody: holding('') },
-    ids: { staff: staff.advisor.id, devices: till.id, display: pairId, photos: photo.record.id },
+    ids: { staff: staff.advisor.id, devices: till.id, display: pairId, photos: photo.record.id, passkeys: passkey.id },
   };
 }
 
@@ -36,7 +39,7 @@ const ANYONE = [...ANY_SESSION, 'display', 'revoked', 'nobody'];
 const ANY_OWNER = ['owner', 'rival'];
 
 /** Who gets in. An id in a path is one of the scene's shop; otherwise a rival acts on their own. */
-const ROUTES: Record<string, { admits: string[]; body?: () => object; socket?: true }> = {
+const ROUTES: Record<string, { admits: string[]; body?: (caller: ApiClient) => object; socket?: true }> = {
   'GET /health': { admits: ANYONE },
   'GET /openapi.json': { admits: ANYONE },
   'POST /auth/start': { admits: ANYONE, body: () => ({ email: 'nobody@example.test' }) },
@@ -49,6 +52,17 @@ const ROUTES: Record<string, { admits: string[]; body?: () => object; socket?: t
     }),
   },
   'POST /auth/sign-out': { admits: ANY_SESSION },
+  'POST /auth/challenge': { admits: ANYONE },
+  'GET /.well-known/apple-app-site-association': { admits: ANYONE },
+  'GET /.well-known/assetlinks.json': { admits: ANYONE },
+  'GET /passkeys': { admits: ANY_SESSION },
+  'POST /passkeys/options': { admits: ANY_SESSION },
+  'POST /passkeys': {
+    admits: ANY_SESSION,
+    body: async ({ call }) =>
+      new TestPasskey().create({ ...(await call('/passkeys/options', {})).body, rp: { id: PASSKEY_DOMAIN } }),
+  },
+  'DELETE /passkeys/{id}': { admits: ['cashier'] },
   'POST /sync/push': { admits: ANY_SESSION, body: () => ({ ops: [] }) },
   'GET /sync/pull': { admits: ANY_SESSION },
   'GET /sync/live': { admits: ANY_SESSION, socket: true },
@@ -98,7 +112,7 @@ test.each(Object.entries(ROUTES))('%s admits only those that it should', async (
   }
 
   async function isAnswered(caller: ApiClient): Promise<boolean> {
-    const reply = await caller.call(path, body?.(), method);
+    const reply = await caller.call(path, await body?.(caller), method);
     expect([200, 401, 403, 404]).toContain(reply.status);
     if (caller === callers.rival) {
       expect(JSON.stringify(reply.body)).not.toMatch(

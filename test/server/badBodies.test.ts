@@ -4,9 +4,10 @@ import fc from 'fast-check';
 import { runSql } from '../../dev/stack/database';
 import { ENTITIES, sampleAction } from '../support/everyEntity';
 import { type ApiClient, newOwner, quickClient, withBackend } from '../support/testBackend';
+import { PASSKEY_SETTINGS } from '../support/TestPasskey';
 import { listRoutes } from './listRoutes';
 
-const backend = withBackend();
+const backend = withBackend(PASSKEY_SETTINGS);
 let owner: ApiClient;
 let reader: ApiClient;
 let cursor = '';
@@ -153,6 +154,8 @@ test('no route fails on a bad body, query or path', async () => {
     role: 'cashier',
     code: '00000000',
     ops: [],
+    id: 'AAAA',
+    response: { clientDataJSON: 'AAAA', attestationObject: 'AAAA' },
     device: { id: 'a', installationId: 'b', name: 'c' },
   };
   const inAddress = fc.oneof(

@@ -4,6 +4,7 @@ import { scriptedCamera } from './camera';
 import { filePicker } from './filePicker';
 import { openFolder } from './folders';
 import { switchedNetwork } from './network';
+import { passkeys } from './passkeys';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { shareSheet } from './shareSheet';
@@ -30,6 +31,7 @@ export const browserDevices = (): Devices => ({
   printer,
   camera: scriptedCamera(document.querySelector('#camera')!),
   shareSheet,
+  passkeys,
   openFolder,
   photoPicker,
   isTyping: () => document.activeElement!.matches('input, textarea, select:open, :active, :focus-visible:not(select)'),

@@ -1,4 +1,5 @@
 import type { Area } from '../../types/routes';
+import { access } from './access';
 import { catalogue } from './catalogue';
 import { counter } from './counter';
 import { desk } from './desk';
@@ -10,7 +11,7 @@ import { settings } from './settings';
 import { staff } from './staff';
 import { sync } from './sync';
 
-const AREAS = [catalogue, counter, desk, orders, receipts, reports, scan, settings, staff, sync];
+const AREAS = [access, catalogue, counter, desk, orders, receipts, reports, scan, settings, staff, sync];
 
 export const SCREENS: Area['screens'] = Object.assign({}, ...AREAS.map(area => area.screens));
 export const TABS: NonNullable<Area['tabs']> = Object.assign({}, ...AREAS.map(area => area.tabs));

@@ -8,7 +8,7 @@ export const receipts: Area = {
   screens: {
     Receipt: { component: ReceiptScreen, needs: 'till' },
     Receipts: { component: ReceiptsScreen, needs: 'till' },
-    Refund: { component: RefundScreen, needs: 'manage' },
+    Refund: { component: RefundScreen, needs: 'till' },
     Printer: { component: PrinterScreen, needs: 'till' },
   },
 };

@@ -3,6 +3,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import type { Devices } from '../../devices/Devices';
 import { backend } from '../../services/backend';
 import { createHttp } from '../../services/http';
+import { PinVault } from '../../services/PinVault';
 import { TokenVault } from '../../services/TokenVault';
 import { callAsUser, resumeSession, storageFailed } from '../thunks/session';
 import type { AppDispatch, Runtime } from '../types';
@@ -11,11 +12,13 @@ import { PERSISTED, rootReducer } from './rootReducer';
 /** Builds the store. Nothing is read or sent until `start`, which returns the way to stop. */
 export function buildStore(devices: Devices, onWriteFailure: (error: Error) => void) {
   const deviceStore = devices.openStorage('baytill-device');
+  const tokens = new TokenVault(devices.keychain);
   const runtime: Runtime = {
     devices,
     deviceStore,
     http: createHttp(devices.network),
-    tokens: new TokenVault(devices.keychain),
+    tokens,
+    pins: new PinVault(tokens, devices.randomBytes),
     call: call => dispatch(callAsUser(call)),
     flush: async () => {},
   };

@@ -9,6 +9,7 @@ import {
 } from '@baytill/domain';
 import { newId } from '../../devices/newId';
 import type { Reader } from '../../storage/Reader';
+import { assertUnlocked } from '../selectors/people';
 import { selectAuthor, selectShop } from '../selectors/session';
 import type { AppThunk, RootState } from '../types';
 
@@ -22,6 +23,7 @@ export type Command = (ctx: CommandContext, from: { read: Reader; state: RootSta
 export const commit =
   (command: Command, { as }: { as?: Author } = {}): AppThunk<Promise<Change[]>> =>
   async (_dispatch, getState, { devices, shop: open }) => {
+    assertUnlocked(getState());
     const { db, worker } = open!;
     const author = as ?? selectAuthor(getState());
     const basics = {

@@ -44,15 +44,5 @@ export const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   amount: { fontFamily: fonts.bold, fontSize: 24, fontVariant: ['tabular-nums'] },
-  keypad: { flexGrow: 1, gap: 6 },
-  keyRow: { flexGrow: 1, flexDirection: 'row', gap: 8 },
-  key: {
-    flex: 1,
-    minHeight: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 14,
-    backgroundColor: palette.well,
-  },
   mainAction: { flex: 2 },
 });

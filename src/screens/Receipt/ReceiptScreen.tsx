@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Button, Screen } from '../../components';
 import { SlipView } from '../../components/receipts/SlipView';
 import { WaitingScreen } from '../../components/receipts/WaitingScreen';
-import { useAppSelector, useCan, useShop, useStored } from '../../redux/hooks';
+import { useAppSelector, useShop, useStored } from '../../redux/hooks';
+import { selectOwnerAtHand } from '../../redux/selectors/people';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
 import { readReceipt } from '../../storage/receipts';
 import { layout } from '../../styles/layout';
@@ -28,7 +29,7 @@ function ReceiptView({ receipt, fresh }: { receipt: Receipt; fresh: boolean }) {
   const slip = useMemo(() => receiptSlip(shop, receipt), [shop, receipt]);
   const printing = useReceiptPrinting(receipt, slip, fresh);
   const wayOn = useWayOn(receipt);
-  const refund = useCan('manage') && hasMoreToRefund(receipt) && (
+  const refund = useAppSelector(selectOwnerAtHand) && hasMoreToRefund(receipt) && (
     <Button
       kind="danger"
       icon="arrow-undo-outline"

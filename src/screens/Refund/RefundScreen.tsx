@@ -29,7 +29,7 @@ const USUAL_REASONS = ['Faulty', 'Wrong part', 'Not needed', 'Charged in error']
 
 function RefundView({ standing }: { standing: SaleStanding }) {
   const money = useMoney();
-  const { form, lines, preview, chooseAll, refund, shiftPrompt } = useRefund(standing);
+  const { form, lines, preview, chooseAll, refund, shiftPrompt, approvalPrompt } = useRefund(standing);
   const none = preview?.lines.length === 0;
   return (
     <FormScreen
@@ -73,6 +73,7 @@ function RefundView({ standing }: { standing: SaleStanding }) {
         </BillCard>
       )}
       {shiftPrompt}
+      {approvalPrompt}
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import { can, ROLE_NAMES } from '@baytill/domain';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button, Pill, Row, RowGroup, SectionTitle, TabScreen } from '../../components';
+import { LockRow } from '../../components/people/lockControls';
 import { useAppSelector, useShop } from '../../redux/hooks';
 import { selectAuthor } from '../../redux/selectors/session';
 import { useSignOut } from './hooks/useSignOut';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <RowGroup>
         <Row icon="person-outline" title={name} detail={email} trailing={<Pill label={ROLE_NAMES[role]} />} />
       </RowGroup>
+      <LockRow />
       {SECTIONS.map(({ title, links }) => {
         const allowed = links.filter(link => can(role, link.needs, shop));
         return (

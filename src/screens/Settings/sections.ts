@@ -108,4 +108,23 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
       },
     ],
   },
+  {
+    title: 'Signing in',
+    links: [
+      {
+        title: 'People and PINs',
+        detail: 'Share this device, or lock it',
+        icon: 'keypad-outline',
+        route: 'SharedDevice',
+        needs: 'till',
+      },
+      {
+        title: 'Passkeys',
+        detail: 'Sign in by fingerprint or face',
+        icon: 'finger-print-outline',
+        route: 'Passkeys',
+        needs: 'till',
+      },
+    ],
+  },
 ];

@@ -1,10 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { radius } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 
 export const styles = StyleSheet.create({
-  hero: { borderBottomLeftRadius: radius.header, borderBottomRightRadius: radius.header },
-  brand: { alignItems: 'center', gap: 4, paddingTop: 48, paddingBottom: 72, paddingHorizontal: 24 },
+  brand: { alignItems: 'center', gap: 4, paddingTop: 48, paddingBottom: 16, paddingHorizontal: 24 },
   mark: {
     width: 72,
     height: 72,
@@ -14,6 +12,5 @@ export const styles = StyleSheet.create({
     borderRadius: 20,
     backgroundColor: palette.card,
   },
-  content: { width: '100%', maxWidth: 460, alignSelf: 'center', marginTop: -56, padding: 16, gap: 8 },
-  card: { padding: 20, gap: 14 },
+  card: { width: '100%', maxWidth: 428, alignSelf: 'center', padding: 20, gap: 14 },
 });

@@ -2,6 +2,7 @@ import type { Ability } from '@baytill/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AccessRoutes } from './access';
 import type { CatalogueRoutes } from './catalogue';
 import type { CounterRoutes } from './counter';
 import type { DeskRoutes } from './desk';
@@ -15,7 +16,8 @@ import type { SyncRoutes } from './sync';
 
 export type TabRoutes = Record<'ServiceDesk' | 'Counter' | 'Reports' | 'Settings', undefined>;
 
-export type InnerRoutes = CatalogueRoutes &
+export type InnerRoutes = AccessRoutes &
+  CatalogueRoutes &
   CounterRoutes &
   DeskRoutes &
   OrderRoutes &
@@ -34,7 +36,10 @@ export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
 /** The screens of one area of the app, each with what a role needs to open it. */
 export interface Area {
   screens: {
-    [Name in keyof StackRoutes]?: { component: ComponentType<RouteProps<Name>>; needs: Ability | 'signed_out' };
+    [Name in keyof StackRoutes]?: {
+      component: ComponentType<RouteProps<Name>>;
+      needs: Ability | 'signed_out' | 'locked';
+    };
   };
   tabs?: Partial<Record<keyof TabRoutes, ComponentType>>;
 }

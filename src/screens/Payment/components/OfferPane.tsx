@@ -1,12 +1,11 @@
-import { formatKeyed, LIMITS } from '@baytill/domain';
+import { decimalMark, formatKeyed, LIMITS } from '@baytill/domain';
 import { TextInput, View } from 'react-native';
-import { Button, Txt } from '../../../components';
+import { Button, Keypad, Txt } from '../../../components';
 import { palette } from '../../../constants/palette';
 import { useMoney, useShop } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
 import type { PaymentFlow } from '../hooks/usePayment';
 import { styles } from '../styles';
-import { Keypad } from './Keypad';
 import { QuickAmounts } from './QuickAmounts';
 import { TenderButtons } from './TenderButtons';
 
@@ -85,6 +84,7 @@ function AccountBox({ checkout: { customer, payable }, setPickingCustomer }: Pay
 
 /** How the next payment is made, and how much it is. */
 export function OfferPane(flow: PaymentFlow) {
+  const shop = useShop();
   const { tender, press } = flow.offer;
   const { kind } = flow.checkout.payable;
   return (
@@ -94,7 +94,7 @@ export function OfferPane(flow: PaymentFlow) {
       {tender === 'cash' && <QuickAmounts {...flow} />}
       {(tender === 'card' || tender === 'transfer') && <ReferenceBox {...flow} />}
       {tender === 'on_account' && <AccountBox {...flow} />}
-      <Keypad onKey={press} />
+      <Keypad corner={shop.currencyDigits > 0 ? decimalMark(shop.locale) : '000'} onKey={press} />
     </>
   );
 }

@@ -13,7 +13,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { toast, useConfirm, useZodForm } from '../../../components';
+import { toast, useZodForm } from '../../../components';
+import { useOwnerApproval } from '../../../components/people/useOwnerApproval';
 import { useShiftGate } from '../../../components/shifts/useShiftGate';
 import { useCommit, useMoney, useShop } from '../../../redux/hooks';
 import { selectCurrentShift } from '../../../redux/selectors/shifts';
@@ -33,7 +34,7 @@ export function useRefund(standing: SaleStanding) {
   const { locale } = useShop();
   const money = useMoney();
   const commit = useCommit();
-  const confirm = useConfirm();
+  const { approve, approvalPrompt } = useOwnerApproval();
   const { ensureShift, shiftPrompt } = useShiftGate();
 
   const lines = useMemo(() => refundableLines(standing).filter(({ left }) => left > 0), [standing]);
@@ -55,9 +56,12 @@ export function useRefund(standing: SaleStanding) {
       return toast.problem('Choose what to refund.');
     }
     const question = { title: `Refund ${money(asked.total)}?`, message: 'A refund cannot be undone.', yes: 'Refund' };
-    if ((await ensureShift()) && (await confirm(question))) {
-      const changes = await commit(async (ctx, { read, state }) =>
-        refundSale(ctx, await readStanding(read, standing.sale.id), { ...request, shift: selectCurrentShift(state) }),
+    const owner = (await ensureShift()) && (await approve(question));
+    if (owner) {
+      const changes = await commit(
+        async (ctx, { read, state }) =>
+          refundSale(ctx, await readStanding(read, standing.sale.id), { ...request, shift: selectCurrentShift(state) }),
+        { as: owner },
       );
       navigation.replace('Receipt', { kind: 'refund', id: recordsOf(changes, 'Refund')[0]!.id, fresh: true });
     }
@@ -71,6 +75,7 @@ export function useRefund(standing: SaleStanding) {
     chooseAll: (whole: boolean) => form.setValue('quantities', quantities(whole), { shouldValidate: true }),
     refund,
     shiftPrompt,
+    approvalPrompt,
   };
 }
 

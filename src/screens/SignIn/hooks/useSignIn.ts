@@ -1,19 +1,24 @@
 import { useEffect, useState } from 'react';
 import { messageOf } from '../../../components';
 import { useDevices } from '../../../devices/useDevices';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useAppDispatch } from '../../../redux/hooks';
 import { requestPasscode } from '../../../redux/thunks/passcode';
-import { signIn } from '../../../redux/thunks/session';
 import { isUnreachable } from '../../../services/backend';
-import { useReachServerQuery } from '../../../services/signInService';
+import { usePasskeyChallengeMutation } from '../../../services/passkeysService';
+import { type Proof, useReachServerQuery } from '../../../services/signInService';
 
 const OFFLINE = 'Connect once to sign in.';
 
-export function useSignIn() {
+interface SignInPlan {
+  lastEmail: string;
+  whyEnded?: string;
+  onProof(proof: Proof): Promise<unknown>;
+}
+
+export function useSignIn({ lastEmail, whyEnded, onProof }: SignInPlan) {
   const dispatch = useAppDispatch();
-  const { network } = useDevices();
-  const lastEmail = useAppSelector(state => state.profile.account?.email ?? '');
-  const whyEnded = useAppSelector(state => state.session.message);
+  const { network, passkeys } = useDevices();
+  const [passkeyChallenge] = usePasskeyChallengeMutation();
   const { error: probeError, refetch: probe } = useReachServerQuery();
   const [email, setEmail] = useState(lastEmail);
   const [sent, setSent] = useState(false);
@@ -37,7 +42,12 @@ export function useSignIn() {
         setEmail(to);
         setSent(true);
       }),
-    verify: (passcode: string) => attempt(() => dispatch(signIn({ email, passcode }))),
+    verify: (passcode: string) => attempt(() => onProof({ email, passcode })),
+    signInByPasskey: () =>
+      attempt(async () => {
+        const assertion = await passkeys.sign(await passkeyChallenge().unwrap());
+        return assertion && onProof({ assertion });
+      }),
     changeEmail() {
       setRefusal(undefined);
       setSent(false);

@@ -1,0 +1,2 @@
+export * from './passkeys';
+export * from './pins';

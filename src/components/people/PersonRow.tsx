@@ -1,0 +1,7 @@
+import { type Author, ROLE_NAMES } from '@baytill/domain';
+import { Initials } from '../customers/Initials';
+import { Row, type RowProps } from '../list/Row';
+
+export const PersonRow = ({ person, ...row }: { person: Author } & Pick<RowProps, 'trailing' | 'onPress'>) => (
+  <Row leading={<Initials name={person.name} />} title={person.name} detail={ROLE_NAMES[person.role]} {...row} />
+);
