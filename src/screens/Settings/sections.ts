@@ -26,6 +26,13 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         needs: 'manage',
       },
       {
+        title: 'Stock',
+        detail: 'Levels, deliveries and counts',
+        icon: 'cube-outline',
+        route: 'Stock',
+        needs: 'manage',
+      },
+      {
         title: 'Receipts',
         detail: 'Find and reprint past sales',
         icon: 'receipt-outline',
