@@ -16,6 +16,8 @@ export const checkInForm = (locale: string, known: { vehicle: boolean; customer:
     odometer: typedOdometer(locale),
     complaint,
     promisedAt: z.string().nullable(),
+    /** A picker's temporary files. */
+    photos: z.array(z.string()).default([]),
   });
 
 export const orderDetailsForm = (locale: string) =>

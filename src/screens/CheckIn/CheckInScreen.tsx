@@ -2,6 +2,7 @@ import { Card, FormScreen, SectionTitle } from '../../components';
 import { ComplaintField, PromisedField } from '../../components/orders/ArrivalFields';
 import { QuotedLines } from '../../components/orders/LineList';
 import type { RouteProps } from '../../types/routes';
+import { ArrivalPhotos } from './components/ArrivalPhotos';
 import { KnownVehicle } from './components/KnownVehicle';
 import { StrangerFields } from './components/StrangerFields';
 import { useCheckIn } from './hooks/useCheckIn';
@@ -37,6 +38,7 @@ export function CheckInScreen({ navigation, route: { params } }: RouteProps<'Che
         <ComplaintField form={form} name="complaint" />
         <PromisedField form={form} name="promisedAt" />
       </Card>
+      <ArrivalPhotos form={form} />
       {params.repeat && (
         <>
           <SectionTitle title={`Repeated from ${params.repeat.number}`} />

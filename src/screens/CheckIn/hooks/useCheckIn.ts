@@ -2,14 +2,16 @@ import { carryLine, checkIn, checkInForm, checkInStranger, recordsOf, type WorkO
 import { useState } from 'react';
 import type { z } from 'zod';
 import { toast, useZodForm } from '../../../components';
-import { useAppSelector, useCommit, useRecord, useShop } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector, useCommit, useRecord, useShop } from '../../../redux/hooks';
 import { selectPriceList } from '../../../redux/selectors/orders';
 import { selectById } from '../../../redux/selectors/records';
 import { selectVehicle, selectVehicleByPlate } from '../../../redux/selectors/vehicles';
+import { attachPhotos } from '../../../redux/thunks/photos';
 import type { StackRoutes } from '../../../types/routes';
 
 export function useCheckIn({ plate = '', repeat, ...start }: StackRoutes['CheckIn']) {
   const { locale } = useShop();
+  const dispatch = useAppDispatch();
   const commit = useCommit();
   const [vehicleId, setVehicleId] = useState(start.vehicleId);
   const [customerId, chooseCustomer] = useState<string>();
@@ -24,6 +26,7 @@ export function useCheckIn({ plate = '', repeat, ...start }: StackRoutes['CheckI
     odometer: '',
     complaint: repeat?.complaint ?? '',
     promisedAt: null,
+    photos: [],
   });
 
   function chooseVehicle(id: string | undefined) {
@@ -36,7 +39,7 @@ export function useCheckIn({ plate = '', repeat, ...start }: StackRoutes['CheckI
     setCarried(carries(line) ? carried.filter(({ id }) => id !== line.id) : [...carried, line]);
 
   /** Gives the new order, or nothing if the stranger's plate turns out to be known. */
-  async function save(values: z.output<typeof schema>) {
+  async function save({ photos, ...values }: z.output<typeof schema>) {
     const stored = await commit((ctx, { state }) => {
       if (vehicle) {
         return checkIn(ctx, {
@@ -55,7 +58,12 @@ export function useCheckIn({ plate = '', repeat, ...start }: StackRoutes['CheckI
       }
       return checkInStranger(ctx, { ...values, customer: selectById(state, 'Customer', customerId) });
     });
-    return recordsOf(stored, 'WorkOrder')[0];
+    const [order] = recordsOf(stored, 'WorkOrder');
+    if (order) {
+      // The order stands either way, and saving again would make a second.
+      await dispatch(attachPhotos(order.id, 'check_in', photos)).catch(toast.problem);
+    }
+    return order;
   }
 
   return { form, vehicle, chooseVehicle, customer, chooseCustomer, carries, toggleCarried, save };

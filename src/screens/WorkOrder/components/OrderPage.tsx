@@ -10,6 +10,7 @@ import { HandOver } from './HandOver';
 import { JobDetails } from './JobDetails';
 import { OpenBill } from './OpenBill';
 import { OrderMenu } from './OrderMenu';
+import { OrderPhotos } from './OrderPhotos';
 import { OrderScan } from './OrderScan';
 import { OrderSheet } from './OrderSheet';
 import { StatusSteps } from './StatusSteps';
@@ -22,6 +23,7 @@ const Sections = (props: OrderProps) => (
     <ArrivalCard {...props} />
     {isOpenOrder(props.view.order) ? <OpenBill {...props} /> : <ClosedBill view={props.view} />}
     <HandOver {...props} />
+    <OrderPhotos view={props.view} />
     <JobDetails {...props} />
     <Timeline order={props.view.order} />
   </>

@@ -1,0 +1,132 @@
+import { checkIn, countStock, type Item, lineFromItem } from '@baytill/domain';
+import type { ShopScript } from '../../dev/seed/ShopScript';
+import { sampleVehicle } from '../support/deskSamples';
+import { expect, test } from './support/fixtures';
+import { openShiftWhenAsked } from './support/orderSteps';
+import { scan } from './support/scanner';
+import type { Till } from './support/Till';
+
+const UPC = '036000291452';
+const EAN = '5012345678900';
+
+/** Three oil filters, two of them on an open order; one bulb; plenty of oil. */
+function shelves(script: ShopScript) {
+  const categoryId = script.add('Category', { name: 'Parts', colour: '#0A84FF', sort: 0 }).id;
+  function stocked(name: string, qty: number, more: Partial<Item>) {
+    const fields = { name, price: 1000, categoryId, modifierGroupIds: [], tracksStock: true, ...more };
+    const item = script.add('Item', { type: 'part', ...fields });
+    script.run(ctx => countStock(ctx, [{ itemId: item.id, qty }]));
+    return item;
+  }
+  const filter = stocked('Oil filter', 3, { barcode: EAN, sku: 'OF-100', lowStock: 1, cost: 450 });
+  stocked('Headlamp bulb', 1, { barcode: UPC });
+  stocked('Fully synthetic long-life engine oil 5W-30, from the drum', 1204.5, { unit: 'L', price: 121_150 });
+  script.add('Item', { name: 'Wheel balance', type: 'service', price: 1400, modifierGroupIds: [] });
+  const vehicle = sampleVehicle(script);
+  script.run(ctx => checkIn(ctx, { vehicle, lines: [{ ...lineFromItem(ctx.newId(), filter, {}), qty: 2 }] }));
+  return vehicle;
+}
+
+const seesButton = (till: Till, name: RegExp) => expect(till.button(name)).toBeVisible();
+
+async function showCamera(till: Till, code: string) {
+  await till.fill({ 'What the camera sees': code });
+  await till.field('What the camera sees').press('Enter');
+}
+
+test('a scanner sells at the Counter, and selling below zero warns and goes through', async ({ device, garage }) => {
+  await garage.seed(shelves);
+  const till = await device(garage.staff.cashier, { size: 'tablet' });
+  await seesButton(till, /^Oil filter 3 left 2 reserved/);
+  await scan(till, UPC);
+  await till.sees('Headlamp bulb added');
+  await till.tap(/^Wheel balance/);
+  await scan(till, `0${UPC}`);
+  await till.sees('Only 1 in stock, so this leaves -1.');
+
+  await till.fill({ 'Item name or SKU': 'whe' });
+  await till.page.keyboard.type(`${EAN}\n`);
+  await till.sees('3 in stock, with 2 reserved for other jobs.');
+  await scan(till, '4006381333931');
+  await till.sees('No item has the barcode 4006381333931.');
+  await expect(till.button('Add item')).toHaveCount(0);
+  await till.look('counter-stock');
+
+  await till.tap('Exact cash');
+  await openShiftWhenAsked(till);
+  await till.seesRow('Total', '$44.00');
+  await till.home();
+  await seesButton(till, /^Headlamp bulb -1 left/);
+});
+
+test('the scanner and the camera add parts to a work order, and the owner adds an unknown one', async ({
+  device,
+  garage,
+}) => {
+  const { plate } = await garage.seed(shelves);
+  const till = await device(garage.staff.owner);
+  await till.tap(new RegExp(plate));
+  await scan(till, EAN);
+  await scan(till, EAN);
+  await till.sees('Oil filter: Only 3 in stock, so this leaves -1.');
+
+  await till.tap('Scan a barcode');
+  await showCamera(till, UPC);
+  await till.sees('1 × Headlamp bulb on the order');
+  await till.look('barcode-camera');
+  await showCamera(till, '4006381333931');
+  await till.tap('Add item');
+  await expect(till.field('Barcode')).toHaveValue('4006381333931');
+  await till.page.getByRole('switch', { name: 'Track stock' }).click();
+  await till.fill({ Name: 'Spark plug', Price: '7', 'In stock now': '8' });
+  await till.look('item-first-count');
+  await till.tap('Save');
+  await till.tap('Done');
+
+  await till.tap('Add a line');
+  await seesButton(till, /^Spark plug.*8 left/);
+  await till.look('add-line-stock');
+  await scan(till, '4006381333931');
+  await till.seesRow('Total', '$57.00');
+  await till.look('order-short');
+});
+
+test('the owner receives and counts stock, and the low list follows', async ({ device, garage }) => {
+  await garage.seed(shelves);
+  const till = await device(garage.staff.owner);
+  await till.connection('offline');
+  await till.tab('Settings');
+  await till.tap(/^Stock/);
+  await till.look('stock');
+  await till.tap('Low stock · 1');
+  await seesButton(till, /^Oil filter/);
+
+  await till.tap('Receive stock');
+  await till.look('receive-empty');
+  await scan(till, UPC);
+  await scan(till, UPC);
+  await till.tap('Find an item');
+  await till.tap(/^Oil filter/);
+  const filters = till.page.getByRole('group', { name: 'Oil filter' }).getByRole('textbox');
+  await expect(filters).toBeFocused();
+  await till.page.keyboard.type(`${EAN}\n`);
+  await till.sees('That is a barcode.');
+  await filters.fill('12');
+  await till.fill({ 'Supplier or delivery note': 'DN 4471' });
+  await till.sees('1 now, 3 after');
+  await till.look('receive');
+  await till.tap('Add to stock');
+  await till.sees('Nothing is running low');
+
+  await till.tap('All · 3');
+  await till.tap(/^Oil filter/);
+  await till.tap('Count stock');
+  await till.sees(/^Include the 2 fitted to open orders/);
+  await till.fill({ Counted: '14' });
+  await till.sees('15 expected, 1 short');
+  await till.look('count');
+  await till.tap('Save count');
+  await till.seesRow('Free to sell', '12');
+  await till.sees('Received · DN 4471');
+  await till.look('item-stock');
+});
