@@ -1,8 +1,5 @@
 import type { Item } from '../records';
 
-/** The shortest retail barcode, EAN-8. */
-const SHORTEST = 8;
-
 /** A code as scans compare it. UPC-A, EAN-13 and GTIN-14 write one number with more or fewer zeros in front. */
 export function barcodeKey(code: string): string {
   const key = code.replace(/\s/g, '').toLowerCase();
@@ -19,11 +16,8 @@ export function createCodeFinder(items: readonly Item[]) {
 
   /** The code that a scanner typed into a search box, perhaps behind words that were left there. */
   function codeIn(text: string): string | undefined {
-    const endings = Array.from({ length: text.length - SHORTEST }, (_, index) => text.slice(index + 1));
     const digits = /\d{8,}$/.exec(text)?.[0];
-    // The end of an unknown barcode must not pass for a shorter one.
-    const whole = (ending: string) => !digits || digits !== text || ending.length >= 12;
-    return [text, ...endings.filter(whole)].find(find) ?? digits;
+    return [text, ...(digits ? [digits, digits.slice(-13)] : [])].find(find) ?? digits;
   }
 
   return { find, codeIn };

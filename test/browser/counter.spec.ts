@@ -1,5 +1,8 @@
+import { parkTicket } from '@baytill/domain';
+import { sampleLine } from '../support/samples';
 import { counterShop } from './support/counterShop';
 import { expect, test } from './support/fixtures';
+import { openShiftWhenAsked } from './support/orderSteps';
 
 test.beforeEach(({ garage }) => garage.seed(counterShop));
 
@@ -130,4 +133,36 @@ test('acceptance 10: a parked ticket comes back whole, on any device', async ({ 
   await till.restart();
   await till.tap('Cart, 3 items');
   await till.sees('This ticket has been charged or voided on another device.');
+});
+
+test('a newer copy of the ticket in the cart is offered, and a total of zero finishes', async ({ device, garage }) => {
+  await garage.seed(script =>
+    script.run(ctx => parkTicket(ctx, { id: ctx.newId(), name: 'Blue van', lines: [sampleLine(1000)] })),
+  );
+  const [till, other] = [await device(garage.staff.cashier), await device(garage.staff.cashier)];
+  for (const each of [till, other]) {
+    await each.tap('Open Tickets · 1');
+    await each.tap(/^Blue van/);
+  }
+  await other.tap(/^Edit /);
+  await other.fill({ Price: '999999999.99', Quantity: '999' });
+  await other.tap('Save');
+  await other.tap('Park');
+  await other.tap('Park');
+
+  await till.sees(/has parked a newer copy of this ticket\.$/);
+  await till.look('newer-ticket');
+  await till.tap('Use it');
+  await till.look('long-cart');
+  await till.tap(/^Charge\s\$998,999,999,990\.01$/);
+  await openShiftWhenAsked(till);
+  await till.look('long-payment');
+  await till.tap('Back');
+  await till.tap('Discount');
+  await till.tap('Percent');
+  await till.fill({ 'Percent off': '100' });
+  await till.tap('Save');
+  await till.tap('Charge $0.00');
+  await till.tap('Finish');
+  await till.seesRow('Total', '$0.00');
 });

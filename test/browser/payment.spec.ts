@@ -83,6 +83,15 @@ test('an invoice uses its deposit first, and the rest can be paid later and in p
   await till.tap('Take cash · $44.50 left');
   await till.tap('Done');
   await till.sees('$44.50');
+
+  await till.tap('Take Payment');
+  await till.fill({ 'Cash received': '4.50' });
+  await till.tap('Split');
+  await till.seesRow('Amount due', '$40.00');
+  await takeCard(till, '40');
+  await till.look('dues-split');
+  await till.seesRow('Cash', '$4.50');
+  await till.seesRow(/^Card/, '$40.00');
 });
 
 test('money taken for an order that closes elsewhere is not dropped', async ({ device, garage }) => {

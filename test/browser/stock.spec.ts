@@ -46,6 +46,7 @@ test('a scanner sells at the Counter, and selling below zero warns and goes thro
 
   await till.fill({ 'Item name or SKU': 'whe' });
   await till.page.keyboard.type(`${EAN}\n`);
+  await scan(till, EAN);
   await till.sees('3 in stock, with 2 reserved for other jobs.');
   await scan(till, '4006381333931');
   await till.sees('No item has the barcode 4006381333931.');

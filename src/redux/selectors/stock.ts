@@ -16,17 +16,12 @@ export const selectStanding = (state: RootState, itemId: string): StockStanding 
 
 export const selectStockedItems = createSelector(selectItems, items => items.filter(item => item.tracksStock));
 
-export const selectLowItems = createSelector(
-  selectStockedItems,
-  (state: RootState) => state.records.stock,
-  selectReserved,
-  selectHistoryLoaded,
-  (items, levels, reserved, loaded) =>
-    items.filter(
-      item =>
-        loaded && stockState({ level: levels[item.id] ?? 0, reserved: reserved.get(item.id) ?? 0 }, item) !== 'fine',
-    ),
-);
+/** A new array each time, so compare it shallowly. */
+export const selectLowItems = (state: RootState) =>
+  selectStockedItems(state).filter(item => {
+    const standing = selectStanding(state, item.id);
+    return standing && stockState(standing, item) !== 'fine';
+  });
 
 const selectCartTakes = createSelector((state: RootState) => state.cart.lines, stockTaken);
 

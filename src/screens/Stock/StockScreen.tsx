@@ -1,5 +1,6 @@
 import { formatNumber, type Item, searchItems } from '@baytill/domain';
 import { useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Chips, EmptyState, ListScreen } from '../../components';
 import { SheetButtons } from '../../components/stock/SheetButtons';
 import { useAppSelector, useShop } from '../../redux/hooks';
@@ -14,7 +15,7 @@ export function StockScreen({ navigation }: RouteProps<'Stock'>) {
   const { locale } = useShop();
   const loaded = useAppSelector(selectHistoryLoaded);
   const all = useAppSelector(selectStockedItems);
-  const low = useAppSelector(selectLowItems);
+  const low = useAppSelector(selectLowItems, shallowEqual);
   const [onlyLow, setOnlyLow] = useState(false);
   const [query, setQuery] = useState('');
   const listed = onlyLow ? low : all;

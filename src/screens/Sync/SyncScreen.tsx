@@ -1,4 +1,5 @@
-import { Button, EmptyState, ListScreen, SectionTitle, Txt } from '../../components';
+import { Button, EmptyState, ListScreen, Notice, SectionTitle, Txt } from '../../components';
+import { useAppSelector } from '../../redux/hooks';
 import { layout } from '../../styles/layout';
 import { ChangeRow } from './components/ChangeRow';
 import { SyncState } from './components/SyncState';
@@ -8,6 +9,7 @@ const renderRow = ({ action }: QueueEntry) => <ChangeRow action={action} />;
 
 export function SyncScreen() {
   const { entries, failed, retryAll, syncNow } = useQueue();
+  const photos = useAppSelector(state => Object.keys(state.unsentPhotos).length);
   return (
     <ListScreen
       title="Sync"
@@ -16,6 +18,13 @@ export function SyncScreen() {
       header={
         <>
           <SyncState />
+          {photos > 0 && (
+            <Notice
+              mood="info"
+              icon="images-outline"
+              message={`${photos === 1 ? '1 photo has' : `${photos} photos have`} not uploaded yet.`}
+            />
+          )}
           {entries.length > 0 && (
             <SectionTitle title="Not sent yet">
               <Txt tone="muted">{entries.length}</Txt>
@@ -24,11 +33,13 @@ export function SyncScreen() {
         </>
       }
       empty={
-        <EmptyState
-          icon="checkmark-done-outline"
-          title="Nothing to send"
-          message="The server has all of this device’s work."
-        />
+        photos > 0 ? undefined : (
+          <EmptyState
+            icon="checkmark-done-outline"
+            title="Nothing to send"
+            message="The server has all of this device’s work."
+          />
+        )
       }
       footer={
         <>
