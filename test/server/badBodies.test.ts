@@ -165,16 +165,8 @@ test('no route fails on a bad body, query or path', async () => {
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(...routes), fc.nat(), anything, inAddress, async (route, where, json, text) => {
       const fields = route.requestBody?.content['application/json'].schema.properties;
-      const body =
-        fields &&
-        spoiled(
-          plausible,
-          pick(
-            pathsIn(plausible).filter(([key]) => key in fields),
-            where,
-          ),
-          json,
-        );
+      const fitting = Object.fromEntries(Object.keys(fields ?? {}).map(key => [key, plausible[key] ?? null]));
+      const body = fields && spoiled(plausible, pick(pathsIn(fitting), where), json);
       const query = route.parameters ? `?${pick<{ name: string }>(route.parameters, where).name}=${text}` : '';
       const path = route.path.replace(/{\w+}/, () => (body ? owner.user.id : text));
       const reply = await send(route.method, path + query, owner, body);
