@@ -1,5 +1,6 @@
 export * from './chart';
 export * from './periods';
 export * from './report';
+export * from './soldLines';
 export * from './takings';
 export * from './tallies';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { type AdminCommand, readFlags, withDatabase } from '../admin/adminCommand';
+import { readSheetFile } from '../sheets/readTable';
 import { loadAccounts } from './loadAccounts';
 import { readAccounts } from './readAccounts';
-import { readTable } from './readTable';
 
 export const loadAccountsCommand: AdminCommand = {
   usage: 'FILE [--encoding windows-1252]',
@@ -11,7 +11,7 @@ export const loadAccountsCommand: AdminCommand = {
     if (positionals.length !== 1) {
       throw new Error('Name one CSV or .xlsx file.');
     }
-    const accounts = readAccounts(await readTable(positionals[0]!, flags.encoding));
+    const accounts = await readAccounts(await readSheetFile(positionals[0]!), flags.encoding);
     return withDatabase(db => loadAccounts(db, accounts));
   },
 };

@@ -1,5 +1,7 @@
-import { type Role, typed } from '@baytill/domain';
+import { type Role, RuleError, typed } from '@baytill/domain';
 import { z } from 'zod';
+import { cellText, isRoundedCode } from '../sheets/cells';
+import { readTable } from '../sheets/readTable';
 
 const letters = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
 
@@ -13,7 +15,7 @@ const ROLE_WORDS = new Map<string, Role>([
 
 const given = typed.required('It is empty.');
 const retailId = given.refine(
-  id => !/^\d([.,]\d+)?E\+\d+$/i.test(id),
+  id => !isRoundedCode(id),
   'A spreadsheet has rounded this id. Format the column as text and export it again.',
 );
 
@@ -53,27 +55,34 @@ export function refuseIfAny(problems: readonly string[]): void {
   }
 }
 
-/** Rows are numbered as a spreadsheet shows them. */
-export function readAccounts(table: readonly string[][]): RetailAccount[] {
-  const [header, ...rows] = table
-    .map((cells, index) => ({ cells, row: index + 1 }))
-    .filter(({ cells }) => cells.some(cell => cell.trim()));
-  const headings = header?.cells.map(letters) ?? [];
-  const places = COLUMNS.map(column => {
+const placesIn = (headings: string[]) =>
+  COLUMNS.map(column => {
     const names = [column, ...(ALSO_HEADED[column] ?? [])].map(letters);
-    return { column, at: headings.findIndex(heading => names.includes(heading)) };
+    return { column, at: headings.findIndex(heading => names.includes(letters(heading))) };
   });
+
+const countHeadings = (texts: string[]) => placesIn(texts).filter(({ at }) => at >= 0).length;
+
+function withEncodingHint(error: unknown): never {
+  throw error instanceof RuleError && error.field === 'encoding'
+    ? new Error(`${error.message} Or add a flag such as --encoding windows-1252 or --encoding utf-16.`)
+    : error;
+}
+
+export async function readAccounts(bytes: Buffer, encoding?: string): Promise<RetailAccount[]> {
+  const { headings, rows } = await readTable(bytes, countHeadings, encoding).catch(withEncodingHint);
+  const places = placesIn(headings);
   refuseIfAny(
     places
       .filter(({ column, at }) => at < 0 && NEEDED.includes(column))
-      .map(({ column }) => `The first row has no "${column}" heading.`),
+      .map(({ column }) => `The file has no "${column}" heading.`),
   );
 
   const problems: string[] = [];
   const firstRowOf = new Map<string, number>();
   const accounts = rows.flatMap(({ cells, row }) => {
     const { data, error } = accountRow.safeParse(
-      Object.fromEntries(places.map(({ column, at }) => [column, cells[at] ?? ''])),
+      Object.fromEntries(places.map(({ column, at }) => [column, cellText(cells[at])])),
     );
     if (error) {
       problems.push(...error.issues.map(issue => `Row ${row}, ${String(issue.path[0])}: ${issue.message}`));

@@ -1,5 +1,6 @@
 import { loadAccountsCommand } from '../accounts/loadAccountsCommand';
 import { exitWith } from '../exitWith';
+import { checkImportCommand } from '../import/checkImportCommand';
 import { createShopCommand } from '../shops/createShopCommand';
 import type { AdminCommand } from './adminCommand';
 import { afterRestoreCommand } from './afterRestore';
@@ -7,6 +8,7 @@ import { afterRestoreCommand } from './afterRestore';
 const COMMANDS = new Map<string, AdminCommand>([
   ['create-shop', createShopCommand],
   ['load-accounts', loadAccountsCommand],
+  ['check-import', checkImportCommand],
   ['after-restore', afterRestoreCommand],
 ]);
 

@@ -11,11 +11,12 @@ import { layout } from '../../styles/layout';
 interface PeriodProps {
   range: DayRange;
   onChange(range: DayRange): void;
+  saveLabel?: string;
 }
 
 const ENDS = { from: 'First day', to: 'Last day' };
 
-function DaysDialog({ range, onChange, onClose }: PeriodProps & { onClose(): void }) {
+function DaysDialog({ range, onChange, saveLabel = 'Show report', onClose }: PeriodProps & { onClose(): void }) {
   const shop = useShop();
   const form = useZodForm(dayRangeForm, range);
   const days = useWatch({ control: form.control }) as DayRange;
@@ -34,13 +35,7 @@ function DaysDialog({ range, onChange, onClose }: PeriodProps & { onClose(): voi
 
   return (
     <>
-      <FormDialog
-        title="Choose a day or a range"
-        saveLabel="Show report"
-        form={form}
-        onSave={onChange}
-        onClose={onClose}
-      >
+      <FormDialog title="Choose a day or a range" saveLabel={saveLabel} form={form} onSave={onChange} onClose={onClose}>
         {(['from', 'to'] as const).map(end => (
           <PressField
             key={end}
@@ -66,7 +61,7 @@ function DaysDialog({ range, onChange, onClose }: PeriodProps & { onClose(): voi
 }
 
 /** The days in view, between steps to the periods before and after. */
-export function PeriodBar({ range, onChange }: PeriodProps) {
+export function PeriodBar({ range, onChange, saveLabel }: PeriodProps) {
   const shown = formatDayRange(range, useShop());
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
@@ -84,7 +79,9 @@ export function PeriodBar({ range, onChange }: PeriodProps) {
       ) : (
         <View style={styles.noStep} />
       )}
-      {choosing && <DaysDialog range={range} onChange={onChange} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <DaysDialog saveLabel={saveLabel} range={range} onChange={onChange} onClose={() => setChoosing(false)} />
+      )}
     </View>
   );
 }

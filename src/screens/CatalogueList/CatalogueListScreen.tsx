@@ -48,7 +48,14 @@ export function CatalogueListScreen({ navigation, route }: RouteProps<'Catalogue
           filter.value ? (
             <EmptyState icon={icon} title="This category is empty" message="Add an item to it below." />
           ) : (
-            <EmptyState icon={icon} title={`Add your first ${noun}.`} message={`${purpose}.`} />
+            <EmptyState
+              icon={icon}
+              title={`Add your first ${noun}.`}
+              message={`${purpose}.`}
+              action={
+                kind === 'Item' ? { label: 'Import a file', onPress: () => navigation.navigate('Import') } : undefined
+              }
+            />
           )
         }
         footer={<Button icon="add" label={`Add ${noun}`} onPress={() => edit()} style={layout.fill} />}

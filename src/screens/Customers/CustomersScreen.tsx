@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { Button, EmptyState, ListScreen, Row } from '../../components';
 import { customerRow } from '../../components/customers/customerRow';
 import { useCustomerSearch } from '../../components/customers/useCustomerSearch';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppSelector, useCan } from '../../redux/hooks';
 import { selectWorkingSetLoaded } from '../../redux/selectors/sync';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
@@ -11,6 +11,8 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const find = useCustomerSearch();
+  const canImport = useCan('manage');
+  const importFile = { label: 'Import a file', onPress: () => navigation.navigate('Import', { kind: 'customers' }) };
   return (
     <ListScreen
       title="Customers"
@@ -28,6 +30,7 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
           icon="people-outline"
           title="Add your first customer"
           message="Their vehicles, work orders and dues are kept together here."
+          action={canImport ? importFile : undefined}
         />
       }
       footer={

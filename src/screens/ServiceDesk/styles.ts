@@ -18,5 +18,6 @@ export const styles = StyleSheet.create({
     gap: 6,
     borderRadius: radius.button,
   },
+  checklistProgress: { paddingVertical: 12 },
   entry: { paddingTop: 10 },
 });

@@ -4,13 +4,14 @@ import { FlatList, View } from 'react-native';
 import { Chips, EmptyState, Skeleton } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
 import { LIST_WINDOW } from '../../../constants/metrics';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector, useCan, useShop } from '../../../redux/hooks';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 import { layout } from '../../../styles/layout';
 import { useBoard } from '../hooks/useBoard';
 import type { Opener } from '../hooks/useDetailOpener';
 import type { TechnicianFilter } from '../hooks/useTechnicianFilter';
 import { styles } from '../styles';
+import { Checklist } from './Checklist';
 import { CountedTitle } from './CountedTitle';
 import { Shortcuts } from './Shortcuts';
 
@@ -30,6 +31,13 @@ function NoOrders() {
   );
 }
 
+function FirstRun() {
+  const isOwner = useCan('manage');
+  const loaded = useAppSelector(selectWorkingSetLoaded);
+  const { checklistDismissed } = useShop();
+  return isOwner && loaded && !checklistDismissed ? <Checklist /> : null;
+}
+
 /** The open work orders, by status. */
 export const Board = memo(({ filter, open, openId }: { filter: TechnicianFilter; open: Opener; openId?: string }) => (
   <FlatList
@@ -47,6 +55,7 @@ export const Board = memo(({ filter, open, openId }: { filter: TechnicianFilter;
     ListHeaderComponent={
       <View style={layout.stack}>
         <Shortcuts />
+        <FirstRun />
         {filter.chips && <Chips {...filter.chips} />}
       </View>
     }

@@ -1,0 +1,131 @@
+import {
+  AGE_NAMES,
+  IMPORT_FIELDS,
+  type ImportField,
+  type ImportKind,
+  ITEM_TYPE_NAMES,
+  listDues,
+  type Shop,
+  shopDay,
+  sortByName,
+  stockLevel,
+  type StockMove,
+  stockMoves,
+  type Vehicle,
+} from '@baytill/domain';
+import type { Db } from '../db/tables';
+import { modifierHeading } from '../import/read/ticks';
+import { bare, type CsvRow, figuresFor } from '../sheets/writeCsv';
+import { allRecords, scanRecords } from '../sync/scanRecords';
+import { inTurns, listAt } from '../lists';
+import { readSettlements } from './accounts';
+import type { SheetWriter } from './SheetWriter';
+
+/** A row under the headings that an import knows. */
+const importable = <Kind extends ImportKind>(
+  fields: ImportField<Kind>[],
+  cells: Partial<Record<ImportField<Kind>, CsvRow[number]>>,
+) => fields.map(field => cells[field]);
+
+const yesOrNo = (value: unknown) => (value ? 'Yes' : 'No');
+
+async function liveById<E extends 'Category' | 'Tax' | 'ModifierGroup' | 'Item' | 'Customer' | 'Vehicle'>(
+  db: Db,
+  shop: Shop,
+  entity: E,
+) {
+  const records = await allRecords(db, shop.id, entity);
+  return new Map(records.filter(record => !record.deleted).map(record => [record.id, record]));
+}
+
+async function readStockMoves(db: Db, shop: Shop): Promise<Map<string, StockMove[]>> {
+  const moves = new Map<string, StockMove[]>();
+  for await (const page of scanRecords(db, shop.id, { entities: ['StockEntry', 'Sale', 'Refund'] })) {
+    page.forEach(change => stockMoves(change).forEach((move, itemId) => listAt(moves, itemId).push(move)));
+  }
+  return moves;
+}
+
+export const itemsSheet: SheetWriter = async function* (db, shop) {
+  const { money, number, rate } = figuresFor(shop);
+  const fields = Object.keys(IMPORT_FIELDS.items) as ImportField<'items'>[];
+  const groups = sortByName([...(await liveById(db, shop, 'ModifierGroup')).values()]);
+  yield [
+    [
+      ...importable<'items'>(fields, IMPORT_FIELDS.items),
+      ...groups.map(group => modifierHeading(group, shop.currencyDigits)),
+    ],
+  ];
+
+  const categories = await liveById(db, shop, 'Category');
+  const taxes = await liveById(db, shop, 'Tax');
+  const moves = await readStockMoves(db, shop);
+  for await (const items of inTurns(sortByName([...(await liveById(db, shop, 'Item')).values()]))) {
+    yield items.map(item => {
+      const tax = taxes.get(item.taxId ?? '');
+      const cells = importable<'items'>(fields, {
+        ...item,
+        price: money(item.price) ?? 'variable',
+        category: categories.get(item.categoryId ?? '')?.name,
+        cost: money(item.cost),
+        stock: item.tracksStock ? number(stockLevel(moves.get(item.id) ?? []).qty) : null,
+        lowStock: number(item.lowStock),
+        tracksStock: yesOrNo(item.tracksStock),
+        taxRate: rate(tax?.rateBp),
+        taxName: tax?.name,
+        type: ITEM_TYPE_NAMES[item.type],
+      });
+      return [...cells, ...groups.map(({ id }) => yesOrNo(item.modifierGroupIds.includes(id)))];
+    });
+  }
+};
+
+/** An import joins these into the name and the address. */
+const JOINED = ['lastName', 'company', 'town', 'postcode'];
+
+export const customersSheet: SheetWriter = async function* (db, shop) {
+  const { money, number } = figuresFor(shop);
+  const fields = Object.keys(IMPORT_FIELDS.customers).filter(
+    field => !JOINED.includes(field),
+  ) as ImportField<'customers'>[];
+  yield [importable<'customers'>(fields, IMPORT_FIELDS.customers)];
+
+  const accounts = await readSettlements(db, shop);
+  const owned = new Map<string, Partial<Vehicle>[]>();
+  (await liveById(db, shop, 'Vehicle')).forEach(
+    vehicle => vehicle.mergedInto || listAt(owned, vehicle.customerId).push(vehicle),
+  );
+  for await (const customers of inTurns(sortByName([...(await liveById(db, shop, 'Customer')).values()]))) {
+    yield customers.flatMap(customer =>
+      (owned.get(customer.id) ?? [{}]).map(({ nextService, ...vehicle }, index) =>
+        importable<'customers'>(fields, {
+          ...vehicle,
+          ...customer,
+          reference: customer.id,
+          taxExempt: yesOrNo(customer.taxExempt),
+          // Once for each customer, so that the column can be summed.
+          dues: index === 0 ? money(accounts.get(customer.id)?.dues ?? 0) : null,
+          year: number(vehicle.year),
+          odometer: number(vehicle.odometer),
+          serviceDay: nextService?.day && bare(nextService.day),
+          serviceOdometer: number(nextService?.odometer),
+        }),
+      ),
+    );
+  }
+};
+
+export const duesSheet: SheetWriter = async function* (db, shop, { to }) {
+  const { money } = figuresFor(shop);
+  yield [['As at', 'Customer', 'Phone', 'E-mail', 'Dues', ...AGE_NAMES]];
+  const today = shopDay(Date.now(), shop.timeZone);
+  const pastDay = to < today ? to : undefined;
+  const accounts = [...(await readSettlements(db, shop, pastDay))].map(([id, account]) => ({ ...account, id }));
+  const customers = new Map((await allRecords(db, shop.id, 'Customer')).map(customer => [customer.id, customer]));
+  for await (const rows of inTurns(listDues(accounts, pastDay ?? today).rows)) {
+    yield rows.map(({ id, dues, ages }) => {
+      const customer = customers.get(id);
+      return [bare(pastDay ?? today), customer?.name, customer?.phone, customer?.email, ...[dues, ...ages].map(money)];
+    });
+  }
+};
