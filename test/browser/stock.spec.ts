@@ -55,7 +55,7 @@ test('a scanner sells at the Counter, and selling below zero warns and goes thro
 
   await till.tap('Exact cash');
   await openShiftWhenAsked(till);
-  await till.seesRow('Total', '$44.00');
+  await till.seesRow('Total', '$54.00');
   await till.home();
   await seesButton(till, /^Headlamp bulb -1 left/);
 });
