@@ -1,8 +1,10 @@
 import { authRoutes } from './auth/routes';
 import { deviceRoutes } from './devices/routes';
 import { displayRoutes } from './display/routes';
+import { exportRoutes } from './export/routes';
 import type { Feature } from './http/feature';
 import { healthRoute } from './http/health';
+import { importRoutes } from './import/routes';
 import { wellKnownRoutes } from './passkeys/relyingParty';
 import { passkeyRoutes } from './passkeys/routes';
 import { photoRoutes } from './photos/routes';
@@ -21,4 +23,6 @@ export const FEATURES: Feature[] = [
   vehicleCatalogueRoutes,
   displayRoutes,
   photoRoutes,
+  importRoutes,
+  exportRoutes,
 ];

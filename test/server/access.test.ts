@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type Change, type Entity, opsFor, ROLES } from '@baytill/domain';
 import { publish } from '../../server/bus/publish';
 import { displayTopic } from '../../server/display/pairings';
+import { beginImport } from '../../server/import/progress';
 import { ENTITIES, sampleAction } from '../support/everyEntity';
 import { type ApiClient, clientOf, newTestShop, quickClient, request, withBackend } from '../support/testBackend';
 import { PASSKEY_DOMAIN, PASSKEY_SETTINGS, TestPasskey } from '../support/TestPasskey';
@@ -29,7 +30,14 @@ async function newScene() {
   await owner.call(`/photos/${photo.record.id}`, { picture: '/9j/' }, 'PUT');
   return {
     callers: { owner, advisor, cashier, rival, display: holding(token), revoked, nobody: holding('') },
-    ids: { staff: staff.advisor.id, devices: till.id, display: pairId, photos: photo.record.id, passkeys: passkey.id },
+    ids: {
+      staff: staff.advisor.id,
+      devices: till.id,
+      display: pairId,
+      photos: photo.record.id,
+      imports: (await beginImport(backend.db, owner.shop.id, 0)).id,
+      passkeys: passkey.id,
+    },
   };
 }
 
@@ -37,6 +45,12 @@ const STAFF = [...ROLES];
 const ANY_SESSION = [...STAFF, 'rival'];
 const ANYONE = [...ANY_SESSION, 'display', 'revoked', 'nobody'];
 const ANY_OWNER = ['owner', 'rival'];
+
+function sheet() {
+  const form = new FormData();
+  form.append('file', new Blob(['Name,Price\nBulb,5']));
+  return form;
+}
 
 /** Who gets in. An id in a path is one of the scene's shop; otherwise a rival acts on their own. */
 const ROUTES: Record<string, { admits: string[]; body?: (caller: ApiClient) => object; socket?: true }> = {
@@ -80,6 +94,10 @@ const ROUTES: Record<string, { admits: string[]; body?: (caller: ApiClient) => o
   'PUT /photos/{id}': { admits: ['owner', 'advisor'], body: () => ({ picture: '/9j/' }) },
   'GET /photos/{id}': { admits: ['owner', 'advisor'] },
   'POST /photos/missing': { admits: ['owner', 'advisor', 'rival'], body: () => ({ ids: [] }) },
+  'POST /imports/preview?kind=items': { admits: ANY_OWNER, body: sheet },
+  'POST /imports?kind=items': { admits: ANY_OWNER, body: sheet },
+  'GET /imports/{id}': { admits: ['owner'] },
+  'GET /export/{subject}': { admits: ANY_OWNER },
   'GET /display': { admits: ANY_SESSION },
   'DELETE /display': { admits: ANY_SESSION },
   'POST /display/code': { admits: ANY_SESSION },
@@ -100,7 +118,7 @@ test("the table holds each of the server's routes", async () => {
 test.each(Object.entries(ROUTES))('%s admits only those that it should', async (route, { admits, body, socket }) => {
   const { callers, ids } = await newScene();
   const [method, template] = route.split(' ');
-  const path = template.replace(/{\w+}/, ids[template.split('/')[1]]);
+  const path = template.replace('{subject}', 'records').replace(/{\w+}/, ids[template.split('/')[1]]);
 
   async function hearsAnything({ token }: ApiClient): Promise<boolean> {
     const opened = await openSocket(backend.serverUrl + path, { token });

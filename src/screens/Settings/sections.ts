@@ -90,6 +90,25 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
     ],
   },
   {
+    title: 'Your data',
+    links: [
+      {
+        title: 'Import',
+        detail: 'Items and customers from a file',
+        icon: 'cloud-upload-outline',
+        route: 'Import',
+        needs: 'manage',
+      },
+      {
+        title: 'Export',
+        detail: 'Sales, tax, dues and all records',
+        icon: 'share-outline',
+        route: 'Export',
+        needs: 'manage',
+      },
+    ],
+  },
+  {
     title: 'This device',
     links: [
       {
