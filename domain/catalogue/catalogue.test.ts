@@ -19,7 +19,16 @@ const problems = (result: { error?: { issues: { path: PropertyKey[] }[] } }) =>
 
 describe('forms', () => {
   const { shop } = sampleScript({ currency: 'EUR', locale: 'de-DE' });
-  const blanks = { unit: '', sku: '', barcode: '', cost: '', lowStock: '', categoryId: null, taxId: null };
+  const blanks = {
+    unit: '',
+    sku: '',
+    barcode: '',
+    cost: '',
+    lowStock: '',
+    firstCount: '',
+    categoryId: null,
+    taxId: null,
+  };
   const typedItem = { ...part('Oil filter'), ...blanks, openPrice: false, price: '11,20', tracksStock: false };
 
   test('an item needs a price unless it is open, and every problem shows at once', () => {

@@ -154,8 +154,9 @@ test('a newer copy of the ticket in the cart is offered, and a total of zero fin
   await till.look('newer-ticket');
   await till.tap('Use it');
   await till.look('long-cart');
-  await till.tap(/^Charge\s\$998,999,999,990\.01$/);
+  await till.tap('Charge');
   await openShiftWhenAsked(till);
+  await till.seesRow('Amount due', '$998,999,999,990.01');
   await till.look('long-payment');
   await till.tap('Back');
   await till.tap('Discount');

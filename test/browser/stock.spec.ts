@@ -34,7 +34,7 @@ async function showCamera(till: Till, code: string) {
   await till.field('What the camera sees').press('Enter');
 }
 
-test('a scanner sells at the Counter, and selling below zero warns and goes through', async ({ device, garage }) => {
+test('a scanner sells at the Counter, below zero with a warning, and a refund restocks', async ({ device, garage }) => {
   await garage.seed(shelves);
   const till = await device(garage.staff.cashier, { size: 'tablet' });
   await seesButton(till, /^Oil filter 3 left 2 reserved/);
@@ -58,6 +58,23 @@ test('a scanner sells at the Counter, and selling below zero warns and goes thro
   await till.seesRow('Total', '$54.00');
   await till.home();
   await seesButton(till, /^Headlamp bulb -1 left/);
+  await till.synced();
+
+  const owner = await device(garage.staff.owner);
+  await owner.tab('Reports');
+  await owner.seesRow('Margin', '$11.00');
+  await owner.tab('Settings');
+  await owner.tap(/^Stock/);
+  await owner.tap(/^Headlamp bulb -1 Out of stock/);
+  await owner.tap(/^Sold · /);
+  await owner.tap('Refund');
+  await expect(owner.page.getByRole('switch', { name: 'Put back in stock' })).toBeChecked();
+  await owner.tap('Faulty');
+  await owner.tap('Refund $54.00');
+  await openShiftWhenAsked(owner);
+  await owner.tap('Refund');
+  await owner.tap('Done');
+  await seesButton(till, /^Headlamp bulb 1 left/);
 });
 
 test('the scanner and the camera add parts to a work order, and the owner adds an unknown one', async ({
@@ -113,6 +130,7 @@ test('the owner receives and counts stock, and the low list follows', async ({ d
   await till.page.keyboard.type(`${EAN}\n`);
   await till.sees('That is a barcode.');
   await filters.fill('12');
+  await expect(till.text('That is a barcode.')).toHaveCount(0);
   await till.fill({ 'Supplier or delivery note': 'DN 4471' });
   await till.sees('1 now, 3 after');
   await till.look('receive');

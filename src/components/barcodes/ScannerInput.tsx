@@ -51,6 +51,7 @@ export function ScannerInput({ onCode }: { onCode(code: string): unknown }) {
         autoCorrect={false}
         caretHidden
         contextMenuHidden
+        // Keeps the focus for the next scan.
         blurOnSubmit={false}
         onSubmitEditing={({ nativeEvent }) => take(nativeEvent.text)}
         style={styles.unseen}

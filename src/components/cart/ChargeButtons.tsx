@@ -11,6 +11,8 @@ import { useShiftGate } from '../shifts/useShiftGate';
 
 /** Beside a longer amount, Exact cash gives up some of its width. */
 const SHORT_AMOUNT = 10;
+/** A longer amount would be cut short, so Charge leaves it out. */
+const LONGEST_AMOUNT = 15;
 
 export function ChargeButtons() {
   const navigation = useNavigation();
@@ -36,7 +38,12 @@ export function ChargeButtons() {
         onPress={exactCash}
         style={money(due).length > SHORT_AMOUNT && styles.twoLines}
       />
-      <Button label={`Charge ${money(due)}`} disabled={empty && inShift} onPress={charge} style={layout.fill} />
+      <Button
+        label={money(due).length > LONGEST_AMOUNT ? 'Charge' : `Charge ${money(due)}`}
+        disabled={empty && inShift}
+        onPress={charge}
+        style={layout.fill}
+      />
       {shiftPrompt}
     </>
   );

@@ -44,5 +44,6 @@ export const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   amount: { fontFamily: fonts.bold, fontSize: 24, fontVariant: ['tabular-nums'] },
+  longAmount: { fontSize: 16 },
   mainAction: { flex: 2 },
 });

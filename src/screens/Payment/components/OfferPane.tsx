@@ -9,6 +9,9 @@ import { styles } from '../styles';
 import { QuickAmounts } from './QuickAmounts';
 import { TenderButtons } from './TenderButtons';
 
+/** Longer amounts do not fit beside the label at full size. */
+const FITS_LARGE = 13;
+
 const BoxLabel = ({ children }: { children: string }) => (
   <Txt size={14} tone="muted">
     {children}
@@ -20,6 +23,7 @@ function AmountBox({ offer }: PaymentFlow) {
   const shop = useShop();
   const money = useMoney();
   const label = offer.tender === 'cash' ? 'Cash received' : 'Amount';
+  const shown = offer.from === 'keypad' && offer.text ? formatKeyed(offer.text, shop) : money(offer.amount);
   return (
     <>
       <View style={[layout.row, styles.box, styles.amountBox, Boolean(offer.error) && styles.invalid]}>
@@ -27,12 +31,12 @@ function AmountBox({ offer }: PaymentFlow) {
         <TextInput
           aria-label={label}
           value={offer.from === 'keyboard' ? offer.text : ''}
-          placeholder={offer.from === 'keypad' && offer.text ? formatKeyed(offer.text, shop) : money(offer.amount)}
+          placeholder={shown}
           placeholderTextColor={palette.ink}
           onChangeText={offer.type}
           showSoftInputOnFocus={false}
           maxFontSizeMultiplier={1.3}
-          style={[styles.input, styles.amount]}
+          style={[styles.input, styles.amount, shown.length > FITS_LARGE && styles.longAmount]}
         />
       </View>
       {offer.error ? (

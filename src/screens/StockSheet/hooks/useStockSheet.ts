@@ -32,7 +32,13 @@ export function useStockSheet({ kind, itemId }: CatalogueRoutes['StockSheet']) {
   const form = useZodForm(schema, { lines: itemId ? [{ itemId, qty: '', at: now() }] : [], note: '' });
   const { fields, prepend, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const placeOf = (item: Item) => form.getValues('lines').findIndex(line => line.itemId === item.id);
-  const touch = useCallback((place: number) => form.setValue(`lines.${place}.at`, now()), [form, now]);
+  const touch = useCallback(
+    (place: number) => {
+      form.setValue(`lines.${place}.at`, now());
+      form.clearErrors(`lines.${place}.qty`);
+    },
+    [form, now],
+  );
 
   function addLine(item: Item, qty: string) {
     if (!item.tracksStock) {
@@ -54,7 +60,7 @@ export function useStockSheet({ kind, itemId }: CatalogueRoutes['StockSheet']) {
     if (place < 0) {
       addLine(item, qty);
     } else {
-      form.setValue(`lines.${place}.qty`, qty, { shouldDirty: true, shouldValidate: true });
+      form.setValue(`lines.${place}.qty`, qty, { shouldDirty: true });
       touch(place);
     }
     toast.done(`${qty} × ${item.name}`);
