@@ -190,6 +190,18 @@ describe('charged or refunded twice', () => {
     expect(selectDues(a.state, customer.id)).toBe(1000);
   });
 
+  test("a correction that arrives before its duplicate refund gets that refund's mark", async () => {
+    const sale = await shared(a.sell());
+    const [first, second] = [await a.refund(sale.id), await b.refund(sale.id)];
+    const [paid] = domain.recordsOf(await b.db.read.children([second.id]), 'Payment');
+    shop.server.rejects = op => op.entityId === second.id && 'Not now.';
+    await shared(b.commit(ctx => domain.correctPayment(ctx, paid, [], { tender: 'card' })));
+    shop.server.rejects = () => false;
+    await shared(retryFailed(b.db));
+    const payments = shop.server.all('Payment').filter(({ refundId }) => refundId === second.id);
+    expect(payments.map(({ duplicateOf }) => duplicateOf)).toEqual([first.id, first.id, first.id]);
+  });
+
   test("money got back from a walk-in's duplicate refund squares the drawer", async () => {
     const sale = await shared(a.sell());
     const [, second] = await shared(Promise.all([a.refund(sale.id), b.refund(sale.id)]));

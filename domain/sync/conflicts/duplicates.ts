@@ -25,6 +25,8 @@ export function markRefund(view: ShopView, refund: Refund): void {
   const duplicateOf = sale && (sale.duplicateOf ?? refundedFirst(view, sale, refund)?.id);
   if (duplicateOf) {
     view.amend('Refund', refund.id, { duplicateOf });
+    // A refund that was held up can arrive after a correction of its own payment.
+    view.linked('Payment', refund.saleId).forEach(payment => markPayment(view, payment));
   }
 }
 

@@ -39,7 +39,7 @@ function customerAffectedBy(change: Change): string | null | undefined {
   if (entity === 'Customer') {
     return record.id;
   }
-  return entity === 'Sale' && record.duplicateOf ? record.customerId : customerOf(change);
+  return (entity === 'Sale' || entity === 'Refund') && record.duplicateOf ? record.customerId : customerOf(change);
 }
 
 /**
