@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { type Cursor, decodeCursor, encodeCursor } from './cursor';
 
-const PAGE_RECORDS = 1000;
+export const PAGE_RECORDS = 1000;
 const PAGE_BYTES = 2_000_000;
 
 interface Row {
