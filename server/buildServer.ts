@@ -8,7 +8,7 @@ import { closeDatabase, openPool } from './db/connect';
 import { FEATURES } from './features';
 import { answerError } from './http/errors';
 import type { Services } from './http/feature';
-import { logSerializers } from './http/logging';
+import { logSerializers, RequestLog } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import { createRateLimit } from './http/rateLimit';
 import { acceptSockets } from './http/sockets';
@@ -44,6 +44,7 @@ async function openServices(app: FastifyInstance, config: Config): Promise<Servi
 export async function buildServer(config: Config): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: config.LOG_LEVEL, serializers: logSerializers },
+    logController: new RequestLog(),
     trustProxy: config.TRUSTED_PROXY,
     bodyLimit: 100_000,
     requestTimeout: 120_000,

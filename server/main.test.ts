@@ -1,24 +1,16 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 import { cutConnections, runSql, siblingUrl } from '../dev/stack/database';
 import { passcodeIn } from '../dev/stack/mailCatcher';
 import { sampleAction } from '../test/support/everyEntity';
 import { runEntry } from '../test/support/runEntry';
-import { newOwner, request, withBackend } from '../test/support/testBackend';
+import { newOwner, request, untilPushWaits, withBackend } from '../test/support/testBackend';
 import { openSocket } from '../test/support/testSocket';
 import { readConfig } from './config';
 import { withShopLock } from './sync/recordStore';
 
 const backend = withBackend();
-
-async function until(isSo: () => unknown): Promise<void> {
-  const signal = AbortSignal.timeout(30_000);
-  while (!(await isSo())) {
-    await sleep(20, undefined, { signal });
-  }
-}
 
 test('it refuses to start without its settings, and names each', async () => {
   const { code, stderr } = await runEntry('server/main.ts', [], {});
@@ -72,8 +64,7 @@ test('shutdown finishes a push in flight, and waits for no open socket', async (
   const socket = await openSocket(`${server.url}/sync/live`, { token: owner.token });
   const { pushed, stopped } = await withShopLock(backend.db, owner.shop.id, async () => {
     const push = owner.push(sampleAction('Customer', owner));
-    const waiting = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-    await until(async () => (await runSql(backend.databaseUrl, waiting)).length);
+    await untilPushWaits(backend);
     const stop = server.stop('SIGTERM');
     await socket.closed;
     return { pushed: push, stopped: stop };

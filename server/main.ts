@@ -1,3 +1,5 @@
+// First, so that every schema is compiled: each record of each push is checked against one.
+import 'zod/compile';
 import { buildServer } from './buildServer';
 import { readConfig } from './config';
 import { exitWith } from './exitWith';

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { type Entity, SCHEMAS } from './entities';
 
@@ -8,11 +9,18 @@ export const withoutUnstorable = (text: string) => text.split(UNSTORABLE).join('
 
 const LONGEST_LIST = 500;
 
-/** Covers the fields that no schema names, which newer apps may add. */
-function jsonProblem(value: unknown, depth: number): string | null {
+const { textLength, nesting, recordBytes } = LIMITS;
+
+/** JSON spends at most six characters on one of text, and this many on a number or on punctuation. */
+const LONGEST_NUMBER = 32;
+
+/** Covers the fields that no schema names, which newer apps may add. It also adds up the longest that the JSON could be. */
+function jsonProblem(value: unknown, depth: number, size: { atMost: number }): string | null {
+  size.atMost += LONGEST_NUMBER;
   if (typeof value === 'string') {
-    if (value.length > LIMITS.textLength) {
-      return `Text is limited to ${LIMITS.textLength} characters`;
+    size.atMost += 6 * value.length;
+    if (value.length > textLength) {
+      return `Text is limited to ${textLength} characters`;
     }
     return UNSTORABLE.test(value) ? 'Text holds a character that cannot be stored' : null;
   }
@@ -22,14 +30,14 @@ function jsonProblem(value: unknown, depth: number): string | null {
   if (typeof value !== 'object' || value === null) {
     return null;
   }
-  if (depth > LIMITS.nesting) {
-    return `Nesting is limited to ${LIMITS.nesting} levels`;
+  if (depth > nesting) {
+    return `Nesting is limited to ${nesting} levels`;
   }
   if (Array.isArray(value) && value.length > LONGEST_LIST) {
     return `A list is limited to ${LONGEST_LIST} entries`;
   }
-  for (const [key, child] of Object.entries(value)) {
-    const problem = jsonProblem(key, depth) ?? jsonProblem(child, depth + 1);
+  for (const key in value) {
+    const problem = jsonProblem(key, depth, size) ?? jsonProblem(value[key as keyof object], depth + 1, size);
     if (problem) {
       return problem;
     }
@@ -37,13 +45,16 @@ function jsonProblem(value: unknown, depth: number): string | null {
   return null;
 }
 
-const sizeProblem = (payload: unknown) =>
-  JSON.stringify(payload ?? null).length > LIMITS.recordBytes
-    ? `A record is limited to ${LIMITS.recordBytes / 1000} KB`
-    : null;
+function limitProblem(payload: unknown): string | null {
+  const size = { atMost: 0 };
+  const problem = jsonProblem(payload, 1, size);
+  const isTooBig = !problem && size.atMost > recordBytes && JSON.stringify(payload).length > recordBytes;
+  return isTooBig ? `A record is limited to ${recordBytes / 1000} KB` : problem;
+}
 
 function schemaProblem(entity: Entity, payload: unknown): string | null {
-  const issue = SCHEMAS[entity].safeParse(payload).error?.issues[0];
+  const schema = SCHEMAS[entity];
+  const issue = !z.validate(schema, payload) && schema.safeParse(payload).error?.issues[0];
   return issue ? [issue.path.join('.'), issue.message].filter(Boolean).join(': ') : null;
 }
 
@@ -53,6 +64,6 @@ function schemaProblem(entity: Entity, payload: unknown): string | null {
  */
 export function recordProblem(entity: Entity, payload: unknown): string | null {
   // The limits come first, as a schema builds an issue for every bad entry of a huge list.
-  const problem = jsonProblem(payload, 1) ?? sizeProblem(payload) ?? schemaProblem(entity, payload);
+  const problem = limitProblem(payload) ?? schemaProblem(entity, payload);
   return problem && `Not a valid ${entity}. ${problem}`;
 }

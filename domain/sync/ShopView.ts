@@ -1,56 +1,63 @@
 import type { Entity, Records } from '../records';
 import { customerOf, linkOf } from './links';
-import { changeKey, type Held, recordKey } from './settle';
+import type { Held } from './settle';
 
-/** Records to find by id, by `Links.link` or by `Links.customerId`. */
+/** Records to find by id, by `Links.link` or by `Links.customerId`, and ops that may have been accepted before. */
 export interface Wanted {
   refs?: readonly { entity: Entity; id: string }[];
   links?: readonly string[];
   customerIds?: readonly string[];
+  opIds?: readonly string[];
 }
 
-/** One shop's stored state, locked for the length of a push. */
-export interface ShopRecords {
-  find(wanted: Wanted): Promise<Held[]>;
-  /** Those of the ids that an earlier push accepted. */
-  acceptedAmong(opIds: readonly string[]): Promise<string[]>;
+export interface Found {
+  held: Held[];
+  /** Those of the op ids that an earlier push accepted. */
+  accepted: string[];
+}
+
+/** Reads one shop's stored state. */
+export type ShopReader = (wanted: Required<Wanted>) => Promise<Found>;
+
+/** A record that was asked for. It is empty if the shop has no such record. */
+interface Slot {
+  held: Held | undefined;
 }
 
 const byLink = (link: string) => `link ${link}`;
 const byCustomer = (id: string) => `customer ${id}`;
 
-/** The records that a push has read, with what it has decided so far laid over them. */
+/** The records that a judge has read, with what it has decided so far laid over them. */
 export class ShopView {
-  private readonly stored: ShopRecords;
-  private readonly records = new Map<string, Held>();
-  /** The keys of the records that have had each link or customer during this push. */
-  private readonly related = new Map<string, Set<string>>();
+  readonly acceptedOps = new Set<string>();
+  private readonly read: ShopReader;
+  private readonly slots: { [E in Entity]?: Map<string, Slot> } = {};
+  /** The records that have had each link or customer at any time in this view. */
+  private readonly related = new Map<string, Set<Slot>>();
   private readonly asked = new Set<string>();
-  private readonly touched = new Set<string>();
+  private readonly touched = new Set<Slot>();
 
-  constructor(stored: ShopRecords) {
-    this.stored = stored;
+  constructor(read: ShopReader) {
+    this.read = read;
   }
 
-  /** Reads only what was not asked for before. */
-  async load({ refs = [], links = [], customerIds = [] }: Wanted): Promise<void> {
-    const isFirstAsk = (key: string) => !this.asked.has(key) && this.asked.add(key);
+  /** Reads only the records that were not asked for before. */
+  async load({ refs = [], links = [], customerIds = [], opIds = [] }: Wanted): Promise<void> {
     const missing = {
-      refs: refs.filter(ref => isFirstAsk(recordKey(ref.entity, ref.id))),
-      links: links.filter(link => isFirstAsk(byLink(link))),
-      customerIds: customerIds.filter(id => isFirstAsk(byCustomer(id))),
+      refs: refs.filter(({ entity, id }) => !this.slots[entity]?.has(id) && this.slot(entity, id)),
+      links: links.filter(link => this.isFirstAsk(byLink(link))),
+      customerIds: customerIds.filter(id => this.isFirstAsk(byCustomer(id))),
+      opIds,
     };
-    if (missing.refs.length + missing.links.length + missing.customerIds.length > 0) {
-      for (const held of await this.stored.find(missing)) {
-        if (!this.records.has(changeKey(held))) {
-          this.hold(held);
-        }
-      }
+    if (Object.values(missing).some(list => list.length > 0)) {
+      const found = await this.read(missing);
+      found.accepted.forEach(id => this.acceptedOps.add(id));
+      found.held.filter(({ entity, record }) => !this.held(entity, record.id)).forEach(held => this.hold(held));
     }
   }
 
   held(entity: Entity, id: string): Held | undefined {
-    return this.records.get(recordKey(entity, id));
+    return this.slots[entity]?.get(id)?.held;
   }
 
   get<E extends Entity>(entity: E, id: string | null | undefined): Records[E] | undefined {
@@ -83,26 +90,43 @@ export class ShopView {
 
   /** Has a record sent out again though it did not change. */
   touch(entity: Entity, id: string): void {
-    this.touched.add(recordKey(entity, id));
+    this.touched.add(this.slot(entity, id));
   }
 
-  writes(): Held[] {
-    return [...this.touched].flatMap(key => this.records.get(key) ?? []);
+  /** The records put or touched since this was last called. */
+  takeWrites(): Held[] {
+    const writes = [...this.touched].map(slot => slot.held).filter(held => held !== undefined);
+    this.touched.clear();
+    return writes;
+  }
+
+  private isFirstAsk(name: string): boolean {
+    return this.asked.size < this.asked.add(name).size;
+  }
+
+  private slot(entity: Entity, id: string): Slot {
+    const slots = (this.slots[entity] ??= new Map());
+    let slot = slots.get(id);
+    if (!slot) {
+      slot = { held: undefined };
+      slots.set(id, slot);
+    }
+    return slot;
   }
 
   private relatedBy(name: string): Held[] {
-    return [...(this.related.get(name) ?? [])].map(key => this.records.get(key)!);
+    return [...(this.related.get(name) ?? [])].map(slot => slot.held!);
   }
 
-  private hold(held: Held): string {
-    const key = changeKey(held);
+  private hold(held: Held): Slot {
+    const slot = this.slot(held.entity, held.record.id);
     const [link, customerId] = [linkOf(held), customerOf(held)];
     for (const name of [link && byLink(link), customerId && byCustomer(customerId)]) {
       if (name) {
-        this.related.set(name, (this.related.get(name) ?? new Set<string>()).add(key));
+        this.related.set(name, (this.related.get(name) ?? new Set<Slot>()).add(slot));
       }
     }
-    this.records.set(key, held);
-    return key;
+    slot.held = held;
+    return slot;
   }
 }

@@ -8,6 +8,5 @@ export * from './lostActions';
 export * from './protocol';
 export * from './readOps';
 export * from './settle';
-export type { ShopRecords, Wanted } from './ShopView';
+export type { Found, Wanted } from './ShopView';
 export { opsFor, overtaken, restamped, stampAfter } from './stamp';
-export { wantedBy } from './wantedBy';

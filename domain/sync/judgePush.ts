@@ -1,11 +1,11 @@
-import { type Change, type Entity, isFinishedSale, type Role } from '../records';
+import { type Change, isFinishedSale, recordsOf, type Role } from '../records';
 import { writeRefusal } from '../roles';
 import { actionProblem } from './actionProblem';
 import { settleConflicts, type Written } from './conflicts';
 import type { OpResult } from './protocol';
 import type { ReadOp } from './readOps';
-import { changeKey, type Held, settle, supersedes } from './settle';
-import { type ShopRecords, ShopView } from './ShopView';
+import { type Held, settle, supersedes } from './settle';
+import { type ShopReader, ShopView } from './ShopView';
 import { movesStockAfter } from './stamp';
 import { wantedBy } from './wantedBy';
 
@@ -15,8 +15,14 @@ export interface Pusher {
   role: Role;
 }
 
+export interface Push {
+  pusher: Pusher;
+  groups: readonly ReadOp[][];
+}
+
 export interface Judgement {
-  results: OpResult[];
+  /** For each push. */
+  results: OpResult[][];
   /** Each gets a new sequence number, changed or not, so that the pusher pulls what stands. */
   writes: Held[];
   newlyAccepted: string[];
@@ -42,51 +48,44 @@ function actionRefusal(view: ShopView, pusher: Pusher, ops: readonly ReadOp[]): 
     }
     changes.push(change!);
   }
-  const money = changes.filter(({ entity }) => entity === 'Payment').map(changeKey);
+  const money = recordsOf(changes, 'Payment').map(payment => payment.id);
   if (new Set(money).size < money.length) {
     return 'One action cannot hold the same payment twice.';
   }
-  const isNew = (entity: Entity, id: string) => {
+  return actionProblem(changes, (entity, id) => {
     const held = view.held(entity, id);
     return !held || (held.entity === 'Sale' && !isFinishedSale(held.record));
-  };
-  return actionProblem(changes, isNew);
+  });
 }
 
-/** Decides a push. The server and its in-memory stand-in differ only in how they store the outcome. */
-export async function judgePush(
-  groups: readonly ReadOp[][],
-  pusher: Pusher,
-  stored: ShopRecords,
+async function judgePush(
+  view: ShopView,
+  { pusher, groups }: Push,
   now: number,
-): Promise<Judgement> {
-  const view = new ShopView(stored);
-  const [replayed] = await Promise.all([
-    stored.acceptedAmong(groups.flat().flatMap(op => (op.target ? op.id : []))),
-    view.load(wantedBy(groups, pusher.shopId)),
-  ]);
-  const accepted = new Set(replayed);
+  newlyAccepted: string[],
+): Promise<OpResult[]> {
   const results: OpResult[] = [];
-  const newlyAccepted: string[] = [];
   // Movements dated ahead come back a millisecond apart, which keeps their order.
   let stockTime = now;
 
-  function take(opId: string, change: Change): Written[] {
-    const record = {
-      ...change.record,
-      ...('shopId' in change.record && { shopId: pusher.shopId }),
-      ...(movesStockAfter(change, now) && { createdAt: new Date(stockTime++).toISOString() }),
-    };
+  function take(opId: string, change: Change): Written | undefined {
+    let { record } = change;
+    if ('shopId' in record) {
+      record = { ...record, shopId: pusher.shopId };
+    }
+    if (movesStockAfter(change, now)) {
+      record = { ...record, createdAt: new Date(stockTime++).toISOString() };
+    }
     const before = view.held(change.entity, record.id);
     const after = settle(before, { entity: change.entity, record, opId } as Held, now);
-    accepted.add(opId);
+    view.acceptedOps.add(opId);
     newlyAccepted.push(opId);
     view.put(after);
-    return after === before ? [] : [{ entity: after.entity, record: after.record, before: before?.record } as Written];
+    return after === before ? undefined : ({ entity: after.entity, record: after.record, before: before?.record } as Written);
   }
 
   for (const group of groups) {
-    const fresh = [...new Map(group.flatMap(op => (accepted.has(op.id) ? [] : [[op.id, op]]))).values()];
+    const fresh = [...new Map(group.filter(op => !view.acceptedOps.has(op.id)).map(op => [op.id, op])).values()];
     const message = actionRefusal(view, pusher, fresh);
     for (const { id, target } of group) {
       results.push(message ? { id, status: 'rejected', message } : { id, status: 'accepted' });
@@ -95,12 +94,26 @@ export async function judgePush(
       }
     }
     if (!message) {
-      await settleConflicts(
-        view,
-        pusher.shopId,
-        fresh.flatMap(op => take(op.id, op.change!)),
-      );
+      const written = fresh.map(op => take(op.id, op.change!)).filter(change => change !== undefined);
+      await settleConflicts(view, pusher.shopId, written);
     }
   }
-  return { results, writes: view.writes(), newlyAccepted };
+  return results;
+}
+
+/**
+ * Decides one shop's pushes, in order. Each call builds on the judgements before it, stored yet or not.
+ * The server and its in-memory stand-in differ only in how they read and store.
+ */
+export function createJudge(shopId: string, read: ShopReader) {
+  const view = new ShopView(read);
+  return async (pushes: readonly Push[], now: number): Promise<Judgement> => {
+    await view.load(wantedBy(pushes.flatMap(push => push.groups), shopId));
+    const results: OpResult[][] = [];
+    const newlyAccepted: string[] = [];
+    for (const push of pushes) {
+      results.push(await judgePush(view, push, now, newlyAccepted));
+    }
+    return { results, writes: view.takeWrites(), newlyAccepted };
+  };
 }

@@ -1,25 +1,25 @@
 import { type Change, type Entity, isFinishedSale, type Sale } from '../records';
 import { customerOf } from './links';
 import type { ReadOp } from './readOps';
-import { recordKey } from './settle';
 import type { Wanted } from './ShopView';
 
 type Maybe = string | null | undefined;
 
 export const originEntity = ({ source }: Pick<Sale, 'source'>) => (source === 'work_order' ? 'WorkOrder' : 'Sale');
 
-/** All that judging these ops reads, unless they meet a conflict. It follows from the ops alone. */
+/** All that judging these ops reads, unless they meet a conflict. It follows from the ops alone, and may repeat itself. */
 export function wantedBy(groups: readonly ReadOp[][], shopId: string): Required<Wanted> {
-  const refs = new Map<string, { entity: Entity; id: string }>();
-  const links = new Set<string>();
-  const customerIds = new Set<string>();
-  const ref = (entity: Entity, id: Maybe) => id && refs.set(recordKey(entity, id), { entity, id });
-  const link = (to: Maybe) => to && links.add(to);
+  const refs: { entity: Entity; id: string }[] = [];
+  const links: string[] = [];
+  const customerIds: string[] = [];
+  const opIds: string[] = [];
+  const ref = (entity: Entity, id: Maybe) => id && refs.push({ entity, id });
+  const link = (to: Maybe) => to && links.push(to);
 
   function around({ entity, record }: Change): unknown {
     switch (entity) {
       case 'Customer':
-        return record.deleted && customerIds.add(record.id);
+        return record.deleted && customerIds.push(record.id);
       case 'Vehicle':
         return link(record.plateNorm);
       case 'WorkOrder':
@@ -39,14 +39,16 @@ export function wantedBy(groups: readonly ReadOp[][], shopId: string): Required<
   }
 
   ref('Shop', shopId);
-  for (const { target, change } of groups.flat()) {
+  for (const group of groups) { for (const { id, target, change } of group) {
     if (target) {
-      ref(target.entity, target.id);
+      refs.push(target);
+      opIds.push(id);
     }
     if (change) {
       ref('Customer', customerOf(change));
       around(change);
     }
   }
-  return { refs: [...refs.values()], links: [...links], customerIds: [...customerIds] };
+}
+  return { refs, links, customerIds, opIds };
 }

@@ -1,14 +1,16 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { type Ability, abilityRefusal, type Pusher, type SignInReply } from '@baytill/domain';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { publish } from '../bus/publish';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { HttpError } from '../http/errors';
 import { readShop } from '../sync/recordStore';
 import { type DeviceClaim, registerDevice } from './registerDevice';
 
-const IDLE_DAYS = 90;
+const IS_LIVE = "removed_at is null and last_used_at > now() - interval '90 days'";
 
 export interface Session extends Pusher {
   deviceId: string;
@@ -52,16 +54,39 @@ export const liveSessions = (db: Db) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .where('removed_at', 'is', null)
-    .where('last_used_at', '>', sql<Date>`now() - make_interval(days => ${IDLE_DAYS})`);
+    .where(sql.raw<boolean>(IS_LIVE));
+
+type SessionRow = Session & { tokenHash: string; renew: boolean };
+
+const readSessions = prepared<SessionRow>(
+  'read sessions',
+  `select found.* from unnest((select $1::text[])) hash, lateral (
+    select token_hash as "tokenHash", user_id as "userId", shop_id as "shopId", role, name as "userName",
+      device_id as "deviceId", last_used_at < now() - interval '1 day' as renew
+    from sessions join users on users.id = user_id where token_hash = hash and ${IS_LIVE} offset 0
+  ) found`,
+);
+
+const gathering = new WeakMap<Db, { hashes: string[]; rows: Promise<SessionRow[]> }>();
+
+/** Requests that arrive together share a query. It starts after the last of them, so none sees a session that had ended. */
+function nextRead(db: Db) {
+  if (!gathering.has(db)) {
+    const hashes: string[] = [];
+    const rows = setImmediate().then(() => {
+      gathering.delete(db);
+      return readSessions(db, [hashes]);
+    });
+    gathering.set(db, { hashes, rows });
+  }
+  return gathering.get(db)!;
+}
 
 export async function findSession(db: Db, token: string): Promise<Session | undefined> {
   const tokenHash = hashToken(token);
-  const session = await liveSessions(db)
-    .select(['user_id as userId', 'shop_id as shopId', 'role', 'name as userName', 'device_id as deviceId'])
-    .select(sql<boolean>`last_used_at < now() - interval '1 day'`.as('renew'))
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  const { hashes, rows } = nextRead(db);
+  hashes.push(tokenHash);
+  const session = (await rows).find(row => row.tokenHash === tokenHash);
   if (session?.renew) {
     await db
       .updateTable('sessions')

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyRequest } from 'fastify';
+import { type FastifyError, type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 
 /** From Node, pg and nodemailer. Their messages and other fields quote rows and addresses. */
 const SAFE_FIELDS = ['code', 'syscall', 'table', 'constraint', 'routine', 'command', 'responseCode'];
@@ -17,3 +17,17 @@ export const logSerializers = {
         ?.join('\n') ?? '',
   }),
 };
+
+/** One line a request, written once it is answered. Fastify's own first line would hold up every reply. */
+export class RequestLog extends LogController {
+  override incomingRequest(request: FastifyRequest, reply: FastifyReply): void {
+    // A socket's request is never answered.
+    if (request.headers.upgrade) {
+      super.incomingRequest(request, reply);
+    }
+  }
+
+  override requestCompleted(error: Error | null | undefined, req: FastifyRequest, res: FastifyReply): void {
+    res.log[error ? 'error' : 'info']({ req, res, err: error ?? undefined, responseTime: res.elapsedTime }, 'request completed');
+  }
+}

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { type Change, LIMITS, opsFor, recordsOf } from '@baytill/domain';
+import { runSql } from '../../dev/stack/database';
 import { ENTITIES, sampleAction } from '../../test/support/everyEntity';
-import { type ApiClient, apiClient, newOwner, withBackend } from '../../test/support/testBackend';
+import { type ApiClient, apiClient, newOwner, newTestShop, quickClient, untilPushWaits, withBackend } from '../../test/support/testBackend';
+import { withShopLock, writeRecords } from './recordStore';
 
 const backend = withBackend();
 let owner: ApiClient;
@@ -79,4 +81,65 @@ test('a push may reach each limit, and past it is refused with the limit named',
   expect(await refusal({ notes: 'x'.repeat(LIMITS.textLength + 1) })).toContain('2000');
   expect(await refusal({ deep: [[[[[[[[1]]]]]]]] })).toContain('8 levels');
   expect(await refusal({ wide: Array(200).fill('x'.repeat(LIMITS.textLength)) })).toContain('400 KB');
+});
+
+describe('pushes that overlap', () => {
+  /** Sends the first while another writer holds the shop, and the rest once that one waits for it. */
+  async function behindWriter(shopId: string, written: Change[], [first, ...rest]: (() => Promise<unknown>)[]) {
+    const replies = await withShopLock(backend.db, shopId, async trx => {
+      await writeRecords(trx, shopId, written);
+      const sent = [first!()];
+      await untilPushWaits(backend);
+      sent.push(...rest.map(send => send()));
+      await owner.call('/health');
+      return sent;
+    });
+    return Promise.all(replies);
+  }
+
+  test('are each judged by their own role, and answered in their own order', async () => {
+    const { shop, staff } = await newTestShop(backend);
+    const clients = await Promise.all([staff.owner, staff.cashier].map(user => quickClient(backend, user)));
+    const pushes = Array.from({ length: 12 }, (_, index) => {
+      const client = clients[index % 2]!;
+      return { client, customer: opsOf(sampleAction('Customer', client)), tax: opsOf(sampleAction('Tax', client)) };
+    });
+    const sends = pushes.map(push => () => push.client.pushOps([...push.customer, ...push.tax]));
+    expect(await behindWriter(shop.id, [], sends)).toMatchObject(
+      pushes.map(({ client, customer, tax }) => [
+        ...all(customer, 'accepted'),
+        ...all(tax, client.user.role === 'owner' ? 'accepted' : 'rejected'),
+      ]),
+    );
+    const { changes } = await clients[0]!.pullAll();
+    expect([recordsOf(changes, 'Customer').length, recordsOf(changes, 'Tax').length]).toEqual([12, 6]);
+  });
+
+  test.each([0, 1])('see each other, and the %d vehicles that another writer stored meanwhile', async stored => {
+    const client = await quickClient(backend, (await newTestShop(backend)).staff.owner);
+    const [vehicle] = sampleAction('Vehicle', client);
+    const samePlate = () => edited(vehicle!, { id: randomUUID() });
+    const written = Array.from({ length: stored }, samePlate);
+    // Each is full, so that it is judged while the one before it is being stored.
+    const pushes = Array.from({ length: 4 }, () => [
+      ...opsOf([samePlate()]),
+      ...Array.from({ length: LIMITS.opsPerPush - 1 }, () => opsOf(sampleAction('Customer', client))).flat(),
+    ]);
+    const sends = pushes.map(ops => () => client.pushOps(ops));
+    expect(await behindWriter(client.shop.id, written, sends)).toEqual(pushes.map(ops => all(ops, 'accepted')));
+
+    const firstId = written[0]?.record.id ?? pushes[0]![0]!.entityId;
+    const marks = recordsOf((await client.pullAll()).changes, 'Vehicle').map(({ mergedInto }) => mergedInto);
+    expect(marks).toEqual([undefined, ...Array(pushes.length + stored - 1).fill(firstId)]);
+  });
+
+  test('go on after one that the database fails, which leaves no trace', async () => {
+    const failing = opsOf(sampleAction('Tax', owner));
+    await runSql(backend.databaseUrl, "alter table records add constraint failing check (entity <> 'Tax') not valid");
+    expect(await owner.call('/sync/push', { ops: failing })).toMatchObject({ status: 500 });
+    await runSql(backend.databaseUrl, 'alter table records drop constraint failing');
+    const { cursor } = await other.pullAll();
+    expect(await owner.pushOps(failing)).toEqual(all(failing, 'accepted'));
+    expect(recordsOf((await other.pullAll(cursor)).changes, 'Tax')).toHaveLength(1);
+  });
 });

@@ -1,24 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import { type Change, type Held, linksOf, type Shop, type Wanted } from '@baytill/domain';
-import { sql } from 'kysely';
+import { type Change, type Found, type Held, linksOf, type Shop, type Wanted } from '@baytill/domain';
 import { publish } from '../bus/publish';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 export const changesTopic = (shopId: string) => `changes:${shopId}`;
 
-export async function findRecords(
-  db: Db,
-  shopId: string,
-  { refs = [], links = [], customerIds = [] }: Wanted,
-): Promise<Held[]> {
-  const select = sql`select entity, body as record, op_id as "opId" from records where shop_id = ${shopId}`;
-  const { rows } = await sql<Held>`
-    ${select} and (id, entity) in (select * from unnest(${refs.map(ref => ref.id)}::uuid[], ${refs.map(ref => ref.entity)}::text[]))
-    union all ${select} and link = any(${links}::text[])
-    union all ${select} and customer_id = any(${customerIds}::uuid[])
-  `.execute(db);
-  return rows;
+/** An array of ids or other plain words. pg would escape each one. */
+const words = (list: readonly (string | boolean)[]) => `{${list.join()}}`;
+
+const HELD = 'select entity, body as record, op_id as "opId" from records where shop_id = $1';
+
+// `offset 0` keeps each look-up on its own index. Joined, one planned while shops were small would read a whole shop.
+const read = prepared<Found & { seq: number }>(
+  'read records',
+  `select
+    (select seq from shops where id = $1),
+    (select coalesce(json_agg(held), '[]') from (
+      select held.* from unnest((select $2::uuid[]), (select $3::text[])) as ref(id, entity),
+        lateral (${HELD} and id = ref.id and entity = ref.entity offset 0) held
+      union all select held.* from unnest((select $4::text[])) key, lateral (${HELD} and link = key offset 0) held
+      union all select held.* from unnest((select $5::uuid[])) key, lateral (${HELD} and customer_id = key offset 0) held
+    ) held) as held,
+    to_json(array(
+      select id from unnest((select $6::uuid[])) key,
+        lateral (select id from accepted_ops where shop_id = $1 and id = key offset 0) op
+    )) as accepted`,
+);
+
+/** What is wanted and the shop's sequence number, as of one moment. */
+export async function readStored(db: Db, shopId: string, wanted: Wanted): Promise<Found & { seq: number }> {
+  const { refs = [], links = [], customerIds = [], opIds = [] } = wanted;
+  const [found] = await read(db, [shopId, words(refs.map(ref => ref.id)), words(refs.map(ref => ref.entity)), links, customerIds, words(opIds)]);
+  return found!;
 }
+
+export const findRecords = async (db: Db, shopId: string, wanted: Wanted): Promise<Held[]> =>
+  (await readStored(db, shopId, wanted)).held;
 
 export async function readShop(db: Db, shopId: string): Promise<Shop> {
   const [held] = await findRecords(db, shopId, { refs: [{ entity: 'Shop', id: shopId }] });
@@ -28,47 +46,68 @@ export async function readShop(db: Db, shopId: string): Promise<Shop> {
 /**
  * Runs `work` in a transaction that holds the shop's sequence row. Writers of
  * one shop therefore commit in sequence order, and a reader's cursor skips nothing.
- * Once it commits, the shop's devices are told to pull, all but the one that wrote.
+ * Once it commits, the shop's devices are told to pull.
  */
 export async function withShopLock<T>(
   db: Db,
   shopId: string,
   work: (trx: Db) => Promise<T>,
-  writerDeviceId?: string,
 ): Promise<T> {
   const result = await db.transaction().execute(async trx => {
     await trx.selectFrom('shops').select('seq').where('id', '=', shopId).forNoKeyUpdate().executeTakeFirstOrThrow();
     return work(trx);
   });
-  publish(db, changesTopic(shopId), writerDeviceId);
+  publish(db, changesTopic(shopId));
   return result;
 }
 
-/** Stores records under the shop's next sequence numbers. Call it inside `withShopLock`. */
-export async function writeRecords(
-  trx: Db,
-  shopId: string,
-  writes: readonly (Change & { opId?: string })[],
-): Promise<void> {
-  if (writes.length === 0) {
-    return;
-  }
-  const rows = writes.map((write, index) => ({
-    back: writes.length - 1 - index,
-    id: write.record.id,
-    entity: write.entity,
-    opId: write.opId ?? randomUUID(),
-    body: write.record,
-    ...linksOf(write),
-  }));
-  await sql`
-    with shop as (update shops set seq = seq + ${writes.length} where id = ${shopId} returning id, seq)
-    insert into records (shop_id, id, entity, seq, op_id, body, working, link, customer_id)
-    select shop.id, r.id, r.entity, shop.seq - r.back, r."opId", r.body, r.working, r.link, r."customerId"
-    from shop, json_to_recordset(${JSON.stringify(rows)}::json)
-      as r(back int, id uuid, entity text, "opId" uuid, body json, working boolean, link text, "customerId" uuid)
+const write = prepared<{ seq: number }>(
+  'write records',
+  `with shop as (
+    update shops set seq = seq + $3 where id = $1 and seq = coalesce($2, seq) returning seq
+  ), ops as (
+    insert into accepted_ops (shop_id, id) select $1, unnest((select $4::uuid[])) from shop
+  ), written as (
+    insert into records (shop_id, seq, id, entity, op_id, working, link, customer_id, body)
+    select $1, shop.seq - $3 + place, id, entity, op_id, working, link, customer_id, body::json
+    from shop, unnest(
+      (select $5::uuid[]), (select $6::text[]), (select $7::uuid[]), (select $8::boolean[]),
+      (select $9::text[]), (select $10::uuid[]), (select string_to_array($11, E'\\n'))
+    ) with ordinality as r(id, entity, op_id, working, link, customer_id, body, place)
     on conflict (shop_id, id, entity) do update set
       seq = excluded.seq, op_id = excluded.op_id, body = excluded.body,
       working = excluded.working, link = excluded.link, customer_id = excluded.customer_id
-  `.execute(trx);
+  ) select seq from shop`,
+);
+
+type Write = Change & { opId?: string };
+
+/** Gives the shop's new sequence number. It stores and gives nothing if the shop is no longer at `ifSeq`. */
+export async function commitRecords(
+  db: Db,
+  shopId: string,
+  { writes, newlyAccepted }: { writes: readonly Write[]; newlyAccepted: readonly string[] },
+  ifSeq?: number,
+): Promise<number | undefined> {
+  const links = writes.map(linksOf);
+  const [shop] = await write(db, [
+    shopId,
+    ifSeq,
+    writes.length,
+    words(newlyAccepted),
+    words(writes.map(({ record }) => record.id)),
+    words(writes.map(({ entity }) => entity)),
+    words(writes.map(({ opId }) => opId ?? randomUUID())),
+    words(links.map(({ working }) => working)),
+    links.map(({ link }) => link),
+    links.map(({ customerId }) => customerId),
+    // A line each, so that the bodies are neither escaped here nor parsed twice there.
+    writes.map(({ record }) => JSON.stringify(record)).join('\n'),
+  ]);
+  return shop?.seq;
+}
+
+/** Stores records under the shop's next sequence numbers. Call it inside `withShopLock`. */
+export async function writeRecords(trx: Db, shopId: string, writes: readonly Write[]): Promise<void> {
+  await commitRecords(trx, shopId, { writes, newlyAccepted: [] });
 }

@@ -7,19 +7,21 @@ import type { Feature } from '../http/feature';
 import { addressOf } from '../http/rateLimit';
 import { whenClosed } from '../http/sockets';
 import { pullPage } from './pull';
-import { applyPush } from './push';
+import { createPushQueues } from './push';
 import { changesTopic } from './recordStore';
 import { liveSchema, pullSchema, pushSchema } from './schemas';
 
 // An op with no id to answer under is rejected like any other bad one.
-const answerable = z.array(z.looseObject({ id: z.string().max(100) }).catch(() => ({ id: '' })));
+const withId = z.object({ id: z.string().max(100) });
+const answerable = (op: unknown) => (z.validate(withId, op) ? op : { id: '' });
 
 export const syncRoutes: Feature = async (app, services) => {
   const { db, bus } = services;
   const onRequest = signedIn(db);
+  const push = createPushQueues(services);
 
   app.post('/sync/push', { onRequest, bodyLimit: LIMITS.pushBytes, schema: pushSchema }, async ({ session, body }) => ({
-    results: await applyPush(db, session, answerable.parse(body.ops)),
+    results: await push(session, body.ops.map(answerable)),
   }));
 
   app.get('/sync/pull', { onRequest, schema: pullSchema }, async (request, reply) => {

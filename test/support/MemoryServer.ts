@@ -3,9 +3,9 @@ import {
   type Author,
   type Change,
   changeKey,
+  createJudge,
   type Entity,
   type Held,
-  judgePush,
   type Links,
   linksOf,
   type PullReply,
@@ -109,18 +109,15 @@ export class MemoryServer implements SyncTransport {
       const groups = readOps(overTheWire(ops) as never).map(group =>
         group.map(op => (reasons.get(op.id) ? { ...op, change: undefined, problem: String(reasons.get(op.id)) } : op)),
       );
-      const { results, writes, newlyAccepted } = await judgePush(
-        groups,
-        { shopId: this.shop.id, userId: id, role },
-        {
-          find: async wanted => this.find(wanted),
-          acceptedAmong: async ids => ids.filter(op => this.accepted.has(op)),
-        },
-        this.now(),
-      );
+      const judge = createJudge(this.shop.id, async wanted => ({
+        held: this.find(wanted),
+        accepted: wanted.opIds.filter(op => this.accepted.has(op)),
+      }));
+      const pusher = { shopId: this.shop.id, userId: id, role };
+      const { results, writes, newlyAccepted } = await judge([{ pusher, groups }], this.now());
       this.store(writes);
       newlyAccepted.forEach(op => this.accepted.add(op));
-      return { results };
+      return { results: results[0]! };
     });
   }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type Change, opsFor, type PullReply, type Shop, type SignInReply } from '@baytill/domain';
 import { provisionShop, storeRecords } from '../../dev/seed/provision';
 import { ShopScript } from '../../dev/seed/ShopScript';
-import { devDatabaseUrl, dropDatabase, siblingUrl } from '../../dev/stack/database';
+import { devDatabaseUrl, dropDatabase, runSql, siblingUrl } from '../../dev/stack/database';
 import { type Backend, startBackend } from '../../dev/stack/startBackend';
 import { startSession } from '../../server/auth/sessions';
 
@@ -22,6 +23,15 @@ export function withBackend(settings?: Record<string, string>): Backend {
   return backend;
 }
 
+/** Resolves once the server is waiting for a shop's lock that the test holds. */
+export async function untilPushWaits({ databaseUrl }: Backend): Promise<void> {
+  const waiting = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  const signal = AbortSignal.timeout(30_000);
+  while ((await runSql(databaseUrl, waiting)).length === 0) {
+    await sleep(20, undefined, { signal });
+  }
+}
+
 /** An empty shop with its three logins. `seed` stores what a script makes. */
 export async function newTestShop({ db }: Backend, details?: Partial<Shop>) {
   const { shop, staff } = await provisionShop(db, `${randomUUID().slice(0, 8)}.test`, details);
@@ -36,19 +46,20 @@ export async function newTestShop({ db }: Backend, details?: Partial<Shop>) {
 
 export type TestShop = Awaited<ReturnType<typeof newTestShop>>;
 
-/** A GET, or a POST if there is a body. */
+/** A GET, or a POST if there is a body: a form, or anything else as JSON. */
 export async function request(
   url: string,
   { token = '', body = undefined as unknown, method = body === undefined ? 'GET' : 'POST', headers = {} } = {},
 ) {
+  const isForm = body instanceof FormData;
   const response = await fetch(url, {
     method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
-      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
       ...headers,
     },
-    body: JSON.stringify(body),
+    body: isForm ? body : JSON.stringify(body),
   });
   return { status: response.status, headers: response.headers, body: await response.json() };
 }
