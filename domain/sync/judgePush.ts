@@ -81,7 +81,9 @@ async function judgePush(
     view.acceptedOps.add(opId);
     newlyAccepted.push(opId);
     view.put(after);
-    return after === before ? undefined : ({ entity: after.entity, record: after.record, before: before?.record } as Written);
+    return after === before
+      ? undefined
+      : ({ entity: after.entity, record: after.record, before: before?.record } as Written);
   }
 
   for (const group of groups) {
@@ -108,7 +110,12 @@ async function judgePush(
 export function createJudge(shopId: string, read: ShopReader) {
   const view = new ShopView(read);
   return async (pushes: readonly Push[], now: number): Promise<Judgement> => {
-    await view.load(wantedBy(pushes.flatMap(push => push.groups), shopId));
+    await view.load(
+      wantedBy(
+        pushes.flatMap(push => push.groups),
+        shopId,
+      ),
+    );
     const results: OpResult[][] = [];
     const newlyAccepted: string[] = [];
     for (const push of pushes) {

@@ -39,16 +39,17 @@ export function wantedBy(groups: readonly ReadOp[][], shopId: string): Required<
   }
 
   ref('Shop', shopId);
-  for (const group of groups) { for (const { id, target, change } of group) {
-    if (target) {
-      refs.push(target);
-      opIds.push(id);
-    }
-    if (change) {
-      ref('Customer', customerOf(change));
-      around(change);
+  for (const group of groups) {
+    for (const { id, target, change } of group) {
+      if (target) {
+        refs.push(target);
+        opIds.push(id);
+      }
+      if (change) {
+        ref('Customer', customerOf(change));
+        around(change);
+      }
     }
   }
-}
   return { refs, links, customerIds, opIds };
 }

@@ -51,10 +51,7 @@ export async function startSession(db: Db, userId: string, claim: DeviceClaim): 
 
 /** Sessions that still work, each with its user. */
 export const liveSessions = (db: Db) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .where(sql.raw<boolean>(IS_LIVE));
+  db.selectFrom('sessions').innerJoin('users', 'users.id', 'sessions.user_id').where(sql.raw<boolean>(IS_LIVE));
 
 type SessionRow = Session & { tokenHash: string; renew: boolean };
 

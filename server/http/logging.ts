@@ -28,6 +28,9 @@ export class RequestLog extends LogController {
   }
 
   override requestCompleted(error: Error | null | undefined, req: FastifyRequest, res: FastifyReply): void {
-    res.log[error ? 'error' : 'info']({ req, res, err: error ?? undefined, responseTime: res.elapsedTime }, 'request completed');
+    res.log[error ? 'error' : 'info'](
+      { req, res, err: error ?? undefined, responseTime: res.elapsedTime },
+      'request completed',
+    );
   }
 }

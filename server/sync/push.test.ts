@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { type Change, LIMITS, opsFor, recordsOf } from '@baytill/domain';
 import { runSql } from '../../dev/stack/database';
 import { ENTITIES, sampleAction } from '../../test/support/everyEntity';
-import { type ApiClient, apiClient, newOwner, newTestShop, quickClient, untilPushWaits, withBackend } from '../../test/support/testBackend';
+import {
+  type ApiClient,
+  apiClient,
+  newOwner,
+  newTestShop,
+  quickClient,
+  untilPushWaits,
+  withBackend,
+} from '../../test/support/testBackend';
 import { withShopLock, writeRecords } from './recordStore';
 
 const backend = withBackend();

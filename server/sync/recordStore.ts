@@ -31,7 +31,14 @@ const read = prepared<Found & { seq: number }>(
 /** What is wanted and the shop's sequence number, as of one moment. */
 export async function readStored(db: Db, shopId: string, wanted: Wanted): Promise<Found & { seq: number }> {
   const { refs = [], links = [], customerIds = [], opIds = [] } = wanted;
-  const [found] = await read(db, [shopId, words(refs.map(ref => ref.id)), words(refs.map(ref => ref.entity)), links, customerIds, words(opIds)]);
+  const [found] = await read(db, [
+    shopId,
+    words(refs.map(ref => ref.id)),
+    words(refs.map(ref => ref.entity)),
+    links,
+    customerIds,
+    words(opIds),
+  ]);
   return found!;
 }
 
@@ -48,11 +55,7 @@ export async function readShop(db: Db, shopId: string): Promise<Shop> {
  * one shop therefore commit in sequence order, and a reader's cursor skips nothing.
  * Once it commits, the shop's devices are told to pull.
  */
-export async function withShopLock<T>(
-  db: Db,
-  shopId: string,
-  work: (trx: Db) => Promise<T>,
-): Promise<T> {
+export async function withShopLock<T>(db: Db, shopId: string, work: (trx: Db) => Promise<T>): Promise<T> {
   const result = await db.transaction().execute(async trx => {
     await trx.selectFrom('shops').select('seq').where('id', '=', shopId).forNoKeyUpdate().executeTakeFirstOrThrow();
     return work(trx);

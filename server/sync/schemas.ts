@@ -22,11 +22,13 @@ export const pushSchema = {
     ops: z.array(unchecked(op)).max(LIMITS.opsPerPush, `A push is limited to ${LIMITS.opsPerPush} ops.`),
   }),
   response: {
-    200: unchecked(z.object({
-      results: z.array(
-        z.object({ id: z.string(), status: z.enum(['accepted', 'rejected']), message: z.string().optional() }),
-      ),
-    })),
+    200: unchecked(
+      z.object({
+        results: z.array(
+          z.object({ id: z.string(), status: z.enum(['accepted', 'rejected']), message: z.string().optional() }),
+        ),
+      }),
+    ),
   },
 };
 
