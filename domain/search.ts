@@ -1,16 +1,52 @@
 const UNDECOMPOSED: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', ς: 'σ' };
 
+// A list is folded as one string, which is several times quicker than text by text. No record can hold a NUL.
+const [BETWEEN_ENTRIES, BEFORE_TEXT] = ['\0', '\n'];
+
+const foldJoined = (text: string) =>
+  text
+    .toLowerCase()
+    .replace(/[^\0\na-z0-9\x80-\uffff]+/g, '')
+    .replace(/[\x80-\uffff]+/g, beyondAscii =>
+      beyondAscii
+        .normalize('NFKD')
+        .replace(/[ßæœøđłıς]/g, letter => UNDECOMPOSED[letter]!)
+        .replace(/[^\p{L}\p{N}]/gu, ''),
+    );
+
 /** Text as searches compare it: no case, accents, spaces or punctuation. */
-export function foldText(text: string): string {
-  const lower = text.toLowerCase();
-  // Most names are ASCII, and a shop's whole list is folded at once.
-  if (!/[^ -~]/.test(lower)) {
-    return lower.replace(/[^a-z0-9]/g, '');
+export const foldText = (text: string) => foldJoined(text.replace(/[\0\n]/g, ''));
+
+const foldEach = (texts: readonly string[]) =>
+  texts.length > 0 ? foldJoined(texts.join(BETWEEN_ENTRIES)).split(BETWEEN_ENTRIES) : [];
+
+/** How many entries two lists share at their start, and how many more at their end. */
+function sharedEnds<T>(a: readonly T[], b: readonly T[]): [head: number, tail: number] {
+  const most = Math.min(a.length, b.length);
+  let [head, tail] = [0, 0];
+  while (head < most && a[head] === b[head]) {
+    head++;
   }
-  return lower
-    .normalize('NFKD')
-    .replace(/[ßæœøđłıς]/g, letter => UNDECOMPOSED[letter]!)
-    .replace(/[^\p{L}\p{N}]/gu, '');
+  while (head + tail < most && a[a.length - 1 - tail] === b[b.length - 1 - tail]) {
+    tail++;
+  }
+  return [head, tail];
+}
+
+/** Makes a way to fold one text for each entry of a list. After an edit it folds only the part that differs. */
+function createFolding<T>(textOf: (entry: T) => string) {
+  const known = new WeakMap<readonly T[], string[]>();
+  let last: readonly T[] = [];
+  return (entries: readonly T[]): string[] => {
+    if (!known.has(entries)) {
+      const before = known.get(last) ?? [];
+      const [head, tail] = sharedEnds(last, entries);
+      const differing = foldEach(entries.slice(head, entries.length - tail).map(textOf));
+      known.set(entries, before.slice(0, head).concat(differing, before.slice(before.length - tail)));
+      last = entries;
+    }
+    return known.get(entries)!;
+  };
 }
 
 type Texts = readonly (string | null | undefined)[];
@@ -20,44 +56,70 @@ type Texts = readonly (string | null | undefined)[];
  * entry's texts; entries with a text that starts with the query come first.
  */
 export function createSearch<T extends object>(textsOf: (entry: T) => Texts) {
-  const foldedEntries = new WeakMap<T, string>();
-  const foldedLists = new WeakMap<readonly T[], string[]>();
-
-  function foldEntry(entry: T): string {
-    const folded =
-      foldedEntries.get(entry) ??
-      textsOf(entry)
-        .map(text => (text ? `\n${foldText(text)}` : ''))
-        .join('');
-    foldedEntries.set(entry, folded);
-    return folded;
-  }
+  const fold = createFolding<T>(entry => BEFORE_TEXT + textsOf(entry).join(BEFORE_TEXT));
 
   return (entries: readonly T[], query: string): readonly T[] => {
     const words = query.split(/\s+/).map(foldText).filter(Boolean);
-    if (words.length === 0) {
+    const start = BEFORE_TEXT + words.join('');
+    const [longest, ...others] = words.sort((a, b) => b.length - a.length);
+    if (!longest) {
       return entries;
     }
-    const folded = foldedLists.get(entries) ?? entries.map(foldEntry);
-    foldedLists.set(entries, folded);
-    const start = `\n${words.join('')}`;
+    const folded = fold(entries);
     const first: T[] = [];
     const rest: T[] = [];
-    folded.forEach((text, index) => {
-      if (words.every(word => text.includes(word))) {
+    for (let index = 0; index < folded.length; index++) {
+      const text = folded[index]!;
+      if (text.includes(longest) && hasEvery(text, others)) {
         (text.includes(start) ? first : rest).push(entries[index]!);
       }
-    });
+    }
     return first.concat(rest);
   };
 }
 
+const hasEvery = (text: string, words: string[]) => words.every(word => text.includes(word));
+
 /** Orders strings by code unit: right for ids, days and instants. */
 export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
+interface Named {
+  name: string;
+}
+
 /** By name, ignoring case and accents. A collator is too slow on Hermes for a whole catalogue. */
-export const sortByName = <T extends { name: string }>(entries: readonly T[]): T[] =>
-  entries
-    .map(entry => ({ entry, key: foldText(entry.name) }))
-    .sort((a, b) => compareText(a.key, b.key))
-    .map(({ entry }) => entry);
+export function sortByName<T extends Named>(entries: readonly T[]): T[] {
+  const keys = foldEach(entries.map(({ name }) => name));
+  return keys
+    .map((_, index) => index)
+    .sort((a, b) => compareText(keys[a]!, keys[b]!))
+    .map(index => entries[index]!);
+}
+
+function placeOf({ name }: Named, sorted: readonly Named[]): number {
+  const key = foldText(name);
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    [low, high] = foldText(sorted[middle]!.name) <= key ? [middle + 1, high] : [low, middle];
+  }
+  return low;
+}
+
+/** Past this many, sorting afresh is quicker than finding each one's place. */
+const MOST_PLACED = 200;
+
+/** Makes a `sortByName` for a long list that changes a little at a time: it places only the entries that are new. */
+export function createNameSorter<T extends Named>() {
+  let sorted: T[] = [];
+  return (entries: readonly T[]): readonly T[] => {
+    const fresh = new Set(entries);
+    sorted = sorted.filter(entry => fresh.delete(entry));
+    if (fresh.size > MOST_PLACED) {
+      sorted = sortByName(entries);
+    } else {
+      fresh.forEach(entry => sorted.splice(placeOf(entry, sorted), 0, entry));
+    }
+    return sorted;
+  };
+}

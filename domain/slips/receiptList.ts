@@ -2,8 +2,7 @@ import type { ReceiptRow } from '../indexes';
 import { type MoneyStyle, parseAmount } from '../money';
 import { compareText, createSearch, foldText } from '../search';
 
-export const newestReceipts = (rows: Record<string, ReceiptRow>): ReceiptRow[] =>
-  Object.values(rows).sort((a, b) => compareText(b.at, a.at));
+export const newestReceipts = (rows: readonly ReceiptRow[]) => [...rows].sort((a, b) => compareText(b.at, a.at));
 
 export interface ReceiptDay {
   day: string;

@@ -2,12 +2,10 @@ import type { Customer, Vehicle } from '../records';
 import { createSearch } from '../search';
 import { normalisePlate } from './plates';
 
-/** A shop's vehicles, arranged to be looked up. */
+/** A shop's vehicles. Look-ups scan them: every check-in changes one, and a scan costs far less than a new index. */
 export interface Fleet {
   /** Neither deleted nor merged into another. */
   listed: readonly Vehicle[];
-  byPlate: ReadonlyMap<string, Vehicle>;
-  byOwner: ReadonlyMap<string, readonly Vehicle[]>;
   /** By a survivor's id: the ids of those merged into it. */
   mergedIds: ReadonlyMap<string, readonly string[]>;
 }
@@ -23,27 +21,20 @@ export function survivingVehicle(byId: Record<string, Vehicle>, id: string): Veh
   return vehicle;
 }
 
-function append<T>(groups: Map<string, T[]>, key: string, entry: T) {
-  const group = groups.get(key) ?? [];
-  group.push(entry);
-  groups.set(key, group);
+export function arrangeFleet(byId: Record<string, Vehicle>): Fleet {
+  const all = Object.values(byId);
+  const mergedIds = new Map<string, string[]>();
+  for (const { id } of all.filter(vehicle => vehicle.mergedInto)) {
+    const survivorId = survivingVehicle(byId, id)!.id;
+    mergedIds.set(survivorId, [...(mergedIds.get(survivorId) ?? []), id]);
+  }
+  return { listed: all.filter(vehicle => !vehicle.mergedInto && !vehicle.deleted), mergedIds };
 }
 
-export function arrangeFleet(byId: Record<string, Vehicle>): Fleet {
-  const listed: Vehicle[] = [];
-  const byPlate = new Map<string, Vehicle>();
-  const byOwner = new Map<string, Vehicle[]>();
-  const mergedIds = new Map<string, string[]>();
-  for (const vehicle of Object.values(byId)) {
-    if (vehicle.mergedInto) {
-      append(mergedIds, survivingVehicle(byId, vehicle.id)!.id, vehicle.id);
-    } else if (!vehicle.deleted) {
-      listed.push(vehicle);
-      byPlate.set(vehicle.plateNorm, vehicle);
-      append(byOwner, vehicle.customerId, vehicle);
-    }
-  }
-  return { listed, byPlate, byOwner, mergedIds };
+/** The plate may be written in any way. */
+export function vehicleWithPlate({ listed }: Fleet, plate: string): Vehicle | undefined {
+  const plateNorm = normalisePlate(plate);
+  return listed.find(vehicle => vehicle.plateNorm === plateNorm);
 }
 
 const byPlateText = createSearch<Vehicle>(({ plate }) => [plate]);
@@ -53,16 +44,18 @@ const MOST_OWNERS = 300;
 
 /** The very plate first, then plates that contain the query, then the vehicles of the customers that it found. */
 export function findVehicles(fleet: Fleet, query: string, owners: readonly Customer[]): readonly Vehicle[] {
-  const plateNorm = normalisePlate(query);
-  if (!plateNorm) {
+  if (!normalisePlate(query)) {
     return fleet.listed;
   }
-  const exact = fleet.byPlate.get(plateNorm);
+  const exact = vehicleWithPlate(fleet, query);
   const containing = byPlateText(fleet.listed, query).filter(vehicle => vehicle !== exact);
-  const owned = owners.slice(0, MOST_OWNERS).flatMap(({ id }) => fleet.byOwner.get(id) ?? []);
-  const counted = new Set([exact, ...byPlateText(owned, query)]);
-  return (exact ? [exact] : []).concat(
-    containing,
-    owned.filter(vehicle => !counted.has(vehicle)),
-  );
+  const byPlate = (exact ? [exact] : []).concat(containing);
+  if (owners.length === 0) {
+    return byPlate;
+  }
+  const places = new Map(owners.slice(0, MOST_OWNERS).map(({ id }, place) => [id, place]));
+  const isOwned = ({ customerId }: Vehicle) => places.has(customerId);
+  const counted = new Set(byPlate.filter(isOwned));
+  const owned = fleet.listed.filter(vehicle => isOwned(vehicle) && !counted.has(vehicle));
+  return byPlate.concat(owned.sort((a, b) => places.get(a.customerId)! - places.get(b.customerId)!));
 }

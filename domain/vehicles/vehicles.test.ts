@@ -12,6 +12,7 @@ import {
   saveVehicle,
   serviceStanding,
   survivingVehicle,
+  vehicleWithPlate,
   vehicleForm,
 } from '.';
 
@@ -69,7 +70,7 @@ test('merged and deleted vehicles are never listed, and a merged id leads to its
   const all = byId(second, first, { ...sampleVehicle(script, { plate: 'GONE 1' }), deleted: true });
   const fleet = arrangeFleet(all);
   expect(fleet.listed).toEqual([first]);
-  expect([...fleet.byPlate]).toEqual([['AB12CD', first]]);
+  expect(['ab-12 cd', 'GONE 1'].map(plate => vehicleWithPlate(fleet, plate))).toEqual([first, undefined]);
   expect(fleet.mergedIds.get(first.id)).toEqual([second.id]);
   expect(survivingVehicle(all, second.id)).toBe(first);
   expect(survivingVehicle(byId(second), second.id)).toBe(second);

@@ -11,7 +11,7 @@ import type { KeyValueStore } from '../devices/KeyValueStore';
 import { readTexts } from './inBatches';
 import { historyKey, indexTable, residentTable } from './keys';
 import { TableDraft } from './TableDraft';
-import { readTables, type Rows } from './tables';
+import { readLists, readTables, type Rows } from './tables';
 
 export interface RecordRef {
   entity: Entity;
@@ -28,6 +28,8 @@ export interface Reader {
   index<I extends IndexName>(index: I, scope?: string): Promise<Rows<Indexes[I]>>;
   /** One table for each scope, in their order. */
   indexes<I extends IndexName>(index: I, scopes: readonly string[]): Promise<Rows<Indexes[I]>[]>;
+  /** The same without their keys, which is quicker. */
+  lists<I extends IndexName>(index: I, scopes: readonly string[]): Promise<Indexes[I][][]>;
 }
 
 /** The reverse of `recordKey`. */
@@ -60,13 +62,12 @@ export async function readRecords(
 
 export const refsIn = (rows: Rows<Entity>): RecordRef[] => Object.entries(rows).map(([id, entity]) => ({ entity, id }));
 
+const namesOf = (index: IndexName, scopes: readonly string[]) => scopes.map(scope => indexTable(index, scope));
+
 /** `inTurn` keeps each read from overlapping a commit. */
 export function createReader(store: KeyValueStore, inTurn = <T>(read: () => Promise<T>) => read()): Reader {
   const tables = <I extends IndexName>(index: I, scopes: readonly string[]) =>
-    readTables<Indexes[I]>(
-      store,
-      scopes.map(scope => indexTable(index, scope)),
-    );
+    readTables<Indexes[I]>(store, namesOf(index, scopes));
 
   const existing = async (refs: readonly RecordRef[]) =>
     (await readRecords(store, refs)).flatMap((record, index) =>
@@ -83,5 +84,6 @@ export function createReader(store: KeyValueStore, inTurn = <T>(read: () => Prom
       ),
     index: async (index, scope = '') => (await inTurn(() => tables(index, [scope])))[0]!,
     indexes: (index, scopes) => inTurn(() => tables(index, scopes)),
+    lists: (index, scopes) => inTurn(() => readLists(store, namesOf(index, scopes))),
   };
 }

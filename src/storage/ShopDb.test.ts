@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { memoryShop } from '../../test/support/memoryShop';
 import { MemoryStore } from '../../test/support/MemoryStore';
 import { sampleLine, sampleSale, sampleScript, sampleShift } from '../../test/support/samples';
+import { selectBalance, selectStock } from '../redux/selectors/records';
 import { INDEX_PREFIX, META_KEY } from './keys';
 import { type Migration, openMeta } from './meta';
 import { type DbEvent, ShopDb } from './ShopDb';
@@ -62,7 +63,7 @@ test('a failure at any call of a commit leaves the whole action with its ops, or
     ['Sale', 'Payment', 'Payment', 'WorkOrder'],
   ]);
   expect(device.db.queue[0]!.ops[0]!.payload).toMatchObject({ number: 1 });
-  expect(device.state.records.balances[customer.id]).toBe(4000);
+  expect(selectBalance(device.state, customer.id)).toBe(4000);
 });
 
 test('a crash at any call of a sync loses nothing and doubles nothing', async () => {
@@ -154,7 +155,7 @@ test('tables split, so no value grows with the shop and a sale rewrites little',
   expect(Math.max(...[...before.values()].map(text => text.length))).toBeLessThan(100_000);
   expect(Object.keys(device.state.records.Customer)).toHaveLength(4000);
   expect(Object.keys(await device.db.read.index('account', customers[0]!.id))).toHaveLength(1501);
-  expect(device.state.records.stock[line.itemId!]).toBe(-1501);
+  expect(selectStock(device.state, line.itemId!)).toBe(-1501);
 });
 
 test('indexes kept by commits and pulls equal a rebuild, even one that crashed first', async () => {

@@ -207,7 +207,8 @@ export class ShopDb {
       queue: runsOf(queue),
       sync: { ...this.meta.sync, ...sync },
     };
-    await this.store.setMany({ ...plan?.writes, ...writes, [META_KEY]: JSON.stringify(meta) }).catch(cause => {
+    const values = Object.assign(plan?.writes ?? {}, writes, { [META_KEY]: JSON.stringify(meta) });
+    await this.store.setMany(values).catch(cause => {
       throw Object.assign(new RuleError('This device could not save that. Free some storage space, then try again.'), {
         cause,
       });

@@ -1,11 +1,13 @@
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { readTexts } from './inBatches';
-import { BRANCHES, bucketKey, bucketSize, DEEPEST, parseHead, pathOf, type Rows } from './tables';
+import { BRANCHES, bucketKey, bucketSize, bucketText, DEEPEST, EMPTY_BUCKET, pathOf, rowsIn, splitsIn } from './tables';
 
 export interface RowRef {
   table: string;
   key: string;
 }
+
+type Rows = Map<string, unknown>;
 
 interface Bucket {
   table: string;
@@ -30,10 +32,10 @@ export class TableDraft {
     const tables = [...new Set(refs.map(ref => ref.table))].filter(table => !this.splits.has(table));
     (await readTexts(this.store, tables)).forEach((stored, index) => {
       const table = tables[index]!;
-      const head = parseHead(stored);
-      this.splits.set(table, new Set(Array.isArray(head) ? head : []));
-      if (!Array.isArray(head)) {
-        this.buckets.set(table, { table, path: '', rows: head, stored, edited: false });
+      const splits = splitsIn(stored);
+      this.splits.set(table, splits);
+      if (splits.size === 0) {
+        this.buckets.set(table, { table, path: '', rows: rowsIn(stored), stored, edited: false });
       }
     });
 
@@ -47,19 +49,23 @@ export class TableDraft {
     const keys = [...missing.keys()];
     (await readTexts(this.store, keys)).forEach((stored, index) => {
       const key = keys[index]!;
-      this.buckets.set(key, { ...missing.get(key)!, rows: JSON.parse(stored ?? '{}'), stored, edited: false });
+      this.buckets.set(key, { ...missing.get(key)!, rows: rowsIn(stored), stored, edited: false });
     });
   }
 
   get<Row>(ref: RowRef): Row | undefined {
-    return this.bucketOf(ref).rows[ref.key] as Row | undefined;
+    return this.bucketOf(ref).rows.get(ref.key) as Row | undefined;
   }
 
   /** `undefined` removes the row. */
   set(ref: RowRef, row: unknown): void {
     const bucket = this.bucketOf(ref);
-    bucket.rows[ref.key] = row;
-    bucket.edited = true;
+    bucket.edited ||= bucket.rows.get(ref.key) !== row;
+    if (row === undefined) {
+      bucket.rows.delete(ref.key);
+    } else {
+      bucket.rows.set(ref.key, row);
+    }
   }
 
   /** The values to store. The draft is spent after this. */
@@ -84,21 +90,19 @@ export class TableDraft {
     rows: Rows,
     stored: string | null,
   ): void {
-    const text = JSON.stringify(rows);
-    if (text.length <= bucketSize(table) || path.length === DEEPEST || Object.keys(rows).length < 2) {
-      if (text !== (stored ?? '{}')) {
+    const text = bucketText(rows);
+    if (text.length <= bucketSize(table) || path.length === DEEPEST || rows.size < 2) {
+      if (text !== (stored ?? EMPTY_BUCKET)) {
         writes[bucketKey(table, path)] = text;
       }
       return;
     }
     const splits = this.splits.get(table)!.add(path);
-    const children = new Map<string, Rows>(BRANCHES.map(branch => [path + branch, {}]));
-    for (const [key, row] of Object.entries(rows)) {
-      children.get(pathOf(key, splits))![key] = row;
-    }
+    const children = new Map<string, Rows>(BRANCHES.map(branch => [path + branch, new Map()]));
+    rows.forEach((row, key) => children.get(pathOf(key, splits))!.set(key, row));
     // An atomic write cannot remove a key, so the bucket that split is emptied.
     if (stored !== null) {
-      writes[bucketKey(table, path)] = '{}';
+      writes[bucketKey(table, path)] = EMPTY_BUCKET;
     }
     children.forEach((childRows, childPath) => this.writeBucket(writes, table, childPath, childRows, null));
     writes[table] = JSON.stringify([...splits]);

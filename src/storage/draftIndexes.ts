@@ -1,6 +1,6 @@
 import { applyMove, type IndexEntry, type StockLevel, stockLevel, type StockMove, type Tally } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
-import { indexTable, LEVELS_TABLE } from './keys';
+import { COUNTED_TABLE, indexTable, LEVELS_TABLE } from './keys';
 import type { TableDraft } from './TableDraft';
 import { readTables, type Rows } from './tables';
 
@@ -12,6 +12,12 @@ export interface Figures {
 
 const rowOf = ({ index, scope, key }: IndexEntry) => ({ table: indexTable(index, scope), key });
 const levelOf = (itemId: string) => ({ table: LEVELS_TABLE, key: itemId });
+const countOf = (itemId: string) => ({ table: COUNTED_TABLE, key: itemId });
+
+function setLevel(draft: TableDraft, itemId: string, { qty, countedAt }: StockLevel): void {
+  draft.set(levelOf(itemId), qty);
+  draft.set(countOf(itemId), countedAt);
+}
 
 function tallied(tally: Tally | undefined, add: Tally, sign: number): Tally | undefined {
   const next = { ...tally };
@@ -47,10 +53,14 @@ async function draftLevels(
     if (history) {
       history[entry.key] = moveIn(entry);
     } else {
-      draft.set(levelOf(entry.scope), applyMove(draft.get(levelOf(entry.scope)) ?? { qty: 0 }, moveIn(entry)));
+      const level = {
+        qty: draft.get<number>(levelOf(entry.scope)) ?? 0,
+        countedAt: draft.get<string>(countOf(entry.scope)),
+      };
+      setLevel(draft, entry.scope, applyMove(level, moveIn(entry)));
     }
   }
-  histories.forEach((history, itemId) => draft.set(levelOf(itemId), stockLevel(Object.values(history))));
+  histories.forEach((history, itemId) => setLevel(draft, itemId, stockLevel(Object.values(history))));
 }
 
 /** Takes old versions' entries out of the indexes and puts new ones in. Returns the figures that this moved. */
@@ -61,7 +71,10 @@ export async function draftIndexes(
   added: IndexEntry[],
 ): Promise<Figures> {
   const all = [...removed, ...added];
-  await draft.load([...all.map(rowOf), ...all.filter(isStock).map(entry => levelOf(entry.scope))]);
+  await draft.load([
+    ...all.map(rowOf),
+    ...all.filter(isStock).flatMap(({ scope }) => [levelOf(scope), countOf(scope)]),
+  ]);
   for (const entry of removed) {
     const ref = rowOf(entry);
     draft.set(ref, 'add' in entry ? tallied(draft.get(ref), entry.add, -1) : undefined);
@@ -77,7 +90,7 @@ export async function draftIndexes(
     if (entry.index === 'balances') {
       figures.balances[entry.key] = draft.get<Tally>(rowOf(entry))?.owed ?? 0;
     } else if (isStock(entry)) {
-      figures.stock[entry.scope] = draft.get<StockLevel>(levelOf(entry.scope))!.qty;
+      figures.stock[entry.scope] = draft.get<number>(levelOf(entry.scope))!;
     }
   }
   return figures;

@@ -25,7 +25,7 @@ async function settleEach(
 ) {
   const settled: (Settlement & { id: string })[] = [];
   for (const ids of batchesOf(customerIds, ACCOUNTS_PER_STEP)) {
-    const accounts = await settle((await read.indexes('account', ids)).map(rows => Object.values(rows)));
+    const accounts = await settle(await read.lists('account', ids));
     settled.push(...accounts.map((account, index) => ({ ...account, id: ids[index]! })));
   }
   return settled;

@@ -21,5 +21,8 @@ export const indexTable = (index: IndexName, scope = '') => `${INDEX_PREFIX}${in
 /** Each item's stock level, derived from the `stock` index. */
 export const LEVELS_TABLE = `${INDEX_PREFIX}levels`;
 
+/** When each item was last counted. Apart from the levels, which every sale writes and every start reads. */
+export const COUNTED_TABLE = `${INDEX_PREFIX}counted`;
+
 /** The records that the server has not shown it holds since its epoch changed. */
 export const UNCONFIRMED_TABLE = 'unconfirmed';

@@ -25,7 +25,7 @@ export function receiptHistory() {
     const stale = wanted.filter(day => kept.get(day)?.writes !== (writes[day] ?? 0));
     while (stale.length > 0) {
       const days = stale.splice(0, DAYS_A_READ);
-      (await read.indexes('receipts', days)).forEach((table, index) => {
+      (await read.lists('receipts', days)).forEach((table, index) => {
         const day = days[index]!;
         const rows = newestReceipts(table);
         for (const row of rows.filter(({ customerId, customerName }) => customerId && !customerName)) {

@@ -24,7 +24,7 @@ test('history is read once, and a day again only after a write to it', async () 
   };
   ['2026-03-01', '2026-03-02', '2026-03-03'].forEach(sellOn);
   await store();
-  const reads = jest.spyOn(read, 'indexes');
+  const reads = jest.spyOn(read, 'lists');
   const history = receiptHistory();
   const counts = async (count: number, writes = {}) =>
     (await history(read, { count, writes, customers: {} })).days.map(({ rows }) => rows.length);

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { readTexts } from './inBatches';
-import { indexTable, RESIDENT_PREFIX } from './keys';
+import { indexTable, LEVELS_TABLE, RESIDENT_PREFIX } from './keys';
 
 // A table maps keys to rows. A small one is a single stored value. A bucket that
 // outgrows its size splits in four by the hash of its rows' keys, and the table's
@@ -9,20 +9,27 @@ import { indexTable, RESIDENT_PREFIX } from './keys';
 
 export type Rows<Row = unknown> = Record<string, Row>;
 
+export const EMPTY_BUCKET = '[]';
 export const BRANCHES = ['0', '1', '2', '3'];
 
-/** In characters. Tables that are read whole get large buckets; those that every sale writes get small ones. */
-export function bucketSize(table: string): number {
-  if (table.startsWith(RESIDENT_PREFIX)) {
-    return 96_000;
-  }
-  return table.startsWith(indexTable('receipts')) ? 12_000 : 3_000;
-}
+/** In characters. Tables that are read whole get large buckets; those that each line of a sale writes get small ones. */
+const BUCKET_SIZES: [prefix: string, size: number][] = [
+  [RESIDENT_PREFIX, 96_000],
+  [indexTable('receipts'), 12_000],
+  [indexTable('balances'), 6_000],
+  [indexTable('stock'), 2_000],
+  [LEVELS_TABLE, 2_500],
+];
+
+export const bucketSize = (table: string) => BUCKET_SIZES.find(([prefix]) => table.startsWith(prefix))?.[1] ?? 3_000;
 
 export const bucketKey = (table: string, path: string) => (path ? `${table}#${path}` : table);
 
 /** The bucket that a row belongs in. */
 export function pathOf(rowKey: string, splits: ReadonlySet<string>): string {
+  if (splits.size === 0) {
+    return '';
+  }
   /* eslint-disable no-bitwise -- FNV-1a, read two bits at a time from the top. */
   let hash = 0x811c9dc5;
   for (let index = 0; index < rowKey.length; index++) {
@@ -39,25 +46,43 @@ export function pathOf(rowKey: string, splits: ReadonlySet<string>): string {
 /** The hash has no more bits past this depth. */
 export const DEEPEST = 16;
 
-/** What a table's own key holds: its rows, or the paths that have split. */
-export const parseHead = (text: string | null): Rows | string[] => JSON.parse(text ?? '{}');
+/**
+ * A bucket is stored as a list of these: a key and its row, or just the row where its id is the key.
+ * As one object it would be slow to parse, since engines make a hidden class for each new key.
+ */
+type StoredRow = [key: string, row: unknown] | { id: string };
 
-function leafPaths(splitPaths: string[]): string[] {
-  const splits = new Set(splitPaths);
-  return splitPaths.flatMap(path => BRANCHES.map(branch => path + branch)).filter(path => !splits.has(path));
+const entryOf = (stored: StoredRow): [string, unknown] => (Array.isArray(stored) ? stored : [stored.id, stored]);
+const parseBucket = (text: string | null | undefined): StoredRow[] => JSON.parse(text ?? EMPTY_BUCKET);
+
+export const rowsIn = (text: string | null) => new Map(parseBucket(text).map(entryOf));
+
+export function bucketText(rows: ReadonlyMap<string, unknown>): string {
+  const stored: unknown[] = [];
+  rows.forEach((row, key) => stored.push((row as { id?: string }).id === key ? row : [key, row]));
+  return JSON.stringify(stored);
 }
+
+/** A table's own key holds its one bucket, or else the paths that have split, starting with the empty one. */
+export const splitsIn = (head: string | null): Set<string> => new Set(head?.startsWith('[""') ? JSON.parse(head) : []);
+
+const leafPaths = (splits: Set<string>) =>
+  [...splits].flatMap(path => BRANCHES.map(branch => path + branch)).filter(path => !splits.has(path));
 
 /** Whole tables, in two reads at most. */
-export async function readTables<Row>(store: KeyValueStore, tables: readonly string[]): Promise<Rows<Row>[]> {
-  const heads = (await readTexts(store, tables)).map(parseHead);
-  const leafKeys = heads.map((head, index) =>
-    Array.isArray(head) ? leafPaths(head).map(path => bucketKey(tables[index]!, path)) : [],
-  );
+async function readStored(store: KeyValueStore, tables: readonly string[]): Promise<StoredRow[][]> {
+  const heads = await readTexts(store, tables);
+  const leafKeys = heads.map((head, index) => leafPaths(splitsIn(head)).map(path => bucketKey(tables[index]!, path)));
   const leaves = await readTexts(store, leafKeys.flat());
   let next = 0;
-  return heads.map((head, index) =>
-    Array.isArray(head)
-      ? leafKeys[index]!.reduce(rows => Object.assign(rows, JSON.parse(leaves[next++] ?? '{}')), {})
-      : (head as Rows<Row>),
+  return leafKeys.map((keys, index) =>
+    keys.length > 0 ? keys.flatMap(() => parseBucket(leaves[next++])) : parseBucket(heads[index]),
   );
 }
+
+export const readTables = async <Row>(store: KeyValueStore, tables: readonly string[]) =>
+  (await readStored(store, tables)).map(stored => Object.fromEntries(stored.map(entryOf)) as Rows<Row>);
+
+/** Without their keys, which saves making an object that has thousands. */
+export const readLists = async <Row>(store: KeyValueStore, tables: readonly string[]) =>
+  (await readStored(store, tables)).map(stored => stored.map(row => (Array.isArray(row) ? row[1] : row) as Row));

@@ -5,7 +5,6 @@ import {
   indexEntries,
   recordsOf,
   RESIDENT_ENTITIES,
-  type StockLevel,
 } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes } from './draftIndexes';
@@ -15,15 +14,12 @@ import type { Meta } from './meta';
 import type { Stored } from './planWrite';
 import { createReader, type RecordRef, refOfKey, refsIn } from './Reader';
 import { TableDraft } from './TableDraft';
-import { readTables, type Rows } from './tables';
-
-const mapRows = <Row>(rows: Rows<Row>, figureOf: (row: Row) => number) =>
-  Object.fromEntries(Object.entries(rows).map(([key, row]) => [key, figureOf(row)]));
+import { readLists, readTables } from './tables';
 
 async function readResident(store: KeyValueStore): Promise<Change[]> {
-  const tables = await readTables<AnyRecord>(store, RESIDENT_ENTITIES.map(residentTable));
-  return RESIDENT_ENTITIES.flatMap((entity, index) =>
-    Object.values(tables[index]!).map(record => ({ entity, record }) as Change),
+  const lists = await readLists<AnyRecord>(store, RESIDENT_ENTITIES.map(residentTable));
+  return ([] as Change[]).concat(
+    ...RESIDENT_ENTITIES.map((entity, index) => lists[index]!.map(record => ({ entity, record }) as Change)),
   );
 }
 
@@ -39,17 +35,17 @@ async function readOpen(store: KeyValueStore): Promise<Change[]> {
 
 /** All that the app holds in memory. Its size does not depend on the shop's history. */
 export async function readWorkingSet(store: KeyValueStore): Promise<Stored> {
-  const [resident, open, marked, balances, [levels = {}]] = await Promise.all([
+  const [resident, open, marked, balances, [stock = {}]] = await Promise.all([
     readResident(store),
     readOpen(store),
     readListed(store, 'attention'),
     createReader(store).index('balances'),
-    readTables<StockLevel>(store, [LEVELS_TABLE]),
+    readTables<number>(store, [LEVELS_TABLE]),
   ]);
   return {
     changes: resident.concat(open, marked),
-    balances: mapRows(balances, ({ owed = 0 }) => owed),
-    stock: mapRows(levels, ({ qty }) => qty),
+    balances: Object.fromEntries(Object.entries(balances).map(([id, { owed = 0 }]) => [id, owed])),
+    stock,
   };
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, newAuthored, type SyncOp } from '@baytill/domain';
 import { type Clerk, memoryShop, syncInTurn } from '../../test/support/memoryShop';
 import { sampleLine } from '../../test/support/samples';
+import { selectStock } from '../redux/selectors/records';
 import { RequestError } from '../services/http';
 import { retryFailed } from './pushQueue';
 
@@ -97,7 +98,7 @@ describe('a wrong clock', () => {
     await wrong.sync();
     await right.sell({ lines });
     await syncInTurn(right, wrong);
-    expect([wrong, right].map(device => device.state.records.stock[itemId])).toEqual([8, 8]);
+    expect([wrong, right].map(device => selectStock(device.state, itemId))).toEqual([8, 8]);
   });
 
   test("does not let a retried op undo the same device's later edit", async () => {

@@ -1,5 +1,6 @@
 import * as domain from '@baytill/domain';
 import type { Stack } from '../../dev/stack/startStack';
+import { selectBalance } from '../../src/redux/selectors/records';
 import { createHttp } from '../../src/services/http';
 import { httpTransport } from '../../src/sync/transport';
 import { Clerk, syncInTurn } from '../support/memoryShop';
@@ -181,6 +182,6 @@ test('the owner settles what two devices did twice while apart', async ({ garage
   await till.home();
   await till.synced();
   await a.sync();
-  expect(a.state.records.balances[elm.id]).toBe(0);
+  expect(selectBalance(a.state, elm.id)).toBe(0);
   expect(Object.keys(a.state.records.Resolution)).toHaveLength(4);
 });

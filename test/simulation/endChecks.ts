@@ -12,6 +12,7 @@ import {
   stockMoves,
   sumOf,
 } from '@baytill/domain';
+import { selectBalance, selectStock } from '../../src/redux/selectors/records';
 import { opKey } from '../../src/storage/queue';
 import type { MemoryServer } from '../support/MemoryServer';
 import type { History } from './History';
@@ -56,18 +57,18 @@ async function checkPhonesEqualServer({ phones, server }: History, torn: Set<str
       assert.equal(held.get(key), truth.get(key), `${prefix} differs on ${key}`),
     );
     if (torn.size === 0) {
-      const { WorkOrder, Sale, Shift, WorkOrderLine, ...figures } = app.state.records;
+      const { WorkOrder, Sale, Shift, WorkOrderLine } = app.state.records;
       const inMemory = Object.keys({ ...WorkOrder, ...Sale, ...Shift, ...WorkOrderLine });
       assert.equal(
         inMemory.sort().join(),
         [...open, ...lines.map(({ id }) => id)].sort().join(),
         `${prefix} shows other open work`,
       );
-      assert.equal(figures.stock[ITEM.id], stock, `${prefix} shows other stock`);
+      assert.equal(selectStock(app.state, ITEM.id), stock, `${prefix} shows other stock`);
       server
         .all('Customer')
         .forEach(({ id }) =>
-          assert.equal(figures.balances[id] ?? 0, balanceOf(server, id), `${prefix} shows other dues`),
+          assert.equal(selectBalance(app.state, id), balanceOf(server, id), `${prefix} shows other dues`),
         );
     }
   }

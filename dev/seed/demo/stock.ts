@@ -1,4 +1,11 @@
-import { type Item, newAuthored, type StockEntry, stockLevel, stockMoves } from '@baytill/domain';
+import {
+  countStock as recordCount,
+  type Item,
+  receiveStock,
+  type StockEntry,
+  stockLevel,
+  stockMoves,
+} from '@baytill/domain';
 import type { Garage } from './Garage';
 import { AISLES } from './priceList';
 
@@ -7,7 +14,7 @@ const SHELVES = Object.values(AISLES)
   .flatMap(([name, { shelf }]) => (shelf ? { name, shelf } : []));
 
 export const enterStock = (garage: Garage, item: Item, kind: StockEntry['kind'], qty: number) =>
-  garage.as('owner', ctx => [{ entity: 'StockEntry', record: { ...newAuthored(ctx), itemId: item.id, kind, qty } }]);
+  garage.as('owner', ctx => (kind === 'count' ? recordCount : receiveStock)(ctx, [{ itemId: item.id, qty }]));
 
 export const countStock = (garage: Garage, counts = SHELVES) =>
   counts.forEach(({ name, shelf }) => enterStock(garage, garage.named('Item', name), 'count', shelf));

@@ -3,12 +3,19 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectCan } from './session';
 import { selectHistoryLoaded } from './sync';
+import { selectFleet } from './vehicles';
 
 const NONE: Conflict[] = [];
 
+const selectMergedVehicles = createSelector(
+  selectFleet,
+  (state: RootState) => state.records.Vehicle,
+  ({ mergedIds }, byId) => Object.fromEntries([...mergedIds].flat(2).map(id => [id, byId[id]!])),
+);
+
 const selectOpen = createSelector(
   (state: RootState) => state.records.marked,
-  (state: RootState) => state.records.Vehicle,
+  selectMergedVehicles,
   (state: RootState) => state.records.Resolution,
   openConflicts,
 );

@@ -1,4 +1,4 @@
-import { type CustomerTies, sortByName } from '@baytill/domain';
+import { createNameSorter, type Customer, type CustomerTies } from '@baytill/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectDues } from './dues';
@@ -8,7 +8,7 @@ import { selectCustomerVehicles, selectInWorkshop } from './vehicles';
 
 export const selectCustomersByName = createSelector(
   (state: RootState) => selectAll(state, 'Customer'),
-  customers => sortByName(customers),
+  createNameSorter<Customer>(),
 );
 
 /** Null until the device holds all the history that dues are made of. */

@@ -6,4 +6,6 @@ import { selectFleet } from './vehicles';
 // Every check-in changes a vehicle, but seldom a plate.
 const matcherOf = lruMemoize(createPlateMatcher, shallowEqual);
 
-export const selectPlateMatcher = createSelector(selectFleet, fleet => matcherOf([...fleet.byPlate.keys()]));
+export const selectPlateMatcher = createSelector(selectFleet, fleet =>
+  matcherOf(fleet.listed.map(({ plateNorm }) => plateNorm)),
+);

@@ -1,5 +1,6 @@
 import { type AnyRecord, isDeleted, type Records } from '@baytill/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { figureIn } from '../shards';
 import type { HeldEntity } from '../slices/recordsSlice';
 import type { RootState } from '../types';
 
@@ -16,6 +17,6 @@ export const selectById = <E extends HeldEntity>(state: RootState, entity: E, id
   state.records[entity][id ?? ''] as Records[E] | undefined;
 
 /** A customer's account balance, deposits included. For what they owe, use `selectDues`. */
-export const selectBalance = (state: RootState, customerId: string) => state.records.balances[customerId] ?? 0;
+export const selectBalance = (state: RootState, customerId: string) => figureIn(state.records.balances, customerId);
 
-export const selectStock = (state: RootState, itemId: string) => state.records.stock[itemId] ?? 0;
+export const selectStock = (state: RootState, itemId: string) => figureIn(state.records.stock, itemId);

@@ -1,9 +1,7 @@
-import { arrangeFleet, dueForService, normalisePlate, survivingVehicle, type Vehicle } from '@baytill/domain';
+import { arrangeFleet, dueForService, survivingVehicle, vehicleWithPlate } from '@baytill/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectAll } from './records';
-
-const NONE: readonly Vehicle[] = [];
 
 export const selectFleet = createSelector((state: RootState) => state.records.Vehicle, arrangeFleet);
 
@@ -12,11 +10,13 @@ export const selectVehicle = (state: RootState, id: string | null | undefined) =
   survivingVehicle(state.records.Vehicle, id ?? '');
 
 /** The plate may be written in any way. */
-export const selectVehicleByPlate = (state: RootState, plate: string) =>
-  selectFleet(state).byPlate.get(normalisePlate(plate));
+export const selectVehicleByPlate = (state: RootState, plate: string) => vehicleWithPlate(selectFleet(state), plate);
 
-export const selectCustomerVehicles = (state: RootState, customerId: string) =>
-  selectFleet(state).byOwner.get(customerId) ?? NONE;
+export const selectCustomerVehicles = createSelector(
+  selectFleet,
+  (_: RootState, customerId: string) => customerId,
+  ({ listed }, customerId) => listed.filter(vehicle => vehicle.customerId === customerId),
+);
 
 /** Every id that a vehicle's orders may name. A new array each time, so compare it with `shallowEqual`. */
 export function selectVehicleIds(state: RootState, vehicleId: string): string[] {

@@ -11,6 +11,7 @@ import type { Action } from '@reduxjs/toolkit';
 import type { Figures } from '../../storage/draftIndexes';
 import type { Stored } from '../../storage/planWrite';
 import { dbChanged, dbClosed } from '../events';
+import { type Shards, withFigures } from '../shards';
 
 /** Held only while they are open. */
 const OPEN_ENTITIES = ['WorkOrder', 'Sale', 'Shift'] as const;
@@ -19,7 +20,7 @@ const ORDER_PARTS = ['WorkOrderLine', 'Photo', 'Payment'] as const;
 const HELD = [...RESIDENT_ENTITIES, ...OPEN_ENTITIES, ...ORDER_PARTS];
 
 export type HeldEntity = (typeof HELD)[number];
-export type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Figures & {
+export type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Record<keyof Figures, Shards> & {
     /** The sales, refunds and lines that the server has marked for the owner. */
     marked: Record<string, Change>;
   };
@@ -31,11 +32,8 @@ const EMPTY = Object.fromEntries(
 const isOneOf = <E extends HeldEntity>(entities: readonly E[], change: Change): change is Change & Change<E> =>
   (entities as readonly string[]).includes(change.entity);
 
-const merged = (figures: Record<string, number>, moved: Record<string, number>) =>
-  Object.keys(moved).length > 0 ? { ...figures, ...moved } : figures;
-
 function takeStored(state: RecordsState, { changes, balances, stock }: Stored): RecordsState {
-  const next = { ...state, balances: merged(state.balances, balances), stock: merged(state.stock, stock) };
+  const next = { ...state, balances: withFigures(state.balances, balances), stock: withFigures(state.stock, stock) };
   const writable = (entity: HeldEntity): Record<string, AnyRecord> => {
     if (next[entity] === state[entity]) {
       Object.assign(next, { [entity]: { ...state[entity] } });

@@ -89,12 +89,14 @@ export class Till {
       .analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect
-      .soft(serious.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`))
+      .soft(
+        serious.map(({ id, nodes }) => `${name}: ${id} ${nodes[0]!.html.slice(0, 200)} ${nodes[0]!.failureSummary}`),
+      )
       .toEqual([]);
 
     const folder = process.env.SCREENSHOTS;
     if (folder) {
-      const before = this.page.viewportSize();
+      const before = this.page.viewportSize()!;
       for (const [size, viewport] of Object.entries(SIZES)) {
         await this.page.setViewportSize(viewport);
         await this.page.waitForTimeout(150);

@@ -7,7 +7,7 @@ import { selectCustomerVehicles } from '../../../redux/selectors/vehicles';
 import type { Reader } from '../../../storage/Reader';
 
 async function readReceipts(read: Reader, customerId: string) {
-  const rows = newestReceipts(await read.index('customerReceipts', customerId));
+  const rows = newestReceipts((await read.lists('customerReceipts', [customerId]))[0]!);
   // Their own page need not repeat their name on each row.
   return { rows: rows.map(row => ({ ...row, customerName: undefined })), markOf: receiptMarks([{ rows }]) };
 }

@@ -1,4 +1,11 @@
-import { findVehicles, MOST_PLATE_SUGGESTIONS, normalisePlate, type PlateMatch, type Vehicle } from '@baytill/domain';
+import {
+  findVehicles,
+  MOST_PLATE_SUGGESTIONS,
+  normalisePlate,
+  type PlateMatch,
+  type Vehicle,
+  vehicleWithPlate,
+} from '@baytill/domain';
 import { useState } from 'react';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectPlateMatcher } from '../../../redux/selectors/plateScan';
@@ -20,11 +27,11 @@ export function usePlateScan(open: (vehicle: Vehicle) => void) {
   const [typed, setTyped] = useState('');
   const [seen, setSeen] = useState<PlateMatch>();
 
-  const vehiclesOf = (plates: string[]) => plates.flatMap(plate => fleet.byPlate.get(plate) ?? []);
-  const openPlate = (plate: string) => vehiclesOf([normalisePlate(plate)]).forEach(open);
+  const vehiclesOf = (plates: string[]) => plates.flatMap(plate => vehicleWithPlate(fleet, plate) ?? []);
+  const openPlate = (plate: string) => vehiclesOf([plate]).forEach(open);
   const offerOf = (plate: string, vehicles: readonly Vehicle[]): PlateOffer => ({
     plate,
-    isKnown: fleet.byPlate.has(normalisePlate(plate)),
+    isKnown: vehicleWithPlate(fleet, plate) !== undefined,
     vehicles: vehicles.slice(0, MOST_PLATE_SUGGESTIONS),
   });
 
