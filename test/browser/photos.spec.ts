@@ -44,6 +44,11 @@ test('photos taken offline outlast a restart, reach a second device, and can be 
   await till.page.mouse.up();
   await till.sees('2 of 2');
   await till.look('photo-viewer');
+  const picture = till.page.getByRole('dialog').locator('img');
+  const width = async () => (await picture.boundingBox()).width;
+  const fitted = await width();
+  await till.page.mouse.click(100, 450);
+  await expect.poll(width).toBeGreaterThan(2 * fitted);
   await till.tap('Close');
 
   await till.connection('online');

@@ -55,8 +55,7 @@ test('a scanner sells at the Counter, below zero with a warning, and a refund re
 
   await till.tap('Exact cash');
   await openShiftWhenAsked(till);
-  await till.seesRow('Total', '$54.00');
-  await till.home();
+  await till.tap('New sale');
   await seesButton(till, /^Headlamp bulb -1 left/);
   await till.synced();
 

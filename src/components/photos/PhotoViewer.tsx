@@ -1,13 +1,12 @@
 import { formatDateTime } from '@baytill/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Modal from 'react-native-modal';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppDispatch, useShop } from '../../redux/hooks';
 import { retryPhotos } from '../../redux/thunks/photos';
 import { layout } from '../../styles/layout';
 import { Button, IconButton, Notice, Txt, useConfirm } from '..';
-import { Overlay } from '../dialog/Overlays';
+import { Cover } from '../dialog/Cover';
 import { FullPicture } from './FullPicture';
 import { styles } from './styles';
 import { type Shot, useUpload } from './usePicture';
@@ -48,49 +47,36 @@ export function PhotoViewer({ title, shots, first, onDelete, onClose }: PhotoVie
   }
 
   return (
-    <Overlay>
-      <Modal
-        isVisible
-        coverScreen={false}
-        hasBackdrop={false}
-        animationIn="fadeIn"
-        animationInTiming={120}
-        useNativeDriver
-        onBackButtonPress={onClose}
-        style={styles.viewer}
-      >
-        <SafeAreaView role="dialog" aria-modal aria-label="Photo" style={layout.fill}>
-          <View style={[layout.spread, layout.padded]}>
-            <IconButton filled icon="close" tone="onBrand" label="Close" onPress={onClose} />
-            <View style={layout.fill}>
-              <Txt role="heading" size={18} weight="bold" tone="onBrand">
-                {title}
+    <Cover onClose={onClose}>
+      <SafeAreaView role="dialog" aria-modal aria-label="Photo" style={styles.viewer}>
+        <View style={[layout.spread, layout.padded]}>
+          <IconButton filled icon="close" tone="onBrand" label="Close" onPress={onClose} />
+          <View style={layout.fill}>
+            <Txt role="heading" size={18} weight="bold" tone="onBrand">
+              {title}
+            </Txt>
+            {shot.createdAt ? (
+              <Txt size={14} tone="onBrand">
+                {formatDateTime(shot.createdAt, shop)}
               </Txt>
-              {shot.createdAt ? (
-                <Txt size={14} tone="onBrand">
-                  {formatDateTime(shot.createdAt, shop)}
-                </Txt>
-              ) : null}
+            ) : null}
+          </View>
+          {onDelete && <IconButton filled icon="trash-outline" tone="onBrand" label="Delete photo" onPress={remove} />}
+        </View>
+        <FullPicture key={shot.id} shot={shot} onSwipe={turn} />
+        <View style={[layout.column, layout.padded, layout.stack]}>
+          <UploadNotice shot={shot} />
+          {shots.length > 1 && (
+            <View style={layout.spread}>
+              <IconButton filled icon="chevron-back" tone="onBrand" label="Previous photo" onPress={() => turn(-1)} />
+              <Txt weight="semibold" tone="onBrand" figures>
+                {place + 1} of {shots.length}
+              </Txt>
+              <IconButton filled icon="chevron-forward" tone="onBrand" label="Next photo" onPress={() => turn(1)} />
             </View>
-            {onDelete && (
-              <IconButton filled icon="trash-outline" tone="onBrand" label="Delete photo" onPress={remove} />
-            )}
-          </View>
-          <FullPicture key={shot.id} shot={shot} onSwipe={turn} />
-          <View style={[layout.column, layout.padded, layout.stack]}>
-            <UploadNotice shot={shot} />
-            {shots.length > 1 && (
-              <View style={layout.spread}>
-                <IconButton filled icon="chevron-back" tone="onBrand" label="Previous photo" onPress={() => turn(-1)} />
-                <Txt weight="semibold" tone="onBrand" figures>
-                  {place + 1} of {shots.length}
-                </Txt>
-                <IconButton filled icon="chevron-forward" tone="onBrand" label="Next photo" onPress={() => turn(1)} />
-              </View>
-            )}
-          </View>
-        </SafeAreaView>
-      </Modal>
-    </Overlay>
+          )}
+        </View>
+      </SafeAreaView>
+    </Cover>
   );
 }

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
   },
   state: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingVertical: 3, backgroundColor: palette.ink },
   refused: { backgroundColor: palette.brandDeep },
-  viewer: { margin: 0, backgroundColor: palette.ink },
+  viewer: { flex: 1, backgroundColor: palette.ink },
   stage: {
     flex: 1,
     padding: 32,
