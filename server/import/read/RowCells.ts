@@ -74,7 +74,7 @@ export class RowCells<Kind extends ImportKind> {
 
   /** On one line. People write a dash or "n/a" for a detail that they lack. */
   raw(field: ImportField<Kind>): string {
-    const text = cellText(this.cell(field)).replace(/[\t\n\r]+/g, ' ');
+    const text = cellText(this.cell(field)).replace(/[\p{Cc}\u00a0]+/gu, ' ');
     return field !== 'name' && NOTHING.test(text) ? '' : text;
   }
 

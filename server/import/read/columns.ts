@@ -76,14 +76,16 @@ const candidates = (kind: ImportKind, headings: string[]) =>
 
 export const countHeadings = (kind: ImportKind) => (texts: string[]) => candidates(kind, texts).length;
 
+export const phoneColumns = (headings: string[]) => columnsHeaded(headings, HEADINGS.customers.phone);
+
 export const firstValue = ({ rows }: Table, column: number) =>
   cellText(rows.find(({ cells }) => cellText(cells[column]))?.cells[column]);
 
-/** Each field takes its surest column that holds anything. */
+/** Each field takes its surest column that holds anything. A name or a price is never taken from a second best. */
 export const matchColumns = (kind: ImportKind, table: Table): ColumnMatch =>
   Object.fromEntries(
     candidates(kind, table.headings).map(({ field, columns }) => [
       field,
-      columns.find(column => firstValue(table, column)) ?? columns[0]!,
+      columns.find(column => field === 'name' || field === 'price' || firstValue(table, column)) ?? columns[0]!,
     ]),
   );

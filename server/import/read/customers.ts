@@ -9,8 +9,10 @@ import {
   vehicleForm,
 } from '@baytill/domain';
 import { z } from 'zod';
+import { cellText } from '../../sheets/cells';
 import type { TableRow } from '../../sheets/readTable';
 import { matchKey, Namesakes } from '../Namesakes';
+import { phoneColumns } from './columns';
 import { RowCells, type Sheet, SKIPPED } from './RowCells';
 
 export type VehicleRow = Omit<VehicleDetails, 'customerId'> & Pick<Vehicle, 'nextService'> & { row: number };
@@ -112,8 +114,13 @@ export function readCustomers(sheet: Sheet<'customers'>, rows: TableRow[], local
     return earlier;
   }
 
+  const phonesAt = phoneColumns(sheet.headings);
   for (const row of rows) {
     const cells = new RowCells(sheet, row);
+    // Someone with no mobile may have a landline in another column.
+    if (cells.has('phone') && !cells.raw('phone')) {
+      row.cells[sheet.columns.phone!] = phonesAt.map(at => row.cells[at]).find(cell => cellText(cell)) ?? '';
+    }
     const read = cells.isAligned() && readCustomer(cells);
     const customer = read && join(cells, read);
     const vehicle = customer && readVehicle(cells);

@@ -11,8 +11,9 @@ const LOCALE_WITH = { '.': 'en', ',': 'de' };
 /** Tills and accounts programs pad with zeros: 12.5000 is 12.50. */
 const SPARE_DIGITS = 4;
 
-/** Accountants write (40.00) for -40.00, and price lists 12,- for 12. */
-const plainFigure = (text: string) => text.replace(/^\((.*)\)$/, '-$1').replace(/(\d)[.,][-–—]{1,2}(?=\D*$)/, '$1');
+/** Accountants write (40.00) or 40.00- for -40.00, and price lists 12,- for 12. */
+const plainFigure = (text: string) =>
+  text.replace(/^\((.*)\)$|^(.*\d)-$/, '-$1$2').replace(/(\d)[.,][-–—]{1,2}(?=\D*$)/, '$1');
 
 function readWith(mark: Mark, text: string, digits: number): number | string {
   const padded = parseAmount(text, { locale: LOCALE_WITH[mark], digits: digits + SPARE_DIGITS, signed: true });
@@ -25,28 +26,28 @@ function readWith(mark: Mark, text: string, digits: number): number | string {
   return digits === 0 ? 'must be a whole number' : `has more than ${digits} decimals`;
 }
 
-/** The decimal mark of figures such as 64,50, unless the file has both kinds. */
-function markShown(cells: Cell[]): Mark | undefined {
-  const shows = (pattern: RegExp) => cells.some(cell => typeof cell === 'string' && pattern.test(cell));
-  const [point, comma] = [shows(/\d\.\d\d?(?![\d.,])/), shows(/\d,\d\d?(?![\d.,])/)];
-  return point === comma ? undefined : point ? '.' : ',';
-}
+const isOnlyGuessed = (value: number | string, other: number | string) =>
+  typeof value === 'number' && typeof other === 'number' && value !== other;
 
 /**
- * Reads the figures of one file. Only one like 1,250 depends on the decimal mark: the shop's, or a point in a
- * till's export that no spreadsheet has saved again. Where the file's other figures disagree, it is not guessed.
+ * Reads the figures of one file. Only one like 1,250 depends on the decimal mark, which is the shop's.
+ * A till writes a point, which a spreadsheet may have made a comma. Where the file gives reason to doubt, it is not guessed.
  */
 export function figureReader(figures: Cell[], locale: string, fromTill: boolean): FigureReader {
-  const shown = markShown(figures);
-  const mark = fromTill ? (shown ?? '.') : decimalMark(locale);
+  const shows = (pattern: RegExp) => figures.some(cell => typeof cell === 'string' && pattern.test(cell));
+  const shown = { '.': shows(/\d\.\d\d?(?![\d.,])/), ',': shows(/\d,\d\d?(?![\d.,])/) };
+  const usual = fromTill ? '.' : decimalMark(locale);
+  const rival = usual === '.' ? ',' : '.';
+
   return (cell, digits) => {
     const text = plainFigure(cellText(cell));
-    if (typeof cell === 'number') {
-      return readWith('.', text, digits);
+    const savedAgain = fromTill && text.includes(',');
+    if (typeof cell === 'number' || (savedAgain && shown[','])) {
+      return readWith(savedAgain ? ',' : '.', text, digits);
     }
-    const value = readWith(mark, text, digits);
-    const other = shown && shown !== mark ? readWith(shown, text, digits) : value;
-    return typeof value === 'number' && typeof other === 'number' && value !== other
+    const value = readWith(usual, text, digits);
+    const inDoubt = savedAgain || (shown[rival] && !shown[usual]);
+    return inDoubt && isOnlyGuessed(value, readWith(rival, text, digits))
       ? 'could be thousands or decimals. Write it with no thousands mark and no spare zeros'
       : value;
   };

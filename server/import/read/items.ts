@@ -88,19 +88,22 @@ function readItem(cells: Cells, ticks: TickColumns): ItemRow | undefined {
   if (!cells.raw('name') && (cells.has('name') || !(cells.raw('sku') || cells.raw('barcode')))) {
     return cells.report('There is no name.');
   }
-  const name = cells.label('name');
   const price = readPrice(cells);
   const tax = ticks.taxes.length > 0 && !cells.has('taxRate') ? tickedTax(cells, ticks.taxes) : typedTax(cells);
   if (problems.length > problemsBefore) {
     return undefined;
   }
 
+  if (cells.raw('name').length > LIMITS.nameLength) {
+    cells.outcome = 'It is cut short.';
+    cells.refuse('name', `has more than ${LIMITS.nameLength} characters`);
+  }
   cells.outcome = 'The item comes in without it.';
   const tracksStock = cells.yesOrNo('tracksStock');
   const stock = tracksStock === false ? undefined : cells.quantity('stock', true);
   return {
     row: cells.row,
-    name,
+    name: cells.parsed('name', typed.label, cells.raw('name').slice(0, LIMITS.nameLength)),
     price,
     sku: cells.code('sku'),
     barcode: cells.code('barcode'),

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { ImportKind } from '@baytill/domain';
 import Papa from 'papaparse';
 import { sample, workbookOf } from '../../../test/import/sheets';
@@ -152,6 +153,20 @@ test.each([
   expect([problems, items.length]).toEqual([[problem(2, cause)], kept]);
 });
 
+test("a comma in a till's export is decimal only where the file shows that", async () => {
+  const file = 'Handle;SKU;Name;Price;In stock\na;1;Bulb;5.50;24,000';
+  expect((await read(file)).problems).toEqual([problem(2, 'could be thousands or decimals')]);
+  expect((await read(`${file}\nb;2;Fuse;1,20;3-`)).items).toMatchObject([
+    { price: 550, stock: 24 },
+    { price: 120, stock: -3 },
+  ]);
+});
+
+test('a customer with no mobile keeps their landline', async () => {
+  const { customers } = await read('Name,Tel,Mobile\nAnn,0111,0777\nBo,0222,', { kind: 'customers' });
+  expect(customers.map(({ phone }) => phone)).toEqual(['0777', '0222']);
+});
+
 test('customers of one name are told apart by phone, and an unclear row is reported', async () => {
   const { customers, problems } = await read(
     `First name,Surname,Phone,Plate,Balance
@@ -178,7 +193,7 @@ test.each([
 ])('a file of %s is refused with its cause', (_, content, cause) => expect(read(content)).rejects.toThrow(cause));
 
 test('a workbook is refused by the size that it says it unpacks to', () => {
-  const workbook = workbookOf([['Name', 'Price']]);
-  workbook.writeUInt32LE(2_000_000_000, workbook.lastIndexOf('PK\x01\x02') + 24);
+  const workbook = workbookOf([[randomBytes(300_000).toString('hex')]]);
+  workbook.writeUInt32LE(250_000_000, workbook.lastIndexOf('PK\x01\x02') + 24);
   return expect(read(workbook)).rejects.toThrow('too large once unpacked');
 });

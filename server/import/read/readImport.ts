@@ -9,12 +9,12 @@ import {
 } from '@baytill/domain';
 import { cellText } from '../../sheets/cells';
 import { readTable, type Table, type TableRow } from '../../sheets/readTable';
-import { countHeadings, firstValue, matchColumns } from './columns';
+import { columnsHeaded, countHeadings, firstValue, matchColumns } from './columns';
 import { type CustomerRow, readCustomers } from './customers';
 import { figureReader } from './figures';
 import { type ItemRow, readItems } from './items';
 import { withoutRepeats } from './repeats';
-import { shortened, SKIPPED } from './RowCells';
+import { isYes, shortened, SKIPPED } from './RowCells';
 import { tickColumns } from './ticks';
 import { flattenExport, hasSeveralStores, tillOf } from './tills';
 
@@ -43,11 +43,13 @@ function unmatchedOf(kind: ImportKind, columns: ColumnMatch): string[] {
   return [...(hasName ? [] : [name]), ...(kind === 'customers' || 'price' in columns ? [] : [price])];
 }
 
-const notesOn = (kind: ImportKind, { sheet, headings, headingRow }: Table) =>
+const notesOn = (kind: ImportKind, { sheet, headings, headingRow, rows }: Table) =>
   [
     sheet && `This workbook has several sheets. Only “${sheet}” is read.`,
     countHeadings(kind)(headings) === 0 &&
       `Row ${headingRow} is taken as the headings. If it is not, add a row of headings above it.`,
+    columnsHeaded(headings, 'archived').some(at => rows.some(({ cells }) => isYes(cells[at]))) &&
+      'Archived items come in too. To leave them out, delete their rows from the file.',
     hasSeveralStores(headings) && 'This file has several stores. Check that price and stock come from the right one.',
   ].filter(note => typeof note === 'string');
 
@@ -64,6 +66,9 @@ function withoutTotal(rows: TableRow[], problems: RowProblem[]): TableRow[] {
 export async function readImport({ kind, bytes, locale, currencyDigits, ...request }: ReadRequest): Promise<Reading> {
   const table = await readTable(bytes, countHeadings(kind));
   const { headings } = table;
+  if (table.rows.length === 0) {
+    throw new RuleError('This file has no rows below its headings.');
+  }
   if (table.rows.length > IMPORT_LIMITS.rows) {
     const [most, found] = [IMPORT_LIMITS.rows, table.rows.length].map(count => count.toLocaleString('en'));
     throw new RuleError(`A file is limited to ${most} rows, and this has ${found}. Split it and import each part.`);

@@ -1,8 +1,8 @@
 import { type ModifierGroup, modifierGroupSchema, parseAmount, typed } from '@baytill/domain';
 
-const TAX = /^(?:tax|impuesto) ?[-–] ?"?(.{1,200}?)"? ?\(([\d.,]+) ?%\)$/i;
+const TAX = /^(?:tax|impuesto)[ _]?[-–_][ _]?"?(.{1,200}?)"?[ _]?[(（]([\d.,]+) ?%[)）]$/i;
 const MODIFIER =
-  /^(?:modifier(?: set)?|modificador) ?[-–] ?"?(.{1,200}?)"?(?: \((required|optional), (one|any) of: (.*)\))?$/i;
+  /^(?:modifier(?:[ _]set)?|modificador)[ _]?[-–][ _]?"?(.{1,200}?)"?(?: \((required|optional), (one|any) of: (.*)\))?$/i;
 const OPTION = /"((?:[^"]|""){1,200})" (-?[\d.]+)/g;
 
 const choicesSchema = modifierGroupSchema.pick({ required: true, multi: true, options: true });

@@ -25,7 +25,7 @@ const LAYOUTS: Record<Till, { parent: string; variant: string; prices: string }>
 };
 
 /** What Square calls the variation that every item starts with. */
-const PLAIN_VARIATION = /^regular( price)?$/i;
+const PLAIN_VARIATION = /^(regular( price)?|default title)$/i;
 
 /** Square lists paths such as "Parts > Filters, Offers", and adds an id to a name that is used twice. */
 const squareCategory = (text: string, isList: boolean) =>
