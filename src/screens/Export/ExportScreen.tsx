@@ -9,6 +9,9 @@ import { useAppDispatch, useToday } from '../../redux/hooks';
 import { shareServerFile } from '../../redux/thunks/share';
 import { styles } from './styles';
 
+/** Books are kept by the month and the year. The bar below offers any other days. */
+const PERIODS = PERIOD_CHOICES.filter(({ label }) => /month|year/.test(label));
+
 function ExportRow({ subject, range, ...row }: RowProps & { subject: ExportSheet | 'records'; range: DayRange }) {
   const dispatch = useAppDispatch();
   const name = exportFileName(subject, range, useToday());
@@ -38,7 +41,7 @@ export function ExportScreen() {
   return (
     <Screen title="Export">
       <SectionTitle title="For your books" />
-      <Chips choices={PERIOD_CHOICES} value={name} onChange={chooseName} />
+      <Chips choices={PERIODS} value={name} onChange={chooseName} />
       <Card style={styles.period}>
         <PeriodBar range={range} onChange={chooseDays} saveLabel="Use these days" />
       </Card>
