@@ -35,7 +35,7 @@ const personalPart = (shop: Shop, { order, sale }: Visit) => ({
   ),
 });
 
-const WITHHELD = { title: 'Earlier owner', total: '', notes: [] };
+const WITHHELD = { title: 'Under another owner', total: '', notes: [] };
 
 function visitRows(shop: Shop, visit: Visit, own: boolean): DocumentTable['rows'] {
   const { order, sale, refunds } = visit;
@@ -71,7 +71,7 @@ export function historyDocument(
   const isOwn = ({ order }: Visit) => order.customerId === owner?.id;
   const remarks = known(
     visits.length === 0 && 'No work has been completed on this vehicle yet.',
-    !visits.every(isOwn) && 'Visits under an earlier owner show only the date, the odometer and the work done.',
+    !visits.every(isOwn) && 'Visits under another owner show only the date, the odometer and the work done.',
     leftOut > 0 && `This lists the latest ${visits.length} visits.`,
   );
   return {

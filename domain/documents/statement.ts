@@ -60,9 +60,11 @@ function billMovement(bill: StatementBill, onAccount: number): Movement {
   return { ...head, receipt: 'sale', title: `Invoice ${showNumber(bill)}`, notes, charge: total, credit };
 }
 
+const ADJUSTMENT = 'Adjustment';
+
 function titleOf({ kind, amount }: AccountRow): string {
   if (kind === 'adjustment') {
-    return 'Adjustment';
+    return ADJUSTMENT;
   }
   return amount > 0 ? 'Paid back' : kind === 'deposit' ? 'Deposit' : 'Payment';
 }
@@ -138,7 +140,7 @@ export function buildStatement(account: Account, period: DayRange, timeZone: str
     const refunded = receipt === 'refund' ? credit : 0;
     sums.Invoices += invoiced;
     sums.Refunds -= refunded;
-    sums[title === 'Adjustment' ? 'Adjustments' : 'Payments'] += charge - credit - invoiced + refunded;
+    sums[title === ADJUSTMENT ? 'Adjustments' : 'Payments'] += charge - credit - invoiced + refunded;
     balance += charge - credit;
     return { ...movement, balance };
   });

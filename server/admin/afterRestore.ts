@@ -7,9 +7,13 @@ import { type AdminCommand, readFlags, withDatabase } from './adminCommand';
 /**
  * A new epoch makes devices pull from the start and send what the backup lacks.
  * Sessions end because the backup brings back those that were signed out since.
+ * The time is kept because a mail that the backup holds as waiting may have gone since.
  */
-async function afterRestore(db: Db): Promise<{ shops: number; sessionsEnded: number }> {
-  const { numUpdatedRows } = await db.updateTable('shops').set({ epoch: randomUUID() }).executeTakeFirstOrThrow();
+export async function afterRestore(db: Db): Promise<{ shops: number; sessionsEnded: number }> {
+  const { numUpdatedRows } = await db
+    .updateTable('shops')
+    .set({ epoch: randomUUID(), restored_at: new Date() })
+    .executeTakeFirstOrThrow();
   await db.deleteFrom('passcodes').execute();
   return { shops: Number(numUpdatedRows), sessionsEnded: await endSessions(db, 'all') };
 }

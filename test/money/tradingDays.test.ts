@@ -1,5 +1,6 @@
-import { owedOnSale, salesWorking } from '@baytill/domain';
+import { daysIn, owedOnSale, salesWorking } from '@baytill/domain';
 import fc from 'fast-check';
+import { readStatement } from '../../src/storage/documents';
 import { readDuesAsAt, readDuesToday } from '../../src/storage/dues';
 import { Books, byLabel } from './Books';
 import { type Ledger, sum } from './Ledger';
@@ -34,8 +35,29 @@ async function checkReports(books: Books, ledger: Ledger) {
   }
 }
 
+/** Day by day, each statement's lines lead from its opening balance to the dues. */
+async function checkStatements({ db, script }: Books, ledger: Ledger) {
+  for (const [customerId, account] of Object.entries(ledger.accounts)) {
+    let balance = 0;
+    for (const day of daysIn({ from: '2026-03-09', to: script.ctx.day })) {
+      const period = { from: day === '2026-03-09' ? '2020-01-01' : day, to: day };
+      const { opening, entries, sums, closing } = await readStatement(
+        db.read,
+        customerId,
+        period,
+        script.shop.timeZone,
+      );
+      expect(opening).toBe(balance);
+      balance += total(sums);
+      expect([entries.at(-1)?.balance ?? opening, closing]).toEqual([balance, balance]);
+    }
+    expect(balance).toBe(account.dues);
+  }
+}
+
 async function checkBooks(books: Books, { ledger, shiftIds, sales }: Trader) {
   await checkReports(books, ledger);
+  await checkStatements(books, ledger);
   for (const shiftId of shiftIds) {
     expect((await books.summary(shiftId)).expected).toBe(ledger.cash[shiftId] ?? 0);
   }

@@ -1,10 +1,13 @@
-import { isFullyRefunded, type Receipt, receiptSlip, receiptTitle } from '@baytill/domain';
+import { isFullyRefunded, type Receipt, receiptSlip, receiptTitle, slipAsText } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
-import { Button, Screen } from '../../components';
+import { Button, IconButton, Screen } from '../../components';
+import { SentMails } from '../../components/documents/SentMails';
+import { ShareInvoice } from '../../components/documents/ShareInvoice';
 import { SlipView } from '../../components/receipts/SlipView';
 import { WaitingScreen } from '../../components/receipts/WaitingScreen';
+import { useDevices } from '../../devices/useDevices';
 import { useAppSelector, useShop, useStored } from '../../redux/hooks';
 import { selectOwnerAtHand } from '../../redux/selectors/people';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
@@ -26,6 +29,7 @@ const hasMoreToRefund = (receipt: Receipt) =>
 function ReceiptView({ receipt, fresh }: { receipt: Receipt; fresh: boolean }) {
   const navigation = useNavigation();
   const shop = useShop();
+  const { shareSheet } = useDevices();
   const slip = useMemo(() => receiptSlip(shop, receipt), [shop, receipt]);
   const printing = useReceiptPrinting(receipt, slip, fresh);
   const wayOn = useWayOn(receipt);
@@ -41,7 +45,21 @@ function ReceiptView({ receipt, fresh }: { receipt: Receipt; fresh: boolean }) {
   return (
     <Screen
       title={receiptTitle(receipt)}
-      actions={<ReceiptMenu receipt={receipt} />}
+      actions={
+        <>
+          {receipt.kind === 'sale' ? (
+            <ShareInvoice saleId={receipt.record.id} />
+          ) : (
+            <IconButton
+              icon="share-outline"
+              label="Share as text"
+              tone="onBrand"
+              onPress={() => shareSheet.shareText(slipAsText(slip))}
+            />
+          )}
+          <ReceiptMenu receipt={receipt} />
+        </>
+      }
       footer={
         <>
           {!fresh && refund}
@@ -53,6 +71,7 @@ function ReceiptView({ receipt, fresh }: { receipt: Receipt; fresh: boolean }) {
       <View style={styles.paper}>
         {fresh && <Outcome receipt={receipt} />}
         <Standing receipt={receipt} />
+        <SentMails subjectId={receipt.record.id} />
         <SlipView slip={slip} />
         {fresh && refund}
       </View>

@@ -21,3 +21,17 @@ export async function openShiftWhenAsked(till: Till) {
   await till.fill({ 'Opening float': '50' });
   await till.tap('Open Shift');
 }
+
+export async function fromMenu(till: Till, action: string) {
+  await till.tap('More');
+  await till.tap(action);
+}
+
+export async function takeDeposit(till: Till, amount: string) {
+  await fromMenu(till, 'Take a deposit');
+  await openShiftWhenAsked(till);
+  await till.fill({ 'Cash received': amount });
+  await till.tap(/^Take cash/);
+  await till.tap('Done');
+  await till.seesRow('Deposit held', `$${amount}`);
+}

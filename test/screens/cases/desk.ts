@@ -1,4 +1,5 @@
 import { sampleCustomer, sampleDebt, sampleVehicle, sampleVisit } from '../../support/deskSamples';
+import { sampleFleet } from '../../support/sampleFleet';
 import { sampleShift } from '../../support/samples';
 import type { ScreenCases } from '../ScreenCase';
 
@@ -13,6 +14,7 @@ export const desk: ScreenCases = {
     const { sale } = sampleDebt(script, sampleShift(script), sampleVehicle(script), 4000);
     return { params: { customerId: sale.customerId }, shows: 'Invoiced' };
   },
+  Statement: script => ({ params: { customerId: sampleFleet(script).customer.id }, shows: '$1,105.50' }),
   VehicleEdit: script => ({ params: { plate: sampleVehicle(script).plate }, shows: /^Already registered/ }),
   VehicleDetail(script) {
     const { sale } = sampleDebt(script, sampleShift(script), sampleVehicle(script, { colour: '' }), 4000);

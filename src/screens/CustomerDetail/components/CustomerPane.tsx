@@ -1,6 +1,6 @@
 import { formatOdometer, restoreCustomer } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Body, Button, Loadable, Row, SectionTitle, Skeleton } from '../../../components';
+import { Body, Button, Loadable, Row, RowGroup, SectionTitle, Skeleton } from '../../../components';
 import { FirstFew } from '../../../components/list/FirstFew';
 import { ReceiptListRow } from '../../../components/receipts/ReceiptListRow';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
@@ -41,6 +41,16 @@ export function CustomerPane({ customerId }: { customerId: string }) {
       )}
       <ContactCard customer={customer} />
       <DuesCard customerId={customerId} dues={dues} />
+      {atDesk && (
+        <RowGroup>
+          <Row
+            icon="document-text-outline"
+            title="Statement"
+            detail="Invoices and payments for a period"
+            onPress={() => navigation.navigate('Statement', { customerId })}
+          />
+        </RowGroup>
+      )}
       {atDesk && !customer.deleted && (
         <>
           <SectionTitle title="Vehicles">

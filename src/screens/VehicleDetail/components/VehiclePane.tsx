@@ -1,6 +1,7 @@
 import { restoreCustomer, saveVehicle } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Body, Button, SectionTitle, Skeleton } from '../../../components';
+import { SentMails } from '../../../components/documents/SentMails';
 import { VehicleFollowUps } from '../../../components/orders/VehicleFollowUps';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
 import { OrderHistory } from '../../../components/vehicles/OrderHistory';
@@ -11,6 +12,7 @@ import { selectVehicle, selectVehicleByPlate } from '../../../redux/selectors/ve
 import type { Command } from '../../../redux/thunks/commit';
 import { layout } from '../../../styles/layout';
 import { OwnerSection } from './OwnerSection';
+import { ShareHistory } from './ShareHistory';
 import { NextServiceRow, VehicleCard } from './VehicleCard';
 
 const restoreWithOwner =
@@ -50,8 +52,11 @@ export function VehiclePane({ vehicleId }: { vehicleId: string }) {
       )}
       <OwnerSection vehicle={vehicle} />
       <VehicleFollowUps vehicleId={vehicle.id} />
-      <SectionTitle title="Service history" />
+      <SectionTitle title="Service history">
+        <ShareHistory vehicle={vehicle} />
+      </SectionTitle>
       <OrderHistory orders={orders} none="No visits yet. Check it in to start its history." />
+      <SentMails subjectId={vehicle.id} />
     </Body>
   );
 }
