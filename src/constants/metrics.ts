@@ -26,4 +26,4 @@ export const WIDE = 768;
 export const COLUMN = 720;
 
 /** How much every long list draws ahead. */
-export const LIST_WINDOW = { initialNumToRender: 12, maxToRenderPerBatch: 12, windowSize: 7 } as const;
+export const LIST_WINDOW = { initialNumToRender: 12, maxToRenderPerBatch: 12, windowSize: 5 } as const;

@@ -21,8 +21,16 @@ function newSpring() {
 
 /** Everything that can be tapped is built on this. */
 export function Tap({ onPress, style, ...pressable }: TapProps) {
-  const [spring] = useState(newSpring);
+  // Most are never pressed, and a screen holds dozens.
+  const [spring, setSpring] = useState<ReturnType<typeof newSpring>>();
+  const made = useRef(spring);
   const pending = useRef(false);
+
+  function pressIn() {
+    made.current ??= newSpring();
+    made.current.down();
+    setSpring(made.current);
+  }
 
   async function press() {
     if (pending.current) {
@@ -42,9 +50,9 @@ export function Tap({ onPress, style, ...pressable }: TapProps) {
       role="button"
       {...pressable}
       onPress={press}
-      onPressIn={spring.down}
-      onPressOut={spring.up}
-      style={[style, spring.look]}
+      onPressIn={pressIn}
+      onPressOut={() => made.current?.up()}
+      style={[style, spring?.look]}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { fonts, LINE_HEIGHTS } from '../../constants/metrics';
 import { moods, palette } from '../../constants/palette';
 
@@ -26,19 +27,24 @@ export interface TxtProps extends TextProps {
   figures?: boolean;
 }
 
-export function Txt({ size = 16, weight = 'regular', tone = 'ink', align, figures, style, ...text }: TxtProps) {
-  const look = {
-    fontSize: size,
-    lineHeight: LINE_HEIGHTS[size],
-    fontFamily: fonts[weight],
-    color: TONES[tone],
-    textAlign: align,
-  };
-  return (
-    <Text maxFontSizeMultiplier={size >= 20 ? 1.3 : 1.8} {...text} style={[look, figures && styles.figures, style]} />
-  );
-}
+export const Txt = memo(({ size = 16, weight = 'regular', tone = 'ink', align, figures, style, ...text }: TxtProps) => (
+  <Text
+    maxFontSizeMultiplier={size >= 20 ? 1.3 : 1.8}
+    {...text}
+    style={[sizes[size], weights[weight], tones[tone], align && styles[align], figures && styles.figures, style]}
+  />
+));
+
+const stylesFor = <Value,>(values: Record<string, Value>, styleOf: (value: Value, key: string) => TextStyle) =>
+  StyleSheet.create(Object.fromEntries(Object.entries(values).map(([key, value]) => [key, styleOf(value, key)])));
+
+const sizes = stylesFor(LINE_HEIGHTS, (lineHeight, size) => ({ fontSize: Number(size), lineHeight }));
+const weights = stylesFor(fonts, fontFamily => ({ fontFamily }));
+const tones = stylesFor(TONES, color => ({ color }));
 
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   figures: { fontVariant: ['tabular-nums'] },
 });

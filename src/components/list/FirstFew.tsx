@@ -14,7 +14,10 @@ interface FirstFewProps<Entry> {
   none?: string;
 }
 
-/** One of several lists on a screen: its first rows, and more on request. */
+/**
+ * One of several lists on a screen: its first rows, and more on request. Rows are keyed
+ * by place, so that new search results reuse the views of the old. They must hold no state.
+ */
 export function FirstFew<Entry extends { id: string }>({ entries, renderRow, none }: FirstFewProps<Entry>) {
   const [shown, setShown] = useState(AT_FIRST);
   const left = entries.length - shown;
@@ -26,8 +29,8 @@ export function FirstFew<Entry extends { id: string }>({ entries, renderRow, non
     </Card>
   ) : (
     <RowGroup>
-      {entries.slice(0, shown).map(entry => (
-        <Fragment key={entry.id}>{renderRow(entry)}</Fragment>
+      {entries.slice(0, shown).map((entry, place) => (
+        <Fragment key={place}>{renderRow(entry)}</Fragment>
       ))}
       {left > 0 && (
         <Row

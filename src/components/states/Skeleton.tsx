@@ -4,7 +4,11 @@ import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
 import { Card } from '../basics/Card';
 
-export function Skeleton({ cards = 3 }: { cards?: number }) {
+/** Most reads end sooner, and cards that came and went in that time would only flicker. */
+const UNNOTICED_MS = 120;
+const CARD_PITCH = 87;
+
+function PulsingCards({ cards }: { cards: number }) {
   const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
     const fade = (toValue: number) => Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
@@ -14,7 +18,7 @@ export function Skeleton({ cards = 3 }: { cards?: number }) {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[layout.stack, { opacity }]}>
+    <Animated.View style={[layout.stack, { opacity }]}>
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index}>
           <View style={[styles.bone, styles.short]} />
@@ -22,6 +26,24 @@ export function Skeleton({ cards = 3 }: { cards?: number }) {
         </Card>
       ))}
     </Animated.View>
+  );
+}
+
+export function Skeleton({ cards = 3 }: { cards?: number }) {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(cards > 0), UNNOTICED_MS);
+    return () => clearTimeout(timer);
+  }, [cards]);
+
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      {slow ? (
+        <PulsingCards cards={cards} />
+      ) : (
+        <View style={{ height: Math.max(0, cards * CARD_PITCH - layout.stack.gap) }} />
+      )}
+    </View>
   );
 }
 

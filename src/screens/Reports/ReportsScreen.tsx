@@ -6,6 +6,7 @@ import { LastSyncNote } from '../../components/reports/LastSyncNote';
 import { PeriodBar } from '../../components/reports/PeriodBar';
 import { useHistory } from '../../components/reports/useHistory';
 import { PERIOD_CHOICES, usePeriod } from '../../components/reports/usePeriod';
+import { BelowTheFold } from '../../components/states/BelowTheFold';
 import { readReport } from '../../storage/reports';
 import { layout } from '../../styles/layout';
 import { ApartSection } from './components/ApartSection';
@@ -51,23 +52,27 @@ export function ReportsScreen() {
             {report => (
               <>
                 <Overview report={report} range={range} />
-                {report.traded ? (
-                  <Columns
-                    first={
-                      <>
-                        <MoneySections report={report} />
-                        <ApartSection report={report} />
-                      </>
-                    }
-                    second={<SoldSections report={report} range={range} />}
-                  />
-                ) : (
-                  <ApartSection report={report} />
-                )}
+                <BelowTheFold>
+                  {report.traded ? (
+                    <Columns
+                      first={
+                        <>
+                          <MoneySections report={report} />
+                          <ApartSection report={report} />
+                        </>
+                      }
+                      second={<SoldSections report={report} range={range} />}
+                    />
+                  ) : (
+                    <ApartSection report={report} />
+                  )}
+                </BelowTheFold>
               </>
             )}
           </Loadable>
-          <Columns first={<ShiftsSection range={range} />} second={<DuesSection />} />
+          <BelowTheFold>
+            <Columns first={<ShiftsSection range={range} />} second={<DuesSection />} />
+          </BelowTheFold>
         </View>
       </ScrollView>
     </TabScreen>
