@@ -1,6 +1,7 @@
 import { authRoutes } from './auth/routes';
 import { deviceRoutes } from './devices/routes';
 import { displayRoutes } from './display/routes';
+import { documentRoutes } from './documents/routes';
 import { exportRoutes } from './export/routes';
 import type { Feature } from './http/feature';
 import { healthRoute } from './http/health';
@@ -22,6 +23,7 @@ export const FEATURES: Feature[] = [
   staffRoutes,
   vehicleCatalogueRoutes,
   displayRoutes,
+  documentRoutes,
   photoRoutes,
   importRoutes,
   exportRoutes,

@@ -3,7 +3,9 @@ import { type Change, type Entity, opsFor, ROLES } from '@baytill/domain';
 import { publish } from '../../server/bus/publish';
 import { displayTopic } from '../../server/display/pairings';
 import { beginImport } from '../../server/import/progress';
+import { sampleDebt, sampleVehicle } from '../support/deskSamples';
 import { ENTITIES, sampleAction } from '../support/everyEntity';
+import { sampleShift } from '../support/samples';
 import { type ApiClient, clientOf, newTestShop, quickClient, request, withBackend } from '../support/testBackend';
 import { PASSKEY_DOMAIN, PASSKEY_SETTINGS, TestPasskey } from '../support/TestPasskey';
 import { openSocket } from '../support/testSocket';
@@ -13,7 +15,7 @@ const backend = withBackend(PASSKEY_SETTINGS);
 
 /** A shop whose cashier's till has a display, and everyone who might call on it. */
 async function newScene() {
-  const { staff } = await newTestShop(backend);
+  const { staff, seed } = await newTestShop(backend);
   const { staff: rivals } = await newTestShop(backend);
   const [owner, advisor, cashier, rival, revoked] = await Promise.all(
     [staff.owner, staff.advisor, staff.cashier, rivals.owner, staff.owner].map(user => quickClient(backend, user)),
@@ -28,6 +30,7 @@ async function newScene() {
   const [photo] = sampleAction('Photo', owner);
   await owner.push([photo]);
   await owner.call(`/photos/${photo.record.id}`, { picture: '/9j/' }, 'PUT');
+  const { sale } = await seed(script => sampleDebt(script, sampleShift(script), sampleVehicle(script), 100));
   return {
     callers: { owner, advisor, cashier, rival, display: holding(token), revoked, nobody: holding('') },
     ids: {
@@ -37,6 +40,10 @@ async function newScene() {
       photos: photo.record.id,
       imports: (await beginImport(backend.db, owner.shop.id, 0)).id,
       passkeys: passkey.id,
+      orders: sale.originId,
+      sales: sale.id,
+      vehicles: sale.vehicleId,
+      customers: sale.customerId,
     },
   };
 }
@@ -98,6 +105,10 @@ const ROUTES: Record<string, { admits: string[]; body?: (caller: ApiClient) => o
   'POST /imports?kind=items': { admits: ANY_OWNER, body: sheet },
   'GET /imports/{id}': { admits: ['owner'] },
   'GET /export/{subject}': { admits: ANY_OWNER },
+  'GET /orders/{id}/estimate.pdf': { admits: ['owner', 'advisor'] },
+  'GET /sales/{id}/invoice.pdf': { admits: STAFF },
+  'GET /vehicles/{id}/history.pdf': { admits: ['owner', 'advisor'] },
+  'GET /customers/{id}/statement.pdf?from=2027-01-01&to=2027-01-31': { admits: ['owner', 'advisor'] },
   'GET /display': { admits: ANY_SESSION },
   'DELETE /display': { admits: ANY_SESSION },
   'POST /display/code': { admits: ANY_SESSION },

@@ -2,6 +2,8 @@ import { isOpenOrder, showNumber } from '@baytill/domain';
 import { useState } from 'react';
 import { type BarFrame, Body, EmptyState, Loadable, type Tone } from '../../../components';
 import { ScannerInput } from '../../../components/barcodes/ScannerInput';
+import { SentMails } from '../../../components/documents/SentMails';
+import { ShareInvoice } from '../../../components/documents/ShareInvoice';
 import { useOrderView } from '../hooks/useOrderView';
 import type { OrderProps, Sheet } from '../types';
 import { ClosedBill } from './ClosedBill';
@@ -22,6 +24,7 @@ const Sections = (props: OrderProps) => (
     <StatusSteps status={props.view.order.status} />
     <ArrivalCard {...props} />
     {isOpenOrder(props.view.order) ? <OpenBill {...props} /> : <ClosedBill view={props.view} />}
+    <SentMails subjectId={props.view.order.id} saleId={props.view.sale?.id} />
     <HandOver {...props} />
     <OrderPhotos view={props.view} />
     <JobDetails {...props} />
@@ -45,7 +48,13 @@ export function OrderPage({ orderId, Frame, menuTone }: { orderId: string; Frame
   return (
     <Frame
       title={view ? `Work Order ${showNumber(view.order)}` : 'Work Order'}
-      actions={open && <OrderMenu view={view} show={show} tone={menuTone} />}
+      actions={
+        open ? (
+          <OrderMenu view={view} show={show} tone={menuTone} />
+        ) : (
+          view?.sale && <ShareInvoice saleId={view.sale.id} tone={menuTone} />
+        )
+      }
     >
       <Body footer={open ? <OpenFooter view={view} show={show} /> : view && <ClosedFooter view={view} />}>
         <Loadable from={loading}>{found => (found ? <Sections view={found} show={show} /> : NOT_HERE)}</Loadable>
