@@ -8,7 +8,7 @@ export const runEntry = (file: string, args: string[], settings: Record<string, 
     execFile(
       process.execPath,
       ['--import', 'tsx', file, ...args],
-      { cwd: path.join(__dirname, '../..'), env },
+      { cwd: path.join(__dirname, '../..'), env, maxBuffer: Infinity },
       (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
   });
