@@ -10,6 +10,10 @@ export interface Links {
   link: string | null;
   /** The customer whose dues or open work the record bears on, or who may bring a deleted vehicle back. */
   customerId: string | null;
+  /** What a document finds it by: a bill's customer, a payment's sale, or the vehicle of an order or a merge. */
+  parentId: string | null;
+  /** The shop day that a sale, refund or payment counts on. */
+  day: string | null;
   /** Whether a first pull sends it before the history. */
   working: boolean;
 }
@@ -43,8 +47,29 @@ export function customerOf(change: Change): string | null | undefined {
   return change.entity === 'WorkOrder' && isOpenRecord(change) ? change.record.customerId : null;
 }
 
+function parentOf({ entity, record }: Change): string | null | undefined {
+  switch (entity) {
+    case 'Sale':
+    case 'Refund':
+      return record.customerId;
+    case 'Payment':
+      return record.saleId;
+    case 'WorkOrder':
+      return record.vehicleId;
+    case 'Vehicle':
+      return record.mergedInto;
+    default:
+      return null;
+  }
+}
+
+const dayOf = ({ entity, record }: Change) =>
+  entity === 'Sale' || entity === 'Refund' || entity === 'Payment' ? record.day : null;
+
 export const linksOf = (change: Change): Links => ({
   link: linkOf(change) ?? null,
   customerId: customerOf(change) ?? null,
+  parentId: parentOf(change) ?? null,
+  day: dayOf(change),
   working: isResident(change.entity) || isOpenRecord(change),
 });

@@ -7,7 +7,7 @@ import type { Db } from '../db/tables';
 export const changesTopic = (shopId: string) => `changes:${shopId}`;
 
 /** An array of ids or other plain words. pg would escape each one. */
-const words = (list: readonly (string | boolean)[]) => `{${list.join()}}`;
+const words = (list: readonly (string | boolean | null)[]) => `{${list.map(String).join()}}`;
 
 const HELD = 'select entity, body as record, op_id as "opId" from records where shop_id = $1';
 
@@ -71,15 +71,16 @@ const write = prepared<{ seq: number }>(
   ), ops as (
     insert into accepted_ops (shop_id, id) select $1, unnest((select $4::uuid[])) from shop
   ), written as (
-    insert into records (shop_id, seq, id, entity, op_id, working, link, customer_id, body)
-    select $1, shop.seq - $3 + place, id, entity, op_id, working, link, customer_id, body::json
+    insert into records (shop_id, seq, id, entity, op_id, working, link, customer_id, parent_id, day, body)
+    select $1, shop.seq - $3 + place, id, entity, op_id, working, link, customer_id, parent_id, day, body::json
     from shop, unnest(
       (select $5::uuid[]), (select $6::text[]), (select $7::uuid[]), (select $8::boolean[]),
-      (select $9::text[]), (select $10::uuid[]), (select string_to_array($11, E'\\n'))
-    ) with ordinality as r(id, entity, op_id, working, link, customer_id, body, place)
+      (select $9::text[]), (select $10::uuid[]), (select $11::uuid[]), (select $12::text[]),
+      (select string_to_array($13, E'\\n'))
+    ) with ordinality as r(id, entity, op_id, working, link, customer_id, parent_id, day, body, place)
     on conflict (shop_id, id, entity) do update set
-      seq = excluded.seq, op_id = excluded.op_id, body = excluded.body,
-      working = excluded.working, link = excluded.link, customer_id = excluded.customer_id
+      seq = excluded.seq, op_id = excluded.op_id, body = excluded.body, working = excluded.working,
+      link = excluded.link, customer_id = excluded.customer_id, parent_id = excluded.parent_id, day = excluded.day
   ) select seq from shop`,
 );
 
@@ -103,7 +104,9 @@ export async function commitRecords(
     words(writes.map(({ opId }) => opId ?? randomUUID())),
     words(links.map(({ working }) => working)),
     links.map(({ link }) => link),
-    links.map(({ customerId }) => customerId),
+    words(links.map(({ customerId }) => customerId)),
+    words(links.map(({ parentId }) => parentId)),
+    words(links.map(({ day }) => day)),
     // A line each, so that the bodies are neither escaped here nor parsed twice there.
     writes.map(({ record }) => JSON.stringify(record)).join('\n'),
   ]);

@@ -69,9 +69,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       seq bigint not null,
       op_id uuid not null,
       customer_id uuid,
+      parent_id uuid,
       working boolean not null,
       entity text collate "C" not null,
       link text collate "C",
+      day text collate "C",
       body json not null,
       bytes integer not null generated always as (octet_length(body::text)) stored,
       primary key (shop_id, id, entity)
@@ -80,6 +82,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index records_working on records (shop_id, seq) where working;
     create index records_link on records (shop_id, link) where link is not null;
     create index records_customer on records (shop_id, customer_id) where customer_id is not null;
+    create index records_parent on records (shop_id, parent_id) where parent_id is not null;
+    create index records_day on records (shop_id, day) where day is not null;
 
     create table accepted_ops (
       shop_id uuid not null,
