@@ -61,7 +61,12 @@ export async function request(
     },
     body: isForm ? body : JSON.stringify(body),
   });
-  return { status: response.status, headers: response.headers, body: await response.json() };
+  const isPdf = response.headers.get('content-type') === 'application/pdf';
+  return {
+    status: response.status,
+    headers: response.headers,
+    body: await (isPdf ? response.arrayBuffer() : response.json()),
+  };
 }
 
 const newInstallation = () => ({ id: 'test', installationId: randomUUID() as string, name: 'Test phone' });
