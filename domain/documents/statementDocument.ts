@@ -11,6 +11,8 @@ export function statementDocument(shop: Shop, customer: Customer, statement: Sta
   const money = (minor: number) => formatMoney(minor, shop);
   const unlessZero = (minor: number) => (minor === 0 ? '' : money(minor));
   const [from, to] = [formatDay(period.from, shop), formatDay(period.to, shop)];
+  // A fleet has many entries a day, and a date is slow to format.
+  const dates = new Map([...new Set(entries.map(({ day }) => day))].map(day => [day, formatDay(day, shop)]));
   const balanceRow = (day: string, title: string, amount: number) => ({
     cells: [day, '', title, '', '', money(amount)],
     strong: true,
@@ -28,7 +30,7 @@ export function statementDocument(shop: Shop, customer: Customer, statement: Sta
         rows: [
           balanceRow(from, 'Opening balance', opening),
           ...entries.map(({ day, plate = '', title, notes, charge, credit, balance }) => ({
-            cells: [formatDay(day, shop), plate, title, unlessZero(charge), unlessZero(credit), money(balance)],
+            cells: [dates.get(day)!, plate, title, unlessZero(charge), unlessZero(credit), money(balance)],
             notes: known(notes.join(' · ')),
           })),
           balanceRow(to, 'Closing balance', closing),

@@ -30,7 +30,7 @@ async function newCustomer(name = 'Test Garage') {
       seed(
         script =>
           recordsOf(
-            script.run(ctx => askForMail(ctx, { ...request, ...more })),
+            script.run(ctx => askForMail({ ...ctx, now: new Date().toISOString() }, { ...request, ...more })),
             'Mail',
           )[0],
       ),

@@ -64,7 +64,7 @@ const invoice: Reading = async (files, shop, { subjectId }) => {
   const account = await files.accountOf(sale.customerId);
   return invoiceDocument(shop, {
     sale,
-    payments: recordsOf(await files.filedUnder([sale.id]), 'Payment'),
+    payments: recordsOf(await files.childrenOf([sale.id]), 'Payment'),
     refunds: recordsOf(await files.linkedTo([sale.id]), 'Refund').sort((a, b) => compareText(a.createdAt, b.createdAt)),
     stillOwed: owedOnSale(settleAccount(accountRows(account), openOrderIds(account)), sale.id),
     customer: await files.one('Customer', sale.customerId),
@@ -74,7 +74,7 @@ const invoice: Reading = async (files, shop, { subjectId }) => {
 
 /** With those of the vehicles that were merged into these. */
 async function ordersOf(files: ShopFiles, vehicleIds: readonly string[]): Promise<WorkOrder[]> {
-  const filed = await files.filedUnder(vehicleIds);
+  const filed = await files.childrenOf(vehicleIds);
   const merged = recordsOf(filed, 'Vehicle').map(({ id }) => id);
   return [...recordsOf(filed, 'WorkOrder'), ...(merged.length > 0 ? await ordersOf(files, merged) : [])];
 }

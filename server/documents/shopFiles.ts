@@ -19,10 +19,10 @@ export function shopFiles(db: Db, shopId: string) {
     accountOf: (id: Id) => findRecords(db, shopId, { customerIds: id ? [id] : [] }),
 
     /** A sale's payments, and a vehicle's orders and the vehicles merged into it. */
-    async filedUnder(ids: readonly string[]): Promise<Change[]> {
+    async childrenOf(ids: readonly string[]): Promise<Change[]> {
       const { rows } = await sql<Change>`
         select entity, body as record from records
-        where shop_id = ${shopId} and filed_under = any(${ids}::uuid[]) order by seq
+        where shop_id = ${shopId} and parent_id = any(${ids}::uuid[]) order by seq
       `.execute(db);
       return rows;
     },
@@ -31,8 +31,8 @@ export function shopFiles(db: Db, shopId: string) {
     async billsOf(customerId: string, { from, to }: DayRange, limit: number): Promise<StatementBill[]> {
       const { rows } = await sql<{ bill: StatementBill }>`
         select body::jsonb - 'lines' || jsonb_build_object('entity', entity) as bill from records
-        where shop_id = ${shopId} and filed_under = ${customerId} and entity in ('Sale', 'Refund')
-          and body ->> 'number' is not null and body ->> 'day' between ${from} and ${to}
+        where shop_id = ${shopId} and parent_id = ${customerId} and entity in ('Sale', 'Refund')
+          and body ->> 'number' is not null and day between ${from} and ${to}
         limit ${limit}
       `.execute(db);
       return rows.map(row => row.bill);
