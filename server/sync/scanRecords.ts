@@ -2,7 +2,8 @@ import type { Change, Entity, Records } from '@baytill/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../db/tables';
 
-const PAGE_RECORDS = 500;
+/** Small, as other requests wait while a page is worked on. */
+const PAGE_RECORDS = 100;
 
 interface Scan<E extends Entity> {
   /** All of them unless given. */
