@@ -52,7 +52,7 @@ export type ImportKind = z.infer<typeof importKind>;
 export type ImportField<Kind extends ImportKind> = keyof (typeof IMPORT_FIELDS)[Kind] & string;
 
 /** For each field that the file holds, its column, counted from 0. */
-export const columnMatchSchema = z.record(z.string(), z.int().min(0));
+const columnMatchSchema = z.record(z.string(), z.int().min(0));
 export type ColumnMatch = z.infer<typeof columnMatchSchema>;
 
 /** What the owner has decided about a file. */

@@ -6,9 +6,8 @@ import {
   indexEntries,
   isFinishedSale,
   ITEM_TYPE_NAMES,
-  type Refund,
+  recordsOf,
   reportOf,
-  type Sale,
   type Shop,
   shopClock,
   showNumber,
@@ -21,13 +20,13 @@ import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { bare, figuresFor } from '../sheets/writeCsv';
 import { findRecords } from '../sync/recordStore';
-import { allRecords, scanRecords } from '../sync/scanRecords';
+import { scanRecords } from '../sync/scanRecords';
 import type { SheetWriter } from './SheetWriter';
 
 const during = <E extends Entity>(db: Db, shop: Shop, { from, to }: DayRange, entities: E[]) =>
   scanRecords(db, shop.id, {
     entities,
-    where: sql`(body->>'day') collate "C" between ${from} and ${to}`,
+    where: sql`day between ${from} and ${to}`,
     order: sql`(body->>'createdAt') collate "C", seq`,
   });
 
@@ -96,14 +95,17 @@ export const paymentsSheet: SheetWriter = async function* (db, shop, period) {
   yield [
     ['Date', 'Time', 'Receipt', 'Customer', 'Counts as', 'Tender', 'Amount', 'Change', 'Reference', 'Note', 'Staff'],
   ];
-  const customers = new Map((await allRecords(db, shop.id, 'Customer')).map(({ id, name }) => [id, name]));
 
   for await (const page of during(db, shop, period, ['Payment'])) {
-    const refs = page.flatMap(({ record: { refundId, saleId } }) =>
-      saleId ? { entity: refundId ? ('Refund' as const) : ('Sale' as const), id: refundId ?? saleId } : [],
+    const refs = page.flatMap(({ record }) =>
+      Object.entries({ Sale: record.saleId, Refund: record.refundId, Customer: record.customerId }).flatMap(
+        ([entity, id]) => (id ? { entity: entity as Entity, id } : []),
+      ),
     );
     const found = await findRecords(db, shop.id, { refs });
-    const numbers = new Map(found.map(({ record }) => [record.id, showNumber(record as Sale | Refund)]));
+    const receipts = [...recordsOf(found, 'Sale'), ...recordsOf(found, 'Refund')];
+    const numbers = new Map(receipts.map(receipt => [receipt.id, showNumber(receipt)]));
+    const customers = new Map(recordsOf(found, 'Customer').map(({ id, name }) => [id, name]));
     yield page.flatMap(change => {
       const { record: payment } = change;
       const { byTender, apart } = takingsOf(talliesOf(change));
