@@ -44,6 +44,8 @@ export interface Tables {
     working: boolean;
     link: string | null;
     customer_id: string | null;
+    parent_id: string | null;
+    day: string | null;
   };
   accepted_ops: { shop_id: string; id: string };
 }
