@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashGuard, toast, Toasts } from './src/components';
+import { AboveKeyboard } from './src/components/frame/keyboard';
 import type { Devices } from './src/devices/Devices';
 import { DevicesContext } from './src/devices/useDevices';
 import { Shell, type ShellProps } from './src/navigation/Shell';
@@ -20,7 +20,7 @@ export default function App({ devices, ref }: { devices: Devices } & Pick<ShellP
   return (
     <DevicesContext value={devices}>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
+        <AboveKeyboard>
           <StatusBar barStyle="light-content" />
           <Provider store={store}>
             <CrashGuard onCrash={error => devices.crashes.report(error, 'screen')}>
@@ -28,7 +28,7 @@ export default function App({ devices, ref }: { devices: Devices } & Pick<ShellP
             </CrashGuard>
           </Provider>
           <Toasts />
-        </SafeAreaProvider>
+        </AboveKeyboard>
       </GestureHandlerRootView>
     </DevicesContext>
   );

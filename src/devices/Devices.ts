@@ -28,6 +28,8 @@ export interface Devices {
   photoPicker: PhotoPicker;
   /** Whether a field has the keyboard. While none has, a barcode scanner may. */
   isTyping(): boolean;
+  /** Stops the screen from sleeping. Returns the way to let it sleep again. */
+  keepAwake(): () => void;
   filePicker: FilePicker;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,12 +1,13 @@
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking, TextInput } from 'react-native';
-import { getDeviceName, getModel, getUniqueId } from 'react-native-device-info';
 import type { Devices } from '../devices/Devices';
 import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { filePicker } from './filePicker';
 import { openFolder } from './folders';
+import { identity } from './identity';
+import { keepAwake } from './keepAwake';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { passkeys } from './passkeys';
@@ -22,7 +23,7 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   network: createNetwork(serverUrl),
   clock: Date,
   keychain,
-  identity: async () => ({ id: await getUniqueId(), name: (await getDeviceName()) || getModel() }),
+  identity,
   randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
   links: { open: url => Linking.openURL(url), openSettings: () => Linking.openSettings() },
   crashes: createCrashReporter(sentryDsn),
@@ -33,6 +34,7 @@ export const nativeDevices = ({ serverUrl, sentryDsn }: { serverUrl: string; sen
   openFolder,
   photoPicker,
   isTyping: () => Boolean(TextInput.State.currentlyFocusedInput()),
+  keepAwake,
   filePicker,
   Gradient,
   DatePicker,

@@ -9,17 +9,18 @@ export function createNetwork(serverUrl: string): Network {
     reachabilityUrl: `${address}/health`,
     reachabilityTest: async response => response.status === 200,
   });
+  // NetInfo calls each new listener at once, which would restart a socket that has only just opened.
+  const listeners = new Set<() => void>();
+  const changed = () => listeners.forEach(listener => listener());
+  NetInfo.addEventListener(changed);
+  // Timers stand still while the app is suspended, and its sockets die.
+  AppState.addEventListener('change', state => state === 'active' && changed());
   return {
     serverAddress: () => address,
     openSocket: path => new WebSocket(address.replace(/^http/, 'ws') + path),
     onChange(listener) {
-      const stopNetInfo = NetInfo.addEventListener(() => listener());
-      // Timers stand still while the app is suspended.
-      const appState = AppState.addEventListener('change', state => state === 'active' && listener());
-      return () => {
-        stopNetInfo();
-        appState.remove();
-      };
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import NativeDatePicker from 'react-native-date-picker';
 import LinearGradient from 'react-native-linear-gradient';
 import type { DatePickerProps, GradientProps } from '../devices/basics';
@@ -6,8 +6,12 @@ import type { DatePickerProps, GradientProps } from '../devices/basics';
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
-export const Gradient = ({ colours, ...view }: GradientProps) => (
-  <LinearGradient {...view} colors={[...colours]} start={TOP_LEFT} end={BOTTOM_RIGHT} />
+/** The library's view is of the old architecture, where iOS pads its children twice, so it only fills a plain one. */
+export const Gradient = ({ colours, style, children }: GradientProps) => (
+  <View style={[styles.clipped, style]}>
+    <LinearGradient colors={[...colours]} start={TOP_LEFT} end={BOTTOM_RIGHT} style={StyleSheet.absoluteFill} />
+    {children}
+  </View>
 );
 
 export const DatePicker = ({ mode, value, locale, onChange }: DatePickerProps) => (
@@ -22,5 +26,6 @@ export const DatePicker = ({ mode, value, locale, onChange }: DatePickerProps) =
 );
 
 const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
   centred: { alignSelf: 'center' },
 });

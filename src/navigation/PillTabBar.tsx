@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Txt } from '../components';
+import { useKeyboardIsUp } from '../components/frame/keyboard';
 import { UnfinishedPayments } from '../components/payments/UnfinishedPayments';
 import { shadows } from '../constants/metrics';
 import { BRAND_GRADIENT, palette } from '../constants/palette';
@@ -14,7 +15,7 @@ const MOST_TEXT_SCALE = 1.15;
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { Gradient } = useDevices();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom }, useKeyboardIsUp() && styles.away]}>
       <UnfinishedPayments />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
@@ -54,6 +55,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
+  away: { display: 'none' },
   tabs: {
     width: '100%',
     maxWidth: 560,

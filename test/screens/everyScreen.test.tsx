@@ -39,6 +39,16 @@ const textOutsideText = (node): string[] =>
         : (children ?? []).flatMap(child => (typeof child === 'string' ? child : textOutsideText(child))),
     );
 
+/** A phone's screen reader takes an accessible view as one thing, and cannot reach a control inside it. */
+const unreachableControls = (node, grouped = false): string[] =>
+  [node]
+    .flat()
+    .flatMap(({ type, props = {}, children }) =>
+      grouped && (type === 'TextInput' || props.onClick)
+        ? (props.accessibilityLabel ?? type)
+        : unreachableControls(children ?? [], grouped || props.accessible),
+    );
+
 test.each([...Object.keys(TABS), ...Object.keys(SCREENS)])('%s renders with no connection', async name => {
   const script = sampleScript();
   const { params, shows } = CASES[name](script);
@@ -51,4 +61,5 @@ test.each([...Object.keys(TABS), ...Object.keys(SCREENS)])('%s renders with no c
 
   expect(await screen.findAllByText(shows, {}, { timeout: 10_000 })).not.toHaveLength(0);
   expect(textOutsideText(screen.toJSON())).toEqual([]);
+  expect(unreachableControls(screen.toJSON())).toEqual([]);
 });

@@ -49,6 +49,7 @@ export function testDevices(): Devices {
     }),
     photoPicker: { take: async () => [], choose: async () => [] },
     isTyping: () => false,
+    keepAwake: () => () => {},
     filePicker: { pickSpreadsheet: async () => null },
     Gradient: ({ style, children }) => <View style={style}>{children}</View>,
     DatePicker: () => <View />,

@@ -35,6 +35,7 @@ export const browserDevices = (): Devices => ({
   openFolder,
   photoPicker,
   isTyping: () => document.activeElement!.matches('input, textarea, select:open, :active, :focus-visible:not(select)'),
+  keepAwake: () => () => {},
   filePicker,
   Gradient,
   DatePicker,

@@ -17,6 +17,7 @@ const inputs = new Set<TextInput>();
 export function ScannerInput({ onCode }: { onCode(code: string): unknown }) {
   const { isTyping } = useDevices();
   const ref = useRef<TextInput>(null);
+  const lastText = useRef('');
   const inView = useIsFocused();
   const covered = useIsCovered();
 
@@ -34,9 +35,17 @@ export function ScannerInput({ onCode }: { onCode(code: string): unknown }) {
     };
   }, [inView, covered, isTyping]);
 
+  // A phone ignores `clear` while keystrokes are on their way, so the last scan may still lead the text.
+  function follow(text: string) {
+    if (text.length <= lastText.current.length || !text.startsWith(lastText.current)) {
+      lastText.current = '';
+    }
+  }
+
   function take(text: string) {
+    const code = text.slice(lastText.current.length).trim();
+    lastText.current = text;
     ref.current?.clear();
-    const code = text.trim();
     return code && (covered ? toast.problem('That scan was not added. Finish here, then scan again.') : onCode(code));
   }
 
@@ -51,8 +60,10 @@ export function ScannerInput({ onCode }: { onCode(code: string): unknown }) {
         autoCorrect={false}
         caretHidden
         contextMenuHidden
+        disableKeyboardShortcuts
         // Keeps the focus for the next scan.
         blurOnSubmit={false}
+        onChangeText={follow}
         onSubmitEditing={({ nativeEvent }) => take(nativeEvent.text)}
         style={styles.unseen}
       />

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastAction {
@@ -11,9 +12,13 @@ export const messageOf = (error: unknown) =>
     ? error
     : (error as { message?: string } | undefined)?.message || 'Something went wrong. Try again.';
 
+function show(type: 'success' | 'error', message: string, action: ToastAction | undefined, visibilityTime: number) {
+  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+  // A phone's screen reader says nothing of a view that appears.
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export const toast = {
-  done: (message: string, action?: ToastAction) =>
-    Toast.show({ type: 'success', text1: message, props: { action }, visibilityTime: action ? 6000 : 2500 }),
-  problem: (error: unknown, action?: ToastAction) =>
-    Toast.show({ type: 'error', text1: messageOf(error), props: { action }, visibilityTime: 5000 }),
+  done: (message: string, action?: ToastAction) => show('success', message, action, action ? 6000 : 2500),
+  problem: (error: unknown, action?: ToastAction) => show('error', messageOf(error), action, 5000),
 };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radius, shadows } from '../../constants/metrics';
@@ -7,6 +7,7 @@ import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
 import { IconButton } from '../basics/IconButton';
 import { Txt } from '../basics/Txt';
+import { Scroller } from '../frame/Scroller';
 import { useIsWide } from '../frame/useIsWide';
 import { Overlay } from './Overlays';
 
@@ -37,15 +38,13 @@ export function Dialog({ title, onClose, children, footer, scroll = true }: Dial
         onBackButtonPress={onClose}
         style={styles.modal}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.backdrop, wide && styles.centred, { paddingTop: top + GUTTER }]}
-        >
+        <View style={[styles.backdrop, wide && styles.centred, { paddingTop: top + GUTTER }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View
             role="dialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={onClose}
             style={[styles.sheet, wide ? styles.box : { paddingBottom: bottom }, !scroll && styles.tall]}
           >
             <View style={styles.head}>
@@ -55,20 +54,15 @@ export function Dialog({ title, onClose, children, footer, scroll = true }: Dial
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroller}
-                contentContainerStyle={styles.content}
-              >
+              <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
                 {children}
-              </ScrollView>
+              </Scroller>
             ) : (
               <View style={[layout.fill, styles.content]}>{children}</View>
             )}
             {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
           </View>
-        </KeyboardAvoidingView>
+        </View>
       </Modal>
     </Overlay>
   );

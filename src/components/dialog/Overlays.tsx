@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactNode, useCallback, useContext, useId, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { putKeyboardAway } from '../frame/keyboard';
 
 const ShowContext = createContext<(id: string, node: ReactNode) => void>(() => {});
 const CoveredContext = createContext(false);
@@ -26,7 +27,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         <CoveredContext value={layers.size > 0}>{children}</CoveredContext>
       </View>
       {[...layers].map(([id, node], index) => (
-        <View key={id} aria-hidden={index < layers.size - 1} style={StyleSheet.absoluteFill}>
+        <View key={id} collapsable={false} aria-hidden={index < layers.size - 1} style={StyleSheet.absoluteFill}>
           <CoveredContext value={index < layers.size - 1}>{node}</CoveredContext>
         </View>
       ))}
@@ -39,6 +40,8 @@ export function Overlay({ children }: { children: ReactNode }) {
   const id = useId();
   const show = useContext(ShowContext);
   const focused = useIsFocused();
+  // Otherwise typing would go on in a field underneath.
+  useLayoutEffect(() => (focused ? putKeyboardAway() : undefined), [focused]);
   useLayoutEffect(() => show(id, focused && children), [show, id, focused, children]);
   useLayoutEffect(() => () => show(id, null), [show, id]);
   return null;

@@ -16,7 +16,7 @@ function drawToast({ type, text1, props: { action }, isVisible, hide }: ToastCon
   };
   return (
     isVisible && (
-      <View role="alert" aria-live="polite" style={[layout.row, styles.toast, !action && styles.untouchable]}>
+      <View role="alert" style={[layout.row, styles.toast, !action && styles.untouchable]}>
         <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} tone="onBrand" />
         <Txt size={14} weight="medium" tone="onBrand" style={styles.message}>
           {text1}
@@ -36,7 +36,9 @@ function drawToast({ type, text1, props: { action }, isVisible, hide }: ToastCon
 const LOOKS = { success: drawToast, error: drawToast };
 
 /** Floats above a screen's pinned actions, so that it never covers the next step. */
-export const Toasts = () => <Toast config={LOOKS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 152} />;
+export const Toasts = () => (
+  <Toast config={LOOKS} position="bottom" avoidKeyboard={false} bottomOffset={useSafeAreaInsets().bottom + 152} />
+);
 
 const styles = StyleSheet.create({
   toast: {

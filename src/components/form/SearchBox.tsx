@@ -4,7 +4,8 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
-import { styles } from './styles';
+import { OnBack } from '../frame/OnBack';
+import { MOST_INPUT_SCALE, styles } from './styles';
 
 export interface SearchBoxProps extends Omit<TextInputProps, 'onChange'> {
   value: string;
@@ -15,6 +16,7 @@ export interface SearchBoxProps extends Omit<TextInputProps, 'onChange'> {
 }
 
 export function SearchBox({ onChange, ...input }: SearchBoxProps) {
+  const clear = () => onChange('');
   return (
     <View style={[styles.box, styles.search]}>
       <Icon name="search-outline" tone="muted" />
@@ -24,13 +26,17 @@ export function SearchBox({ onChange, ...input }: SearchBoxProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={LIMITS.nameLength}
+        maxFontSizeMultiplier={MOST_INPUT_SCALE}
         placeholderTextColor={palette.muted}
         {...input}
         onChangeText={onChange}
         style={styles.input}
       />
       {input.value ? (
-        <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={() => onChange('')} />
+        <>
+          <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={clear} />
+          <OnBack undo={clear} />
+        </>
       ) : null}
     </View>
   );

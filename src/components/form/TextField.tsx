@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { Txt } from '../basics/Txt';
 import { type BoundProps, Field } from './Field';
-import { styles } from './styles';
+import { MOST_INPUT_SCALE, styles } from './styles';
 
 const KINDS = {
   text: {},
@@ -55,6 +55,7 @@ export function TextField<Values extends FieldValues>({
           }}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
+          maxFontSizeMultiplier={MOST_INPUT_SCALE}
           placeholderTextColor={palette.muted}
           style={[styles.input, kind === 'notes' && styles.multiline]}
         />

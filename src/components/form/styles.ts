@@ -2,6 +2,9 @@ import { StyleSheet } from 'react-native';
 import { fonts, radius } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 
+/** Typed text grows with the system's font as far as its label does. */
+export const MOST_INPUT_SCALE = 1.8;
+
 export const styles = StyleSheet.create({
   field: { gap: 6 },
   box: {

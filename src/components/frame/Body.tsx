@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
+import { Scroller } from './Scroller';
 
 export interface BodyProps {
   children?: ReactNode;
@@ -22,13 +23,7 @@ export function Body({ children, footer, scroll = true }: BodyProps) {
   return (
     <View style={[layout.fill, !footer && clearOfHomeBar]}>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.column, layout.padded, layout.stack]}
-        >
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={[layout.column, layout.padded, layout.stack]}>{children}</Scroller>
       ) : (
         <View style={layout.fill}>{children}</View>
       )}

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
 
-/** Keeps a screen clear of the keyboard and of a notch at its side. Android draws edge to edge, so it needs the padding too. */
+/** Keeps a screen clear of a notch at its side. */
 export function Frame({ header, children }: { header: ReactNode; children: ReactNode }) {
   const { left, right } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <View style={styles.frame}>
       {header}
       <View style={[layout.fill, { paddingLeft: left, paddingRight: right }]}>{children}</View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

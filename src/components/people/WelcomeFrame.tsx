@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius } from '../../constants/metrics';
 import { BRAND_GRADIENT } from '../../constants/palette';
 import { useDevices } from '../../devices/useDevices';
 import { Frame, useHeaderInsets } from '../frame/Frame';
+import { Scroller } from '../frame/Scroller';
 
 /** How far the content rides up over the gradient. */
 const OVERLAP = 56;
@@ -13,12 +15,12 @@ export function WelcomeFrame({ hero, children }: { hero: ReactNode; children: Re
   const { Gradient } = useDevices();
   return (
     <Frame header={null}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+      <Scroller bounces={false} contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom }}>
         <Gradient colours={BRAND_GRADIENT} style={[styles.hero, useHeaderInsets()]}>
           {hero}
         </Gradient>
         <View style={styles.content}>{children}</View>
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }
@@ -31,7 +33,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginTop: -OVERLAP,
     padding: 16,
-    paddingBottom: 36,
     gap: 8,
   },
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button, Card, Divider, Icon, Notice, RowGroup, Txt } from '../../components';
+import { Button, Card, Divider, Icon, Notice, OnBack, RowGroup, Txt } from '../../components';
 import { PersonRow } from '../../components/people/PersonRow';
 import { PinCheck } from '../../components/people/PinCheck';
 import { WelcomeFrame } from '../../components/people/WelcomeFrame';
@@ -29,6 +29,7 @@ export function LockScreen() {
             person={chosen}
             trailing={people.length > 1 && <Button kind="link" label="Not you?" onPress={() => choose(undefined)} />}
           />
+          {people.length > 1 && <OnBack undo={() => choose(undefined)} />}
           <Divider />
           <PinCheck userId={chosen.id} prompt="Enter your PIN" onProved={unlock} />
         </Card>

@@ -1,5 +1,5 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Button, Notice, Screen, Skeleton, useIsWide } from '../../components';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, Notice, Screen, Scroller, Skeleton, useIsWide } from '../../components';
 import { TicketNotice } from '../../components/cart/TicketNotice';
 import { CustomerPicker } from '../../components/customers/CustomerPicker';
 import { useAppSelector } from '../../redux/hooks';
@@ -39,10 +39,7 @@ export function PaymentScreen({ route }: RouteProps<'Payment'>) {
   );
   return (
     <Screen title={route.params.kind === 'deposit' ? 'Deposit' : 'Payment'} footer={footer} scroll={false}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.column, styles.page, tight && styles.tight, wide && styles.panes]}
-      >
+      <Scroller contentContainerStyle={[layout.column, styles.page, tight && styles.tight, wide && styles.panes]}>
         <View style={[layout.stack, tight && styles.entryTight, wide ? layout.fill : styles.standing]}>
           <Headline flow={flow} compact={tight && showsCard} />
           {wide && <BillLines {...flow} />}
@@ -55,7 +52,7 @@ export function PaymentScreen({ route }: RouteProps<'Payment'>) {
             <OfferPane {...flow} />
           </View>
         )}
-      </ScrollView>
+      </Scroller>
       {flow.pickingCustomer && (
         <CustomerPicker onPick={flow.setCustomer} onClose={() => flow.setPickingCustomer(false)} />
       )}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { SearchBox, TabScreen } from '../../components';
+import { OnBack, SearchBox, TabScreen } from '../../components';
 import { layout } from '../../styles/layout';
 import { Board } from './components/Board';
 import { DetailPane } from './components/DetailPane';
@@ -25,6 +25,7 @@ export function ServiceDeskScreen() {
         </View>
         {wide && <DetailPane key={detail?.id} detail={detail} onGone={close} />}
       </View>
+      {detail && <OnBack undo={close} />}
     </TabScreen>
   );
 }

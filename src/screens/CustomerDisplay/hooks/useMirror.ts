@@ -1,6 +1,8 @@
 import type { DisplaySale } from '@baytill/domain';
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useConfirm } from '../../../components';
+import { useDevices } from '../../../devices/useDevices';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { stopBeingDisplay, watchTill } from '../../../redux/thunks/display';
 
@@ -12,9 +14,13 @@ const UNPAIR = {
 
 export function useMirror() {
   const dispatch = useAppDispatch();
+  const { keepAwake } = useDevices();
   const confirm = useConfirm();
   const { pairId, shopName } = useAppSelector(state => state.pairings.asDisplay) ?? {};
   const [sale, setSale] = useState<DisplaySale>();
   useEffect(() => (pairId ? dispatch(watchTill(pairId, setSale)) : undefined), [dispatch, pairId]);
+  useEffect(() => (pairId ? keepAwake() : undefined), [keepAwake, pairId]);
+  // A customer's swipe, or the back button, must not leave for Sign-in.
+  usePreventRemove(pairId !== undefined, () => {});
   return { shopName, sale, unpair: async () => (await confirm(UNPAIR)) && dispatch(stopBeingDisplay()) };
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button, submitForm, TextField, Txt, useZodForm } from '../../../components';
+import { Button, OnBack, submitForm, TextField, Txt, useZodForm } from '../../../components';
 import { layout } from '../../../styles/layout';
 import type { SignInFlow } from '../hooks/useSignIn';
 
@@ -37,6 +37,7 @@ export function PasscodeStep({ flow }: { flow: SignInFlow }) {
           onPress={() => flow.sendPasscode(flow.email).then(() => form.reset())}
         />
       </View>
+      <OnBack undo={flow.changeEmail} />
     </>
   );
 }
