@@ -11,7 +11,7 @@ export interface Paper {
 const CODE_PAGES: Record<number, string> = {
   0: 'cp437', 2: 'cp850', 13: 'cp857', 14: 'cp737', 16: 'cp1252', 17: 'cp866', 18: 'cp852', 19: 'cp858', 36: 'cp862',
   45: 'cp1250', 46: 'cp1251', 47: 'cp1253', 48: 'cp1254', 49: 'cp1255', 50: 'cp1256', 51: 'cp1257', 52: 'cp1258',
-  53: 'rk1048',
+  21: 'cp874', 53: 'rk1048',
 };
 
 /** Each command by its first two bytes in hex, with how many more it takes. */

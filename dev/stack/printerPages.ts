@@ -3,7 +3,7 @@ import { connect } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { createElement as h } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
-import { PRINTER_OFFLINE } from '../../src/devices/ReceiptPrinter';
+import { PRINTER_OFFLINE, PrinterUnanswered } from '../../src/devices/ReceiptPrinter';
 import { socketPrinters } from '../../src/devices/socketPrinters';
 import type { Paper } from './paper';
 import type { TcpPrinter } from './tcpPrinter';
@@ -24,10 +24,12 @@ export function printBridge(printerAt = socketPrinters(address => connect(addres
       ) {
         throw new Error(PRINTER_OFFLINE);
       }
-      await printerAt({ host: LOOPBACK, port: Number(query.get('port')) }).print(await buffer(request));
+      const printer = printerAt({ host: LOOPBACK, port: Number(query.get('port')) });
+      await printer.print(await buffer(request), { mute: query.get('mute') === 'true' });
       response.end();
     } catch (error) {
-      response.writeHead(502, { 'content-type': 'text/plain; charset=utf-8' }).end((error as Error).message);
+      const status = error instanceof PrinterUnanswered ? 504 : 502;
+      response.writeHead(status, { 'content-type': 'text/plain; charset=utf-8' }).end((error as Error).message);
     }
   };
 }

@@ -42,6 +42,8 @@ export const printerForm = z.object({
   make: z.enum(Object.keys(PRINTER_MAKES) as PrinterMake[]),
   printAfterSale: z.boolean(),
   opensDrawer: z.boolean(),
+  /** It prints, but ignores status requests. A test print finds this out. */
+  mute: z.boolean().optional(),
 });
 export type PrinterSettings = z.output<typeof printerForm>;
 

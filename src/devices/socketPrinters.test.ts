@@ -1,5 +1,6 @@
 import { connect } from 'node:net';
 import { startTcpPrinter, type TcpPrinter } from '../../dev/stack/tcpPrinter';
+import { PrinterUnanswered } from './ReceiptPrinter';
 import { socketPrinters } from './socketPrinters';
 
 let listener: TcpPrinter;
@@ -60,4 +61,17 @@ test('a silent printer is offline, and the jobs behind do not wait for it again'
   );
   expect(outcomes).toEqual(Array(3).fill('Printer offline'));
   expect(openBefore).toHaveLength(1);
+});
+
+test('a printer known to be mute is believed, unless it drops the job or is off', async () => {
+  const { print } = newPrinter(2000);
+  listener.state = 'silent';
+  await expect(print(job('test page'))).rejects.toThrow(PrinterUnanswered);
+  await print(job('receipt'), { mute: true });
+  expect(printed()).toEqual(['test page', 'receipt']);
+
+  listener.state = 'dropping';
+  await expect(print(job('dropped'), { mute: true })).rejects.toThrow('Printer offline');
+  await listener.stop();
+  await expect(print(job('refused'), { mute: true })).rejects.toThrow('Printer offline');
 });

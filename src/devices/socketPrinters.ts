@@ -1,11 +1,17 @@
 import pLimit from 'p-limit';
-import { PRINTER_OFFLINE, type PrinterAddress, type ReceiptPrinter } from './ReceiptPrinter';
+import {
+  PRINTER_OFFLINE,
+  type PrinterAddress,
+  PrinterUnanswered,
+  type PrintOptions,
+  type ReceiptPrinter,
+} from './ReceiptPrinter';
 
 /** What a phone's TCP socket and Node's have in common. */
 interface Socket {
-  on(event: 'connect' | 'error' | 'close', listener: () => void): unknown;
+  on(event: 'connect' | 'error' | 'end' | 'close', listener: () => void): unknown;
   on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
-  write(bytes: Uint8Array): unknown;
+  write(bytes: Uint8Array, encoding?: undefined, onWritten?: (error?: Error | null) => void): unknown;
   destroy(): unknown;
 }
 
@@ -27,10 +33,10 @@ const troubleIn = (answer: number) =>
  * Asks for the status before the job, as a printer with no paper would keep the job
  * and print it twice. Asks again after it, as only that answer shows that all of it arrived.
  */
-function deliver(socket: Socket, bytes: Uint8Array, patience: number): Promise<void> {
+function deliver(socket: Socket, bytes: Uint8Array, { mute }: PrintOptions, patience: number): Promise<void> {
   return new Promise((resolve, reject) => {
-    let [answers, sent, ended] = [0, false, false];
-    let deadline = setTimeout(fail, patience);
+    let [answers, sent, written, ended] = [0, false, false, false];
+    let deadline = setTimeout(() => (written ? end(new PrinterUnanswered()) : fail()), patience);
     let grace: ReturnType<typeof setTimeout> | undefined;
 
     function end(error?: Error) {
@@ -45,10 +51,24 @@ function deliver(socket: Socket, bytes: Uint8Array, patience: number): Promise<v
       end(new Error(PRINTER_OFFLINE));
     }
 
+    function allowTimeToPrint() {
+      clearTimeout(deadline);
+      // A long job is read only as fast as it prints: a millisecond a byte on a slow printer.
+      deadline = setTimeout(fail, Math.max(patience, bytes.length));
+    }
+
+    function jobWritten(error?: Error | null) {
+      written = !error;
+      if (written && mute && !ended) {
+        // Time for a dropped connection to show.
+        grace = setTimeout(() => end(), patience / 4);
+      }
+    }
+
     function sendJob() {
       if (!sent && !ended) {
         sent = true;
-        socket.write(Uint8Array.from([...bytes, ...ASK_STATUS]));
+        socket.write(Uint8Array.from([...bytes, ...ASK_STATUS]), undefined, jobWritten);
       }
     }
 
@@ -56,21 +76,23 @@ function deliver(socket: Socket, bytes: Uint8Array, patience: number): Promise<v
       const trouble = troubleIn(answer);
       if (trouble) {
         end(new Error(`${PRINTER_OFFLINE}: ${trouble}`));
-      } else if (++answers > 1) {
+      } else if (++answers > 1 || mute) {
         end();
       } else if (!ended) {
-        clearTimeout(deadline);
-        // A long job is read only as fast as it prints: a millisecond a byte on a slow printer.
-        deadline = setTimeout(fail, Math.max(patience, bytes.length));
+        allowTimeToPrint();
         sendJob();
       }
     }
 
     socket.on('error', fail);
+    socket.on('end', fail);
     socket.on('close', fail);
     socket.on('data', data => [...(data as Uint8Array)].filter(isAnswer).forEach(takeAnswer));
     socket.on('connect', () => {
-      if (!ended) {
+      if (mute && !ended) {
+        allowTimeToPrint();
+        sendJob();
+      } else if (!ended) {
         socket.write(ASK_STATUS);
         // A printer that never answers may still print.
         grace = setTimeout(sendJob, patience / 4);
@@ -87,14 +109,14 @@ export function socketPrinters(connect: (address: PrinterAddress) => Socket, pat
     const inTurn = pLimit(1);
     let lastFailure: unknown;
     return {
-      print(bytes) {
+      print(bytes, options = {}) {
         const known = lastFailure;
         return inTurn(async () => {
           // Jobs behind one that failed fail with it, so that nobody waits twice for the same news.
           if (lastFailure !== known) {
             throw lastFailure;
           }
-          await deliver(connect(address), bytes, patience).catch(error => {
+          await deliver(connect(address), bytes, options, patience).catch(error => {
             lastFailure = error;
             throw error;
           });

@@ -109,3 +109,20 @@ test('a make gets its own number for a code page', () => {
   expect(pageFor('epson')).toContain('27,116,17,134');
   expect(pageFor('citizen')).toContain('27,116,7,134');
 });
+
+test.each([
+  ['น้ำมัน ฿', '27,116,21,185,233,211,193,209,185,32,223'],
+  ['Nguyễn', '78,103,117,121,27,116,30,212,110'],
+])('%s prints from its own code page', (text, bytes) => {
+  const job = printerBytes({ slip: [{ kind: 'text', text }] }, { make: 'epson', columns: 32 }, dollars);
+  expect([...job].join()).toContain(bytes);
+});
+
+test('Vietnamese loses its accents on a make that has no code page for it', () => {
+  const job = printerBytes(
+    { slip: [{ kind: 'text', text: 'Nguyễn Dầu' }] },
+    { make: 'epson/legacy', columns: 32 },
+    dollars,
+  );
+  expect(texts(paperOf(job))).toEqual(['Nguyen Dau']);
+});

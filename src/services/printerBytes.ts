@@ -14,6 +14,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 const CODE_PAGES = [
   'cp437', 'cp858', 'windows1252', 'cp850', 'cp852', 'cp866', 'windows1250', 'windows1251', 'windows1253', 'cp737',
   'windows1254', 'cp857', 'windows1257', 'windows1255', 'cp862', 'windows1256', 'windows1258', 'rk1048',
+  'tcvn3', 'tcvn3capitals', 'cp874', 'thai11', 'thai13',
 ] as const;
 
 const pagesOf = weakMapMemoize((make: PrinterMake) =>

@@ -86,3 +86,16 @@ test('a printer that drops the job or stays silent is offline, and holds up no s
   await expect(till.button('Charge $12.00')).toBeEnabled();
   await till.sees('Printer offline');
 });
+
+test('the test print finds a printer that prints without answering', async ({ till, printer }) => {
+  printer.state = 'silent';
+  await till.tap('Test print');
+  await till.sees('Printer offline');
+  await till.look('printer-unanswered');
+  await till.page.getByRole('switch', { name: 'It prints without answering' }).click();
+  await till.tap('Save');
+  await sellForCash(till);
+  await till.tap('Reprint');
+  await till.sees('Sent to the printer');
+  expect(printer.papers).toHaveLength(3);
+});

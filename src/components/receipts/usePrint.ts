@@ -8,15 +8,16 @@ import { toast } from '../basics/toast';
 export const usePrinterSettings = () => useAppSelector(state => state.printer.settings);
 
 /** Sends a job, and resolves with whether the printer took it. A failure shows as a toast. */
-export function useSendToPrinter() {
+export function useSendToPrinter(onFailure?: (error: unknown) => void) {
   const { printer } = useDevices();
   const shop = useShop();
   return async (job: PrintJob, settings: PrinterSettings): Promise<boolean> => {
     try {
-      await printer(settings).print(printerBytes(job, settings, shop));
+      await printer(settings).print(printerBytes(job, settings, shop), settings);
       return true;
     } catch (error) {
       toast.problem(error);
+      onFailure?.(error);
       return false;
     }
   };
@@ -37,7 +38,7 @@ export function usePrint() {
     }
     const printed = await send({ slip }, settings);
     if (printed) {
-      toast.done('Printed');
+      toast.done(settings.mute ? 'Sent to the printer' : 'Printed');
     }
     return printed;
   };

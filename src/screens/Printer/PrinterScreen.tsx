@@ -6,6 +6,7 @@ import {
   ChipsField,
   Divider,
   FormScreen,
+  Notice,
   SectionTitle,
   SelectField,
   SwitchField,
@@ -24,7 +25,7 @@ const WIDTHS = [
 const MAKES = Object.entries(PRINTER_MAKES).map(([value, label]) => ({ value, label }));
 
 export function PrinterScreen() {
-  const { form, save, test, forget } = usePrinterForm();
+  const { form, save, test, mayBeMute, forget } = usePrinterForm();
   return (
     <FormScreen
       title="Printer"
@@ -48,6 +49,19 @@ export function PrinterScreen() {
         />
         <TextField form={form} name="port" label="Port" kind="whole" style={styles.port} />
       </View>
+      {mayBeMute && (
+        <Card>
+          {!form.watch('mute') && (
+            <Notice message="The printer took the test page but did not answer. If the page came out, turn this on." />
+          )}
+          <SwitchField
+            form={form}
+            name="mute"
+            label="It prints without answering"
+            hint="Baytill then cannot tell when it is out of paper."
+          />
+        </Card>
+      )}
       <SectionTitle title="Paper" />
       <ChipsField
         form={form}

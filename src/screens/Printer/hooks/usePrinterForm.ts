@@ -1,11 +1,21 @@
 import { printerForm, type PrinterSettings, testSlip } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { submitForm, toast, useConfirm, useZodForm } from '../../../components';
 import { usePrinterSettings, useSendToPrinter } from '../../../components/receipts/usePrint';
+import { PrinterUnanswered } from '../../../devices/ReceiptPrinter';
 import { useAppDispatch, useShop } from '../../../redux/hooks';
 import { printerChanged } from '../../../redux/slices/printerSlice';
 
-const USUAL = { host: '', port: '9100', columns: 48, make: 'epson', printAfterSale: true, opensDrawer: true } as const;
+const USUAL = {
+  host: '',
+  port: '9100',
+  columns: 48,
+  make: 'epson',
+  printAfterSale: true,
+  opensDrawer: true,
+  mute: false,
+} as const;
 
 const FORGET = {
   title: 'Forget this printer?',
@@ -19,7 +29,8 @@ export function usePrinterForm() {
   const confirm = useConfirm();
   const shop = useShop();
   const saved = usePrinterSettings();
-  const send = useSendToPrinter();
+  const [unanswered, setUnanswered] = useState(false);
+  const send = useSendToPrinter(error => error instanceof PrinterUnanswered && setUnanswered(true));
   const form = useZodForm(printerForm, saved ? { ...saved, port: String(saved.port) } : USUAL);
 
   function save(settings: PrinterSettings) {
@@ -32,7 +43,7 @@ export function usePrinterForm() {
   const test = () =>
     submitForm(form, async settings => {
       if (await send({ slip: testSlip(shop, settings) }, settings)) {
-        toast.done('Test page printed');
+        toast.done(settings.mute ? 'Test page sent' : 'Test page printed');
       }
     });
 
@@ -43,5 +54,5 @@ export function usePrinterForm() {
     }
   }
 
-  return { form, save, test, forget: saved && forget };
+  return { form, save, test, mayBeMute: unanswered || saved?.mute, forget: saved && forget };
 }
