@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    'module:react-native-dotenv',
+    ['module:react-native-dotenv', { allowlist: ['SERVER_URL', 'SENTRY_DSN'], quiet: true }],
     // For zod.
     '@babel/plugin-transform-export-namespace-from',
     // Must come last.

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radius, shadows } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
@@ -9,7 +8,7 @@ import { IconButton } from '../basics/IconButton';
 import { Txt } from '../basics/Txt';
 import { Scroller } from '../frame/Scroller';
 import { useIsWide } from '../frame/useIsWide';
-import { Overlay } from './Overlays';
+import { Cover } from './Cover';
 
 export interface DialogProps {
   title: string;
@@ -27,49 +26,37 @@ export function Dialog({ title, onClose, children, footer, scroll = true }: Dial
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
   return (
-    <Overlay>
-      <Modal
-        isVisible
-        coverScreen={false}
-        hasBackdrop={false}
-        animationIn="fadeIn"
-        animationInTiming={120}
-        useNativeDriver
-        onBackButtonPress={onClose}
-        style={styles.modal}
-      >
-        <View style={[styles.backdrop, wide && styles.centred, { paddingTop: top + GUTTER }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, wide ? styles.box : { paddingBottom: bottom }, !scroll && styles.tall]}
-          >
-            <View style={styles.head}>
-              <Txt role="heading" size={20} weight="bold" numberOfLines={2} style={layout.fill}>
-                {title}
-              </Txt>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </View>
-            {scroll ? (
-              <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
-                {children}
-              </Scroller>
-            ) : (
-              <View style={[layout.fill, styles.content]}>{children}</View>
-            )}
-            {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+    <Cover onClose={onClose}>
+      <View style={[styles.backdrop, wide && styles.centred, { paddingTop: top + GUTTER }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, wide ? styles.box : { paddingBottom: bottom }, !scroll && styles.tall]}
+        >
+          <View style={styles.head}>
+            <Txt role="heading" size={20} weight="bold" numberOfLines={2} style={layout.fill}>
+              {title}
+            </Txt>
+            <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
+          {scroll ? (
+            <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
+              {children}
+            </Scroller>
+          ) : (
+            <View style={[layout.fill, styles.content]}>{children}</View>
+          )}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
-      </Modal>
-    </Overlay>
+      </View>
+    </Cover>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: palette.scrim },
   centred: { justifyContent: 'center' },
   sheet: {

@@ -1,5 +1,6 @@
 import { formatNearTime } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useAppSelector, useNow, useShop } from '../../redux/hooks';
 import { selectConflicts } from '../../redux/selectors/conflicts';
 import { selectFailed, selectQueue } from '../../redux/selectors/sync';
@@ -39,7 +40,7 @@ export function useSyncSummary() {
 const joined = (parts: (string | false | undefined)[], most?: number) =>
   parts.filter(Boolean).slice(0, most).join(' · ');
 
-export function SyncBadge() {
+export const SyncBadge = memo(() => {
   const navigation = useNavigation();
   const { icon, phrases, lastSync, failed, conflicts } = useSyncSummary();
   const inStep = phrases.length === 0;
@@ -56,4 +57,4 @@ export function SyncBadge() {
       onPress={() => navigation.navigate('Sync')}
     />
   );
-}
+});
