@@ -6,7 +6,7 @@ import type { Db } from './tables';
 export const pools = new WeakMap<Db, Pool>();
 
 /**
- * A statement that each connection parses and plans once, for those that every push runs.
+ * A statement that each connection parses and plans once, for those that every push or pull runs.
  * Read a list parameter as `(select $1::uuid[])`: PostgreSQL plans again for as long as it can see the length.
  */
 export const prepared =

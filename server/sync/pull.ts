@@ -1,5 +1,6 @@
 import type { PullReply } from '@baytill/domain';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { type Cursor, decodeCursor, encodeCursor } from './cursor';
 
@@ -13,21 +14,31 @@ interface Row {
   json: string;
 }
 
-const COLUMNS = sql`id, entity, seq, body::text as json`;
+const COLUMNS = 'id, entity, seq, body::text as json';
 
-/** Records in sequence order, up to the one that fills a page. `stoppedAt` is set if there may be more. */
-async function walk(db: Db, shopId: string, which: RawBuilder<unknown>, order = sql`seq`) {
-  // A limit that the planner cannot see keeps it on the index. With stale statistics it would sort the whole shop.
-  const { rows } = await sql<Row & { total: number }>`
-    select ${COLUMNS}, total from (
+/** Reads records in sequence order from `$2`, up to the one that fills a page. `stoppedAt` is set if there may be more. */
+function walker(name: string, which: string, order = 'seq') {
+  // Values that the planner cannot see keep it on the index. With stale statistics it would sort the whole shop.
+  const read = prepared<Row & { total: number }>(
+    `walk ${name}`,
+    `select ${COLUMNS}, total from (
       select *, sum(bytes) over (order by ${order} rows unbounded preceding) as total
-      from records where shop_id = ${shopId} and ${which} order by ${order} limit (select ${PAGE_RECORDS}::int)
-    ) page where total - bytes < ${PAGE_BYTES} order by ${order}
-  `.execute(db);
-  const last = rows.at(-1);
-  const isFull = last && (rows.length === PAGE_RECORDS || last.total >= PAGE_BYTES);
-  return { rows, stoppedAt: isFull ? last.seq : undefined };
+      from records where shop_id = $1 and ${which} order by ${order} limit (select ${PAGE_RECORDS})
+    ) page where total - bytes < ${PAGE_BYTES} order by ${order}`,
+  );
+  return async (db: Db, shopId: string, from: number) => {
+    const rows = await read(db, [shopId, from]);
+    const last = rows.at(-1);
+    const isFull = last && (rows.length === PAGE_RECORDS || last.total >= PAGE_BYTES);
+    return { rows, stoppedAt: isFull ? last.seq : undefined };
+  };
 }
+
+const walkWorkingSet = walker('working set', 'working and seq > $2');
+const walkChanges = walker('changes', 'seq > $2');
+const walkHistory = walker('history', 'working = (select false) and seq < $2', 'seq desc');
+
+const readHead = prepared<{ epoch: string; seq: number }>('read head', 'select epoch, seq from shops where id = $1');
 
 async function readPage(
   db: Db,
@@ -35,10 +46,10 @@ async function readPage(
   cursor: Cursor,
 ): Promise<{ rows: Row[]; next: Cursor; hasMore: boolean }> {
   if (cursor.stage === 'working_set') {
-    const { rows, stoppedAt } = await walk(db, shopId, sql`working and seq > ${cursor.at}`);
+    const { rows, stoppedAt } = await walkWorkingSet(db, shopId, cursor.at);
     const orderIds = rows.filter(row => row.entity === 'WorkOrder').map(row => row.id);
     const ofOrders = await sql<Row>`
-      select ${COLUMNS} from records where shop_id = ${shopId} and link = any(${orderIds}::text[])
+      select ${sql.raw(COLUMNS)} from records where shop_id = ${shopId} and link = any(${orderIds}::text[])
     `.execute(db);
     const next: Cursor = stoppedAt
       ? { ...cursor, at: stoppedAt }
@@ -46,12 +57,12 @@ async function readPage(
     return { rows: [...rows, ...ofOrders.rows], next, hasMore: true };
   }
 
-  const live = await walk(db, shopId, sql`seq > ${cursor.live}`);
+  const live = await walkChanges(db, shopId, cursor.live);
   const next = { ...cursor, live: live.rows.at(-1)?.seq ?? cursor.live };
   if (cursor.stage === 'live' || live.stoppedAt) {
     return { rows: live.rows, next, hasMore: Boolean(live.stoppedAt) };
   }
-  const { rows, stoppedAt } = await walk(db, shopId, sql`not working and seq < ${cursor.at}`, sql`seq desc`);
+  const { rows, stoppedAt } = await walkHistory(db, shopId, cursor.at);
   return {
     rows: [...live.rows, ...rows],
     next: stoppedAt ? { ...next, at: stoppedAt } : { ...next, stage: 'live', at: 0, head: 0 },
@@ -62,11 +73,7 @@ async function readPage(
 /** One page of changes, as the JSON of a PullReply. Stored bodies go out without being parsed. */
 export async function pullPage(db: Db, shopId: string, since: string | undefined): Promise<string> {
   const given = since ? decodeCursor(since) : undefined;
-  const { epoch, seq } = await db
-    .selectFrom('shops')
-    .select(['epoch', 'seq'])
-    .where('id', '=', shopId)
-    .executeTakeFirstOrThrow();
+  const { epoch, seq } = (await readHead(db, [shopId]))[0]!;
   // A cursor from before a restore, or past the end, would skip changes.
   const holds = given?.epoch === epoch && given.live <= seq;
   const cursor: Cursor = holds ? given : { epoch, live: seq, stage: 'working_set', at: 0, head: seq };
