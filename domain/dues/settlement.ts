@@ -26,11 +26,14 @@ export interface Settlement {
 
 const isCharge = ({ kind, duplicate }: AccountRow) => (kind === 'sale' || kind === 'left_unpaid') && !duplicate;
 
+const oldestFirst = (rows: readonly AccountRow[]) =>
+  [...rows].sort((a, b) => compareText(a.day + a.at + a.id, b.day + b.at + b.id));
+
 /** One debt for each sale, however many of its tenders went on account. */
 function debtsOf(rows: readonly AccountRow[]): Debt[] {
   const debts = new Map<string, Debt>();
-  for (const row of [...rows].sort((a, b) => compareText(a.day + a.at + a.id, b.day + b.at + b.id))) {
-    const { saleId, orderId }: Partial<AccountRow> = isCharge(row) ? row : {};
+  for (const row of oldestFirst(rows)) {
+    const { saleId, orderId }: Partial<AccountRow> = isCharge(row) ? row : { saleId: row.restoresSaleId };
     const id = saleId ?? row.id;
     const debt = debts.get(id) ?? { id, saleId, day: row.day, owed: 0 };
     debts.set(id, { ...debt, orderId: debt.orderId ?? orderId, owed: debt.owed + row.amount });
@@ -92,8 +95,38 @@ export const settleAccountAsAt = (
     new Set(orders.filter(order => wasOpenOn(order, day, timeZone)).map(order => order.id)),
   );
 
+/** What was owed at an instant. `orders` are those that the account's deposits name. */
+export const duesAt = (rows: readonly AccountRow[], orders: readonly WorkOrder[], at: string) =>
+  settleAccount(
+    rows.filter(row => row.at <= at),
+    new Set(orders.filter(order => isOpenOrder(order) || releasedAt(order) > at).map(order => order.id)),
+  ).dues;
+
 export const owedOnSale = ({ debts }: Settlement, saleId: string) =>
   debts.find(debt => debt.saleId === saleId)?.owed ?? 0;
+
+/** How much of a sale was written off and so never paid, less what its refunds have taken back. */
+export function writtenOffOnSale(
+  rows: readonly AccountRow[],
+  openOrderIds: ReadonlySet<string>,
+  saleId: string,
+): number {
+  const history = oldestFirst(standingPayments(rows));
+  function owedBefore(place: number): number {
+    const invoicedLater = history.slice(place).flatMap(row => (isCharge(row) && row.orderId) || []);
+    return owedOnSale(settleAccount(history.slice(0, place), new Set([...openOrderIds, ...invoicedLater])), saleId);
+  }
+  const left = sumOf([...history.entries()], ([place, row]) => {
+    if (row.kind !== 'adjustment') {
+      return 0;
+    }
+    if (row.amount < 0) {
+      return owedBefore(place) - owedBefore(place + 1);
+    }
+    return row.restoresSaleId === saleId ? -row.amount : 0;
+  });
+  return Math.max(0, left);
+}
 
 export const AGE_NAMES = ['0–30 days', '31–60 days', '61–90 days', 'Over 90 days'] as const;
 const AGE_LIMITS = [30, 60, 90, Infinity];

@@ -6,7 +6,7 @@ import { type AccountRow, addTo, type IndexEntry, putRow } from './tables';
 export function accountRow({ entity, record }: Change<'Payment' | 'Adjustment'>): AccountRow | null {
   const when = { id: record.id, day: record.day, at: record.createdAt };
   if (entity === 'Adjustment') {
-    return { ...when, kind: 'adjustment', amount: record.amount };
+    return { ...when, kind: 'adjustment', amount: record.amount, restoresSaleId: record.restoresSaleId ?? undefined };
   }
   const amount = duesEffect(record);
   if (amount === 0) {

@@ -36,6 +36,7 @@ export interface AccountRow {
   saleId?: string;
   orderId?: string;
   refundId?: string;
+  restoresSaleId?: string;
   reversesId?: string;
   fromDeposit?: true;
   duplicate?: true;

@@ -54,5 +54,12 @@ export const paymentSchema = paymentFields
   .refine(p => (p.tendered ?? p.amount) >= p.amount, 'Less was tendered than applied');
 
 /** Changes what a customer owes, outside any shift: opening dues and write-offs. */
-export const adjustmentSchema = z.object({ ...f.authored, customerId: f.id, amount: f.signedAmount, reason: f.text });
+export const adjustmentSchema = z.object({
+  ...f.authored,
+  customerId: f.id,
+  amount: f.signedAmount,
+  reason: f.text,
+  /** The refunded sale whose write-off this takes back. */
+  restoresSaleId: f.id.nullish(),
+});
 export type Adjustment = z.infer<typeof adjustmentSchema>;

@@ -99,6 +99,8 @@ export const refundSchema = z
     taxTotal: f.amount,
     total: f.amount,
     restock: z.boolean().optional(),
+    /** Who was at the till, where its author only approved it. */
+    servedByName: f.label.nullish(),
     /** The server's mark: the refund that returned these units first, or the sale that this one's sale duplicates. */
     duplicateOf: f.id.nullish(),
   })

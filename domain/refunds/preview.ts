@@ -11,6 +11,8 @@ export interface SaleStanding {
   payments: readonly Payment[];
   refunds: readonly Refund[];
   stillOwed: number;
+  /** No longer owed, yet never paid. */
+  writtenOff?: number;
 }
 
 export interface RefundableLine {
@@ -64,6 +66,8 @@ function returnOf({ line, returned, left, earlier }: RefundableLine, qty: number
 interface RefundPreview extends Pick<Refund, 'lines' | 'total' | 'taxTotal'> {
   /** The part that cancels what the sale still owes. */
   toAccount: number;
+  /** The part that cancels a write-off, as no money came in for it. */
+  toWriteOff: number;
   asMoney: number;
 }
 
@@ -84,5 +88,7 @@ export function previewRefund(standing: SaleStanding, quantities: Readonly<Recor
   });
   const total = sumOf(lines, line => line.amount);
   const toAccount = Math.min(total, unpaidPart(standing));
-  return { lines, total, taxTotal: sumOf(lines, line => line.tax), toAccount, asMoney: total - toAccount };
+  const toWriteOff = Math.min(total - toAccount, standing.writtenOff ?? 0);
+  const asMoney = total - toAccount - toWriteOff;
+  return { lines, total, taxTotal: sumOf(lines, line => line.tax), toAccount, toWriteOff, asMoney };
 }

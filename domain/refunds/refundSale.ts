@@ -1,4 +1,4 @@
-import { type CommandContext, newAuthored } from '../command';
+import { type Author, type CommandContext, newAuthored } from '../command';
 import { showNumber } from '../numbering';
 import { type Change, isFinishedSale, type MoneyTender, type Refund, type Shift } from '../records';
 import { RuleError } from '../RuleError';
@@ -16,7 +16,21 @@ interface RefundRequest {
   reference?: string | null;
   restock?: boolean;
   shift: Shift | undefined;
+  /** Who is at the till. The owner is the author even where they only approved it. */
+  servedBy?: Author;
 }
+
+/** Puts a written-off debt back for its refund to cancel, so dues stay as they are and no money goes out. */
+const takeBackWriteOff = (ctx: CommandContext, refund: Refund, amount: number): Change => ({
+  entity: 'Adjustment',
+  record: {
+    ...newAuthored(ctx),
+    customerId: refund.customerId!,
+    restoresSaleId: refund.saleId,
+    amount,
+    reason: `Write-off replaced by refund ${showNumber(refund)}`,
+  },
+});
 
 /** The numbered refund and its negative payments, in the current shift and day. */
 export function refundSale(ctx: CommandContext, standing: SaleStanding, request: RefundRequest): Change[] {
@@ -24,7 +38,7 @@ export function refundSale(ctx: CommandContext, standing: SaleStanding, request:
   if (!isFinishedSale(sale)) {
     throw new RuleError('Only a finished sale can be refunded.');
   }
-  const { toAccount, asMoney, ...figures } = previewRefund(standing, request.quantities);
+  const { toAccount, toWriteOff, asMoney, ...figures } = previewRefund(standing, request.quantities);
   if (figures.lines.length === 0) {
     throw new RuleError('Choose what to refund.');
   }
@@ -51,9 +65,10 @@ export function refundSale(ctx: CommandContext, standing: SaleStanding, request:
     hour: shopHour(ctx.now, ctx.shop.timeZone),
     reason: request.reason,
     restock: request.restock,
+    servedByName: request.servedBy?.id === ctx.author.id ? undefined : request.servedBy?.name,
   };
   const tenders: Tender[] = [
-    { tender: 'on_account', amount: -toAccount },
+    { tender: 'on_account', amount: -toAccount - toWriteOff },
     { tender: request.tender, amount: -asMoney, reference: request.reference || undefined },
   ];
   return [
@@ -64,5 +79,6 @@ export function refundSale(ctx: CommandContext, standing: SaleStanding, request:
         entity: 'Payment',
         record: { ...newAuthored(ctx), ...shared, ...tender, purpose: 'refund', refundId: refund.id },
       })),
+    ...(toWriteOff > 0 ? [takeBackWriteOff(ctx, refund, toWriteOff)] : []),
   ];
 }

@@ -47,6 +47,8 @@ interface AccountReceipt extends Paid {
   order?: WorkOrder;
   /** The customer's dues as they are now. */
   dues?: number;
+  /** Their dues as this payment left them. */
+  duesThen?: number;
   /** Set once it has been corrected: the payment that stands in its place, if one does. */
   correction?: { replacementId?: string };
 }
@@ -109,7 +111,10 @@ function saleParts(shop: Shop, receipt: SaleReceipt): SlipPart[] {
     ],
     billLines(shop, sale.lines),
     billTotals(shop, sale),
-    [...salePayments(shop, receipt), wentOnAccount && row('Still owed', formatMoney(owed, shop), 'strong')],
+    [
+      ...salePayments(shop, receipt),
+      (wentOnAccount || owed > 0) && row('Still owed', formatMoney(owed, shop), 'strong'),
+    ],
     passage('Note', sale.customerNote),
   ];
 }
@@ -136,13 +141,15 @@ function refundParts(shop: Shop, { record: refund, payments }: RefundReceipt): S
   ];
 }
 
-function accountParts(shop: Shop, { payments, order, dues }: AccountReceipt): SlipPart[] {
+function accountParts(shop: Shop, { payments, order, dues, duesThen }: AccountReceipt): SlipPart[] {
   const total = sumOf(payments, payment => payment.amount);
   const unsigned = (minor: number) => formatMoney(Math.abs(minor), shop);
+  const balance = (minor: number | undefined, when: string) =>
+    minor !== undefined && row(`${minor < 0 ? 'Credit' : 'Dues'} ${when}`, unsigned(minor), 'strong');
   return [
     [fact('Work order', order && showNumber(order))],
     [row(total < 0 ? 'Paid back' : 'Received', unsigned(total), 'total'), ...tenders(shop, payments, Math.sign(total))],
-    [dues !== undefined && row(dues < 0 ? 'Credit now' : 'Dues now', unsigned(dues), 'strong')],
+    [duesThen !== dues && balance(duesThen, 'after this payment'), balance(dues, 'now')],
   ];
 }
 
@@ -159,6 +166,7 @@ function partsOf(shop: Shop, receipt: Receipt): SlipPart[] {
 
 export function receiptSlip(shop: Shop, receipt: Receipt): Slip {
   const { record, customer } = receipt;
+  const servedBy = receipt.kind === 'refund' ? receipt.record.servedByName : undefined;
   const [facts = [], ...body] = partsOf(shop, receipt);
   return slipOf(
     shopHeader(shop),
@@ -167,7 +175,8 @@ export function receiptSlip(shop: Shop, receipt: Receipt): Slip {
       words('centred', record.duplicateOf && 'DUPLICATE: not counted'),
       receipt.kind === 'account' && receipt.correction && words('centred', 'CORRECTED: no longer stands'),
       row('Date', formatDateTime(record.createdAt, shop)),
-      fact('Served by', record.authorName),
+      fact('Served by', servedBy ?? record.authorName),
+      fact('Approved by', servedBy && record.authorName),
       fact('Customer', 'customerName' in record ? record.customerName : customer?.name),
       fact('Customer tax no.', customer?.taxNumber),
       ...facts,

@@ -1,4 +1,5 @@
 import { addDays, buildStatement, type DayRange, latestMails, recordsOf, type StatementBill } from '@baytill/domain';
+import { readAccountHistory } from './accounts';
 import { batchesOf } from './inBatches';
 import { type Reader, type RecordRef, refsIn } from './Reader';
 
@@ -6,9 +7,7 @@ import { type Reader, type RecordRef, refsIn } from './Reader';
 const BILLS_PER_STEP = 200;
 
 export async function readStatement(read: Reader, customerId: string, period: DayRange, timeZone: string) {
-  const rows = Object.values(await read.index('account', customerId));
-  const deposits = rows.filter(row => row.kind === 'deposit');
-  const orders = await read.records(deposits.map(row => ({ entity: 'WorkOrder', id: row.orderId! })));
+  const { rows, orders } = await readAccountHistory(read, customerId);
 
   // The index has times in UTC, which are within a day of the shop's.
   const [earliest, latest] = [addDays(period.from, -1), addDays(period.to, 2)];
@@ -22,7 +21,7 @@ export async function readStatement(read: Reader, customerId: string, period: Da
       ...found.flatMap(({ entity, record }) => (entity === 'Sale' || entity === 'Refund' ? { ...record, entity } : [])),
     );
   }
-  return buildStatement({ rows, orders: recordsOf(orders, 'WorkOrder'), bills }, period, timeZone);
+  return buildStatement({ rows, orders, bills }, period, timeZone);
 }
 
 /** The e-mails asked for about these records. */

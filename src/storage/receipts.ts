@@ -1,4 +1,5 @@
 import {
+  duesAt,
   type Payment,
   type Receipt,
   receiptOfSale,
@@ -6,7 +7,7 @@ import {
   recordsOf,
   standingPayments,
 } from '@baytill/domain';
-import { readAccount, readSaleStanding } from './accounts';
+import { readAccount, readAccountHistory, readSaleStanding } from './accounts';
 import type { Reader } from './Reader';
 
 export async function readStanding(read: Reader, saleId: string) {
@@ -36,6 +37,12 @@ async function takenWith(read: Reader, payment: Payment): Promise<Payment[]> {
   return recordsOf(await read.records(others.map(({ id }) => ({ entity: 'Payment', id }))), 'Payment');
 }
 
+async function duesAround(read: Reader, customerId: string, paidAt: string) {
+  const { rows, orders } = await readAccountHistory(read, customerId);
+  const { dues } = await readAccount(read, customerId);
+  return { dues, duesThen: duesAt(rows, orders, paidAt) };
+}
+
 async function accountReceipt(read: Reader, id: string): Promise<Receipt> {
   const record = found(await read.record('Payment', id));
   const followers = recordsOf(await read.children([id]), 'Payment');
@@ -45,7 +52,7 @@ async function accountReceipt(read: Reader, id: string): Promise<Receipt> {
     record,
     payments: corrected || record.reversesId ? [record] : [record, ...(await takenWith(read, record))],
     order: await read.record('WorkOrder', record.orderId),
-    dues: record.purpose === 'dues' ? (await readAccount(read, record.customerId!)).dues : undefined,
+    ...(record.purpose === 'dues' && (await duesAround(read, record.customerId!, record.createdAt))),
     correction: corrected ? { replacementId: followers.find(({ replacesId }) => replacesId === id)?.id } : undefined,
   };
 }

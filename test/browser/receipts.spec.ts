@@ -134,7 +134,7 @@ test('the owner refunds a sale piece by piece, dues first', async ({ device, gar
   await till.fill({ 'Opening float': '50' });
   await till.tap('Open Shift');
   await till.tap('Refund');
-  await till.sees('Taken off dues');
+  await till.sees('Refunded on account');
   await till.seesRow('On account', '$36.00');
   await till.tap('Done');
   await till.seesRow('Still owed', '$4.00');

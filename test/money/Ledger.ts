@@ -17,6 +17,10 @@ export class PaperAccount {
   readonly charges: { saleId?: string; day: string; amount: number }[] = [];
   /** Payments, write-offs and leftover deposits. */
   paid = 0;
+  /** By sale. */
+  readonly writtenOff: Column = {};
+  /** A correction rewrites the past, and so may move a write-off to another sale. */
+  corrected = false;
   /** By open order. */
   readonly deposits: Column = {};
 
@@ -34,6 +38,12 @@ export class PaperAccount {
   }
 
   owedOn = (saleId: string) => this.unpaid.find(charge => charge.saleId === saleId)?.amount ?? 0;
+
+  writeOff(amount: number) {
+    this.unpaid.forEach(charge => post(this.writtenOff, charge.saleId, charge.amount));
+    this.paid += amount;
+    this.unpaid.forEach(charge => post(this.writtenOff, charge.saleId, -charge.amount));
+  }
 
   agesOn(today: string) {
     const ages = [0, 0, 0, 0];

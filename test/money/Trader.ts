@@ -91,7 +91,7 @@ export class Trader implements Record<Step['kind'], (step: Step) => Promise<unkn
     if (qty === 0) {
       return;
     }
-    const { refund, payments } = await this.books.refund(sale, { [line.id]: qty / 1000 }, { tender });
+    const { refund, payments, changes } = await this.books.refund(sale, { [line.id]: qty / 1000 }, { tender });
     this.payments.push(...payments);
     returned[index] += qty;
     sold.refunded += refund.total;
@@ -105,8 +105,12 @@ export class Trader implements Record<Step['kind'], (step: Step) => Promise<unkn
       account.charges.find(charge => charge.saleId === sale.id).amount -= cancelled;
     }
     this.ledger.sold(this.here.day, line.categoryName, -back, -piece(line.tax));
-    this.ledger.forSale(this.here, 'on_account', -cancelled);
-    this.ledger.forSale(this.here, tender, cancelled - back);
+    const neverPaid = account?.corrected
+      ? (domain.recordsOf(changes, 'Adjustment')[0]?.amount ?? 0)
+      : Math.min(back - cancelled, account?.writtenOff[sale.id] ?? 0);
+    post(account?.writtenOff ?? {}, sale.id, -neverPaid);
+    this.ledger.forSale(this.here, 'on_account', -cancelled - neverPaid);
+    this.ledger.forSale(this.here, tender, cancelled + neverPaid - back);
   }
 
   async correct({ pick, amount, part, flag }: Step) {
@@ -132,6 +136,9 @@ export class Trader implements Record<Step['kind'], (step: Step) => Promise<unkn
 
     for (const entry of [{ ...was, amount: -was.amount }, now]) {
       const account = entry.customerId && this.ledger.account(entry.customerId);
+      if (account) {
+        account.corrected = true;
+      }
       this.ledger[was.saleId ? 'forSale' : 'forAccount'](was, entry.tender, entry.amount);
       if (isDues) {
         account.paid += entry.amount;
@@ -155,7 +162,7 @@ export class Trader implements Record<Step['kind'], (step: Step) => Promise<unkn
     if (account.dues > 0) {
       const amount = partOf(account.dues, part);
       await this.books.run(ctx => domain.writeOffDues(ctx, { customerId, dues: account.dues, amount, reason: 'Gone' }));
-      account.paid += amount;
+      account.writeOff(amount);
     }
   }
 

@@ -8,10 +8,14 @@ import {
   moveCash,
   openShiftForm,
   priceBill,
+  receiptSlip,
   recordsOf,
+  slipAsText,
   takeTender,
   taxByRate,
+  writeOffDues,
 } from '@baytill/domain';
+import { readReceipt } from '../../src/storage/receipts';
 import { readTopItems } from '../../src/storage/reports';
 import { readShifts } from '../../src/storage/shifts';
 import { sampleLine, sampleScript } from '../support/samples';
@@ -206,4 +210,42 @@ describe('reports', () => {
     expect((await books.account(customer.id)).dues).toBe(0);
     expect((await books.report()).total).toBe(5000);
   });
+});
+
+test('a refund pays out only what was paid, not what was written off, and leaves later debts alone', async () => {
+  const books = await Books.open(5000);
+  const { sale, customer } = await sellOnAccount(books, [3000, 7000]);
+  const nextDay = () => (books.script.now = new Date(Date.parse(books.script.now) + 86_400_000).toISOString());
+  const customerId = customer.id;
+  nextDay();
+  await books.run(ctx => writeOffDues(ctx, { customerId, dues: 10_000, amount: 4000, reason: 'Disputed' }));
+  nextDay();
+  await books.run(ctx =>
+    collectDues(ctx, { customerId, shift: books.shift, tenders: [{ tender: 'cash', amount: 6000 }] }),
+  );
+  const later = await books.sell([sampleLine(2500)], { customer, tenders: [{ tender: 'on_account', amount: 2500 }] });
+
+  const paidOut = [];
+  for (const { id } of sale.lines) {
+    nextDay();
+    paidOut.push((await books.refund(sale, { [id]: 1 })).payments.map(({ tender, amount }) => `${tender} ${amount}`));
+  }
+  expect(paidOut).toEqual([['on_account -3000'], ['on_account -1000', 'cash -6000']]);
+  expect((await books.summary()).expected).toBe(5000);
+  expect(await books.account(customerId)).toMatchObject({ dues: 2500, debts: [{ saleId: later.sale.id, owed: 2500 }] });
+});
+
+test('an old dues receipt shows what that payment left owing, and an approved refund names both people', async () => {
+  const books = await Books.open();
+  const printed = async (kind: 'dues' | 'refund', id: string) =>
+    slipAsText(receiptSlip(books.script.shop, await readReceipt(books.db.read, kind, id)));
+  const { sale, customer } = await sellOnAccount(books, [2000, 8000]);
+  const tenders = [{ tender: 'cash', amount: 3000 }] as const;
+  const [paid] = await books.run(ctx => collectDues(ctx, { customerId: customer.id, shift: books.shift, tenders }));
+  books.script.now = '2026-03-11T09:00:00.000Z';
+  const servedBy = { id: books.script.newId(), name: 'Priya Nair', role: 'cashier' } as const;
+  const { refund } = await books.refund(sale, { [sale.lines[0].id]: 1 }, { servedBy });
+
+  expect(await printed('dues', paid.record.id)).toContain('Dues after this payment: $70.00\nDues now: $50.00');
+  expect(await printed('refund', refund.id)).toContain('Served by: Priya Nair\nApproved by: Dana Whitlock');
 });

@@ -69,6 +69,7 @@ function RefundView({ standing }: { standing: SaleStanding }) {
         <BillCard>
           {preview.taxTotal > 0 && <BillRow label="Includes tax" amount={preview.taxTotal} />}
           {preview.toAccount > 0 && <BillRow label="Taken off dues" amount={preview.toAccount} />}
+          {preview.toWriteOff > 0 && <BillRow label="Written off, never paid" amount={preview.toWriteOff} />}
           <BillRow label="To give back" amount={preview.asMoney} strong />
         </BillCard>
       )}

@@ -17,7 +17,7 @@ function headline(receipt: Receipt): [label: string, amount: number] {
     case 'sale':
       return receipt.owed > 0 ? ['Added to dues', receipt.owed] : ['Paid in full', receipt.record.total];
     case 'refund':
-      return ['Taken off dues', receipt.record.total];
+      return ['Refunded on account', receipt.record.total];
     case 'account':
       return ['Payment taken', moved];
   }

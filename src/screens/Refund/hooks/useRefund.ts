@@ -17,6 +17,7 @@ import { toast, useZodForm } from '../../../components';
 import { useOwnerApproval } from '../../../components/people/useOwnerApproval';
 import { useShiftGate } from '../../../components/shifts/useShiftGate';
 import { useCommit, useMoney, useShop } from '../../../redux/hooks';
+import { selectAuthor } from '../../../redux/selectors/session';
 import { selectCurrentShift } from '../../../redux/selectors/shifts';
 import { readStanding } from '../../../storage/receipts';
 import type { StackNavigation } from '../../../types/routes';
@@ -60,7 +61,11 @@ export function useRefund(standing: SaleStanding) {
     if (owner) {
       const changes = await commit(
         async (ctx, { read, state }) =>
-          refundSale(ctx, await readStanding(read, standing.sale.id), { ...request, shift: selectCurrentShift(state) }),
+          refundSale(ctx, await readStanding(read, standing.sale.id), {
+            ...request,
+            shift: selectCurrentShift(state),
+            servedBy: selectAuthor(state),
+          }),
         { as: owner },
       );
       navigation.replace('Receipt', { kind: 'refund', id: recordsOf(changes, 'Refund')[0]!.id, fresh: true });
