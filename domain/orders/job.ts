@@ -56,10 +56,14 @@ export function editOrder(order: WorkOrder, edits: OrderEdits): Change[] {
 export type OrderStep = 'in_progress' | 'awaiting_parts' | 'completed';
 
 /** A quick job completed straight from check-in still passes through each state. */
-export function stepOrder(ctx: CommandContext, order: WorkOrder, status: OrderStep): Change[] {
-  const from = order.status === 'checked_in' && status === 'completed' ? moveOrder(ctx, order, 'in_progress') : order;
-  return [{ entity: 'WorkOrder', record: moveOrder(ctx, from, status) }];
+export function asCompleted(ctx: CommandContext, order: WorkOrder): WorkOrder {
+  const begun = order.status === 'checked_in' ? moveOrder(ctx, order, 'in_progress') : order;
+  return begun.status === 'completed' ? begun : moveOrder(ctx, begun, 'completed');
 }
+
+export const stepOrder = (ctx: CommandContext, order: WorkOrder, status: OrderStep): Change[] => [
+  { entity: 'WorkOrder', record: status === 'completed' ? asCompleted(ctx, order) : moveOrder(ctx, order, status) },
+];
 
 /** A deposit is no longer held after this: it counts against the customer's dues, or stands as their credit. */
 export const cancelOrder = (ctx: CommandContext, order: WorkOrder): Change[] => [

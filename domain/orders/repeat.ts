@@ -55,7 +55,7 @@ export function refundedLines(
     const discount = asItWas ? line.discount : off > 0 ? { kind: 'amount' as const, value: off } : null;
     // A part that never went back into stock must not leave it a second time.
     const stillOut = refunds.some(refund => !refund.restock && refund.lines.some(({ lineId }) => lineId === line.id));
-    const tracksStock = line.tracksStock && !stillOut;
+    const tracksStock = line.tracksStock === true && !stillOut;
     return returned > 0 ? { ...line, qty: returned, discount, tracksStock, carriedFromId: line.id } : [];
   });
 }

@@ -45,7 +45,7 @@ export const lineFromItem = (
   categoryName: category?.deleted ? undefined : category?.name,
   ...lineTax(tax),
   unitCost: item.cost,
-  tracksStock: item.tracksStock,
+  tracksStock: item.tracksStock || undefined,
   qty: 1,
   unitPrice: item.price ?? 0,
   modifiers: [],

@@ -1,4 +1,11 @@
-import { stockReserved, type StockStanding, stockState, stockTaken, stockWarning } from '@baytill/domain';
+import {
+  followingStock,
+  stockReserved,
+  type StockStanding,
+  stockState,
+  stockTaken,
+  stockWarning,
+} from '@baytill/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectItems } from './catalogue';
@@ -6,7 +13,11 @@ import { selectAll, selectById, selectStock } from './records';
 import { selectShop } from './session';
 import { selectHistoryLoaded } from './sync';
 
-const selectReserved = createSelector((state: RootState) => selectAll(state, 'WorkOrderLine'), stockReserved);
+const selectReserved = createSelector(
+  (state: RootState) => selectAll(state, 'WorkOrderLine'),
+  (state: RootState) => state.records.Item,
+  (lines, items) => stockReserved(followingStock(lines, items)),
+);
 
 /** Undefined for an item that tracks no stock, and until a first pull has brought every movement. */
 export const selectStanding = (state: RootState, itemId: string): StockStanding | undefined =>

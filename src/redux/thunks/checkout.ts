@@ -1,8 +1,11 @@
 import {
+  asCompleted,
+  type Bill,
   type Change,
   collectDues,
   type CommandContext,
   finishSale,
+  followingStock,
   LIMITS,
   type ReceiptRow,
   RuleError,
@@ -34,8 +37,9 @@ const isSale = (payable: Payable) => payable.kind === 'cart' || payable.kind ===
 const plannedId = (state: RootState, payable: Payable) =>
   payable.kind === 'cart' ? state.cart.saleId : selectPartPayment(state, payable)?.id;
 
-const isRecorded = async (read: Reader, { id, payable }: { id?: string; payable: Payable }) =>
-  (await read.record(isSale(payable) ? 'Sale' : 'Payment', id)) !== undefined;
+/** What was taken for an invoice becomes a payment, and no sale, if its order closes first. */
+const isRecorded = async (read: Reader, id: string | undefined) =>
+  ((await read.record('Sale', id)) ?? (await read.record('Payment', id))) !== undefined;
 
 /** Keeps what has been taken so far. Resolves once it would survive a restart. */
 export const holdTenders =
@@ -55,14 +59,21 @@ async function recordsFor(
   { id, payable, customerId, tenders }: PartPayment,
 ): Promise<Change[]> {
   const shift = selectCurrentShift(state);
+  const charge = (bill: Bill) => ({
+    ...bill,
+    lines: followingStock(bill.lines, state.records.Item),
+    saleId: id,
+    shift,
+    tenders,
+  });
   if (payable.kind === 'cart') {
     const ticket = await read.record('Sale', state.cart.ticketId);
-    return finishSale(ctx, { ...selectCartBill(state), saleId: id, shift, tenders, ticket });
+    return finishSale(ctx, { ...charge(selectCartBill(state)), ticket });
   }
   const order = payable.kind === 'dues' ? undefined : selectById(state, 'WorkOrder', payable.orderId);
   if (order && payable.kind === 'order') {
-    const job = { order, vehicle: selectVehicle(state, order.vehicleId) };
-    return finishSale(ctx, { ...selectOrderBill(state, order.id)!, saleId: id, shift, tenders, job });
+    const job = { order: asCompleted(ctx, order), vehicle: selectVehicle(state, order.vehicleId) };
+    return finishSale(ctx, { ...charge(selectOrderBill(state, order.id)!), job });
   }
   // This also takes the money for an order that closed elsewhere.
   return collectDues(ctx, { customerId: customerId!, paymentId: id, shift, tenders, order });
@@ -74,10 +85,11 @@ export const finishPayment =
   async (dispatch, getState, { devices }) => {
     const { payable, closed, customer } = shown;
     const id = plannedId(getState(), payable) ?? newId(devices);
-    const tenders = last ? [...shown.tenders, last] : shown.tenders;
+    // Only an invoice uses up the deposit that is already held.
+    const tenders = (isSale(payable) ? shown.tenders : shown.taken).concat(last ?? []);
     await dispatch(
       commit(async (ctx, from) => {
-        if (await isRecorded(from.read, { id, payable })) {
+        if (await isRecorded(from.read, id)) {
           return [];
         }
         const now = selectCheckout(from.state, payable);
@@ -97,7 +109,7 @@ export const finishPayment =
 export const forgetRecorded = (): AppThunk => async (dispatch, getState) => {
   const cart = { id: getState().cart.saleId, payable: CART };
   for (const work of [cart, ...selectPartPayments(getState())]) {
-    if (await dispatch(readStored(read => isRecorded(read, work)))) {
+    if (await dispatch(readStored(read => isRecorded(read, work.id)))) {
       dispatch(paymentRecorded(work.payable));
     }
   }

@@ -9,7 +9,7 @@ interface Ending {
 }
 
 function closedOrder({ taken }: Checkout): Ending {
-  const news = 'This order has been invoiced or cancelled on another device.';
+  const news = 'This order has been invoiced or cancelled since.';
   if (taken.length === 0) {
     return { message: news };
   }

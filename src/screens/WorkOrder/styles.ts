@@ -3,8 +3,8 @@ import { radius, TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 
 export const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: 5 },
-  step: { flex: 1, gap: 6 },
+  steps: { flexDirection: 'row', gap: 5, marginVertical: -8 },
+  step: { flex: 1, gap: 6, minHeight: TARGET, paddingVertical: 8 },
   longStep: { flex: 1.25 },
   stepBar: { height: 6, borderRadius: radius.round, backgroundColor: palette.border },
   reached: { backgroundColor: palette.brand },

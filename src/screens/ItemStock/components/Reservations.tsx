@@ -1,4 +1,4 @@
-import { formatNumber, type Item, showNumber, stockReserved } from '@baytill/domain';
+import { followingStock, formatNumber, type Item, showNumber, stockReserved } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Row, RowGroup, SectionTitle, Txt } from '../../../components';
 import { useAll, useAppSelector, useShop } from '../../../redux/hooks';
@@ -7,7 +7,7 @@ export function Reservations({ item }: { item: Item }) {
   const navigation = useNavigation();
   const { locale } = useShop();
   const customers = useAppSelector(state => state.records.Customer);
-  const lines = useAll('WorkOrderLine').filter(line => line.itemId === item.id);
+  const lines = followingStock(useAll('WorkOrderLine'), { [item.id]: item }).filter(line => line.itemId === item.id);
   const rows = useAll('WorkOrder').flatMap(order => {
     const qty = stockReserved(lines.filter(line => line.orderId === order.id)).get(item.id);
     return qty ? (

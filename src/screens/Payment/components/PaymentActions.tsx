@@ -7,18 +7,25 @@ import { styles } from '../styles';
 const VERBS = { cash: 'Take cash', card: 'Take card', transfer: 'Take transfer', on_account: 'Put on account' };
 
 /** The pinned buttons while something is due. The main one says what it will leave. */
-export function PaymentActions({ checkout: { payable, due }, offer, take, finish }: PaymentFlow) {
+export function PaymentActions({ checkout: { payable, due }, offer, asked, take, finish }: PaymentFlow) {
   const money = useMoney();
   const left = payable.kind === 'deposit' || offer.amount === 0 ? 0 : due - offer.amount;
-  const change = offer.tender === 'cash' && left < 0 && `change ${money(-left)}`;
-  const label = [VERBS[offer.tender], change, left > 0 && `${money(left)} left`].filter(Boolean).join(' · ');
+  const change = offer.tender === 'cash' ? offer.amount - (asked ?? offer.amount) : 0;
+  const outcome = change > 0 ? `change ${money(change)}` : left > 0 && `${money(left)} left`;
+  const label = [VERBS[offer.tender], outcome].filter(Boolean).join(' · ');
   return (
     <>
       {payable.kind === 'order' && (
         <Button kind="secondary" label="Pay later" onPress={finish} disabled={left !== 0} style={layout.fill} />
       )}
       {payable.kind === 'dues' && (
-        <Button kind="secondary" label="Split" onPress={() => take(true)} disabled={left <= 0} style={layout.fill} />
+        <Button
+          kind="secondary"
+          label="Split"
+          onPress={() => take(true)}
+          disabled={left <= 0 || change > 0}
+          style={layout.fill}
+        />
       )}
       <Button label={label} onPress={() => take()} style={styles.mainAction} />
     </>

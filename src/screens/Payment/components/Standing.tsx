@@ -16,9 +16,12 @@ const HOW_TO_UNDO = {
 /** Longer amounts do not fit a narrow phone at the largest size. */
 const FITS_LARGE = 12;
 
-function headline({ checkout: { payable, due }, offer }: PaymentFlow): [caption: string, amount: number] {
+function headline({ checkout: { payable, due }, offer, part }: PaymentFlow): [caption: string, amount: number] {
   if (payable.kind === 'deposit') {
-    return ['Deposit', offer.amount];
+    return ['Deposit', part ?? offer.amount];
+  }
+  if (part && part < due) {
+    return ['Paying now', part];
   }
   return due < 0 ? ['Taken too much', -due] : ['Amount due', due];
 }

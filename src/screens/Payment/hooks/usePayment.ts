@@ -23,7 +23,10 @@ export function usePayment(payable: Payable) {
   const checkout = finishing ?? live;
   const { due, customer, taken } = checkout;
   const isDeposit = payable.kind === 'deposit';
-  const offer = useOffer(isDeposit ? 0 : due);
+  // A deposit, or a part of the dues, that is paid with a larger note.
+  const [part, setPart] = useState<number>();
+  const asked = isDeposit ? part : Math.min(part ?? due, due);
+  const offer = useOffer(asked ?? 0);
 
   useEffect(() => {
     ensureShift().then(open => !open && navigation.isFocused() && navigation.goBack());
@@ -51,7 +54,7 @@ export function usePayment(payable: Payable) {
   async function take(more = false) {
     try {
       const offered = offer.read();
-      const tender = takeTender(isDeposit ? offered.offered : due, offered, Boolean(customer));
+      const tender = takeTender(asked ?? offered.offered, offered, Boolean(customer));
       if (tender.amount === due || isDeposit || (payable.kind === 'dues' && !more)) {
         return await finish(tender);
       }
@@ -68,6 +71,13 @@ export function usePayment(payable: Payable) {
   return {
     checkout,
     offer,
+    /** Cash above this is change. Undefined while a deposit is whatever is keyed in. */
+    asked,
+    part,
+    askFor(amount: number | undefined) {
+      setPart(amount);
+      offer.reset();
+    },
     shiftPrompt,
     take,
     finish: () => finish(),

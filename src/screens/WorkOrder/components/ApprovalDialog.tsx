@@ -16,7 +16,7 @@ import { useJobCommit } from '../hooks/useJobCommit';
 import type { SheetProps } from '../types';
 
 /** Takes the customer's answer. Before an invoice every proposed line needs one, and none is assumed. */
-export function ApprovalDialog({ view, thenInvoice, onClose }: SheetProps & { thenInvoice?(): Promise<void> }) {
+export function ApprovalDialog({ view, thenInvoice, onClose }: SheetProps & { thenInvoice?(): void }) {
   const shop = useShop();
   const money = useMoney();
   const change = useJobCommit(view.order.id);
@@ -36,7 +36,7 @@ export function ApprovalDialog({ view, thenInvoice, onClose }: SheetProps & { th
 
   async function save(answer: CustomerAnswer) {
     await change((ctx, job) => recordApproval(ctx, job, answer));
-    await thenInvoice?.();
+    thenInvoice?.();
   }
 
   return (

@@ -21,7 +21,7 @@ import { ArrivalCard } from './ArrivalCard';
 
 const Sections = (props: OrderProps) => (
   <>
-    <StatusSteps status={props.view.order.status} />
+    <StatusSteps {...props} />
     <ArrivalCard {...props} />
     {isOpenOrder(props.view.order) ? <OpenBill {...props} /> : <ClosedBill view={props.view} />}
     <SentMails subjectId={props.view.order.id} saleId={props.view.sale?.id} />

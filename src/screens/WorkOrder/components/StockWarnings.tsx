@@ -1,4 +1,4 @@
-import { addQty, stockReserved, stockWarning, type WorkOrderLine } from '@baytill/domain';
+import { addQty, followingStock, stockReserved, stockWarning, type WorkOrderLine } from '@baytill/domain';
 import { Notice } from '../../../components';
 import { useAppSelector, useShop } from '../../../redux/hooks';
 import { selectById } from '../../../redux/selectors/records';
@@ -8,7 +8,7 @@ import { selectStanding } from '../../../redux/selectors/stock';
 export function StockWarnings({ lines }: { lines: readonly WorkOrderLine[] }) {
   const { locale } = useShop();
   const message = useAppSelector(state =>
-    [...stockReserved(lines)]
+    [...stockReserved(followingStock(lines, state.records.Item))]
       .flatMap(([itemId, wanted]) => {
         const all = selectStanding(state, itemId);
         const warning = all && stockWarning({ ...all, reserved: addQty(all.reserved, -wanted) }, wanted, locale);

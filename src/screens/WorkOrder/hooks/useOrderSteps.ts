@@ -16,10 +16,8 @@ export function useOrderSteps({ view, show }: OrderProps) {
   const step = (status: OrderStep) =>
     change((ctx, job) => (job.order.status === status ? [] : stepOrder(ctx, job.order, status)));
 
-  async function pay() {
-    await step('completed');
-    navigation.navigate('Payment', { kind: 'order', orderId: order.id });
-  }
+  // Finishing the invoice completes the order, so backing out of Payment leaves it as it was.
+  const pay = () => navigation.navigate('Payment', { kind: 'order', orderId: order.id });
 
   async function invoice() {
     const nothingToBill = {
@@ -30,7 +28,7 @@ export function useOrderSteps({ view, show }: OrderProps) {
     if (proposedLines(view).length > 0) {
       show({ name: 'approval', invoicing: true });
     } else if (bill.lines.length > 0 || (await confirm(nothingToBill))) {
-      await pay();
+      pay();
     }
   }
 
