@@ -102,10 +102,15 @@ export class PhotoShelf {
     });
   }
 
+  /** A cashier may not handle photos, but a colleague who is signed in on the same device may. */
+  private deskToken(): string | undefined {
+    const { user, people = [], shop } = signedIn(this.link);
+    return this.link.tokens.get([user, ...people].find(({ role }) => can(role, 'desk', shop))?.id);
+  }
+
   private async sendWaiting(): Promise<void> {
     const { db } = this.link;
-    const { user, shop } = signedIn(this.link);
-    if (!can(user.role, 'desk', shop)) {
+    if (!this.deskToken()) {
       return;
     }
     const { epoch } = db.sync;
@@ -155,7 +160,7 @@ export class PhotoShelf {
 
   /** A Wi-Fi sign-in page answers 200 to anything, so a reply counts only if it has `field`. */
   private async call<Reply>(call: Call, field: keyof Reply): Promise<Reply> {
-    const reply = await this.http<Reply>({ ...call, token: signedIn(this.link).token, timeout: 120_000 });
+    const reply = await this.http<Reply>({ ...call, token: this.deskToken(), timeout: 120_000 });
     if (!reply?.[field]) {
       throw new RequestError('This network is not letting the app reach its server.');
     }

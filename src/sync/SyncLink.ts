@@ -6,6 +6,13 @@ import type { Failure } from '../storage/queue';
 import type { ShopDb } from '../storage/ShopDb';
 import type { SyncTransport } from './transport';
 
+interface Session {
+  user: Author;
+  shop: Shop;
+  /** All who share this device. */
+  people?: readonly Author[];
+}
+
 /** All that one round of sync works with. */
 export interface SyncLink {
   db: ShopDb;
@@ -14,11 +21,11 @@ export interface SyncLink {
   clock: Clock;
   newId(): string;
   /** Whoever is signed in to this database's shop now. */
-  session(): { user: Author; shop: Shop } | undefined;
+  session(): Session | undefined;
   onActionFailed(failure: Failure): void;
 }
 
-export function signedIn(link: SyncLink): { user: Author; shop: Shop; token: string } {
+export function signedIn(link: SyncLink): Session & { token: string } {
   const session = link.session();
   const token = link.tokens.get(session?.user.id);
   if (!session || !token) {

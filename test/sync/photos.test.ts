@@ -36,7 +36,7 @@ async function phone(user: { id: string }, pictureBytes = 1) {
   const client = await quickClient(backend, user);
   const clerk = await new Clerk(httpTransport(http)).signIn(client);
   const folder = memoryFolder(pictureBytes);
-  const session = () => ({ user: selectAuthor(clerk.state), shop: selectShop(clerk.state) });
+  const session = () => ({ user: selectAuthor(clerk.state), shop: selectShop(clerk.state), people: [client.user] });
   const link = { db: clerk.db, tokens: clerk.tokens, newId: () => randomUUID() as string, session } as SyncLink;
   const self = {
     client,
@@ -161,4 +161,13 @@ test('a server that has lost a picture gets it back from a device that kept it',
   await a.restart();
   await a.sync();
   expect(await stored(id)).toHaveLength(1);
+});
+
+test('a photo uploads while a cashier has the shared device', async () => {
+  const { id, picture } = await a.take();
+  await a.clerk.signIn(await quickClient(backend, staff.cashier));
+  await a.sync();
+  expect(a.unsent).toEqual({});
+  await b.sync();
+  expect(await b.shelf.open(id)).toBe(picture);
 });

@@ -10,7 +10,7 @@ import type { SyncLink } from '../../sync/SyncLink';
 import { takeSignIn } from '../../sync/syncRound';
 import { httpTransport } from '../../sync/transport';
 import { dbChanged, dbClosed, shopSwitched } from '../events';
-import { assertUnlocked } from '../selectors/people';
+import { assertUnlocked, selectPeople } from '../selectors/people';
 import { selectAuthor, selectShop } from '../selectors/session';
 import { profileChanged } from '../slices/profileSlice';
 import { peopleChanged, phaseChanged } from '../slices/sessionSlice';
@@ -48,7 +48,7 @@ const openShop =
       // A round that is still in flight must not carry this shop's queue under another shop's token.
       session: () =>
         getState().profile.account?.shopId === shopId
-          ? { user: selectAuthor(getState()), shop: selectShop(getState()) }
+          ? { user: selectAuthor(getState()), shop: selectShop(getState()), people: selectPeople(getState()) }
           : undefined,
       onActionFailed: ({ kind }) =>
         devices.crashes.report(Object.assign(new Error(kind), { name: 'ActionFailed' }), 'sync'),
