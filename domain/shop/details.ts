@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CommandContext } from '../command';
-import { currencyDigits } from '../money';
+import { currencyDigits, formatMoney } from '../money';
 import type { Change, Shop } from '../records';
 import { RuleError } from '../RuleError';
 import * as typed from '../typed';
@@ -25,6 +25,14 @@ export const receiptTextForm = z.object({
   receiptHeader: typed.text.transform(text => text ?? ''),
   receiptFooter: typed.text,
 });
+
+/** Amounts are stored in the currency's smallest unit, so another currency reads them differently. */
+export function currencyWarning(shop: Shop, currency: string): string | null {
+  const after = formatMoney(1250, { ...shop, currency, currencyDigits: currencyDigits(currency) ?? 0 });
+  return currency === shop.currency
+    ? null
+    : `Prices and dues already entered are not converted: ${formatMoney(1250, shop)} becomes ${after}.`;
+}
 
 /** `hasTraded` is whether this device holds any receipt, which the server may not have seen yet. */
 export function editShop({ shop }: CommandContext, edits: Partial<Shop>, hasTraded = true): Change[] {

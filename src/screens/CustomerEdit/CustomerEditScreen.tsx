@@ -1,5 +1,7 @@
-import { Card, FormScreen, SectionTitle, SwitchField, TextField } from '../../components';
+import { Button, Card, FormScreen, SectionTitle, SwitchField, TextField } from '../../components';
+import { useAbandon } from '../../components/catalogue/useAbandon';
 import { PhoneField } from '../../components/customers/PhoneField';
+import { useCustomerDeletion } from '../../components/customers/useCustomerDeletion';
 import { customerFromQuery, useCustomerForm } from '../../components/customers/useCustomerForm';
 import { useCan, useRecord } from '../../redux/hooks';
 import { layout } from '../../styles/layout';
@@ -8,10 +10,15 @@ import type { RouteProps } from '../../types/routes';
 export function CustomerEditScreen({ navigation, route: { params } }: RouteProps<'CustomerEdit'>) {
   const stored = useRecord('Customer', params.customerId);
   const { form, save } = useCustomerForm(stored ?? customerFromQuery(params.query));
+  const atDesk = useCan('desk');
+  const remove = useCustomerDeletion(useAbandon(form));
   return (
     <FormScreen
       title={stored ? 'Edit Customer' : 'New Customer'}
       form={form}
+      secondary={
+        atDesk && stored && <Button kind="danger" icon="trash-outline" label="Delete" onPress={() => remove(stored)} />
+      }
       onSave={async details => {
         const { id } = await save(details);
         return stored ? navigation.goBack() : navigation.replace('CustomerDetail', { customerId: id });
@@ -27,7 +34,7 @@ export function CustomerEditScreen({ navigation, route: { params } }: RouteProps
       <Card style={layout.stack}>
         <TextField form={form} name="address" label="Address" kind="notes" />
         <TextField form={form} name="taxNumber" label="Tax number" kind="code" />
-        {useCan('desk') && (
+        {atDesk && (
           <SwitchField form={form} name="taxExempt" label="Exempt from tax" hint="Past invoices stay as they were." />
         )}
       </Card>

@@ -14,7 +14,7 @@ import { useShopDetails } from './hooks/useShopDetails';
 import { styles } from './styles';
 
 export function ShopDetailsScreen({ navigation }: RouteProps<'ShopDetails'>) {
-  const { shop, form, taxChoices, save } = useShopDetails();
+  const { shop, form, otherCurrency, taxChoices, save } = useShopDetails();
   return (
     <FormScreen
       title="Shop details"
@@ -42,6 +42,7 @@ export function ShopDetailsScreen({ navigation }: RouteProps<'ShopDetails'>) {
           label="Currency"
           choices={CURRENCY_CHOICES}
           hint="It cannot change after the first sale."
+          warning={otherCurrency}
         />
         <SelectField
           form={form}
@@ -50,7 +51,12 @@ export function ShopDetailsScreen({ navigation }: RouteProps<'ShopDetails'>) {
           choices={taxChoices}
           hint="For new items and one-off lines."
         />
-        <SwitchField form={form} name="taxInclusive" label="Prices include tax" hint="Past sales stay as they were." />
+        <SwitchField
+          form={form}
+          name="taxInclusive"
+          label="Prices include tax"
+          hint="Changing this changes the totals of open orders and tickets. Past sales stay as they were."
+        />
       </Card>
       <SectionTitle title="Region" />
       <Card style={styles.card}>

@@ -1,4 +1,5 @@
-import { editShop, shopDetailsForm, taxLabel } from '@baytill/domain';
+import { currencyWarning, editShop, shopDetailsForm, taxLabel } from '@baytill/domain';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useZodForm } from '../../../components';
 import { useAll, useCommit, useShop } from '../../../redux/hooks';
@@ -25,6 +26,7 @@ export function useShopDetails() {
   return {
     shop,
     form,
+    otherCurrency: currencyWarning(shop, useWatch({ control: form.control, name: 'currency' })),
     taxChoices: [
       { value: null, label: 'No tax' },
       ...taxes.map(tax => ({ value: tax.id, label: taxLabel(tax, shop.locale) })),
