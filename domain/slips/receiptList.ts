@@ -13,7 +13,10 @@ export interface ReceiptDay {
 const searchRows = createSearch<ReceiptRow>(row => [row.number, row.customerName, row.plate]);
 
 /** Does a day's share of the first search ahead of it, so that years of days never hold the screen at once. */
-export const readyForSearch = ({ rows }: ReceiptDay) => searchRows(rows, 'any');
+export function readyForSearch({ rows }: ReceiptDay): void {
+  searchRows(rows, 'any');
+  amendmentsIn(rows);
+}
 
 /** By number, customer, plate or amount: exact numbers and amounts, then the rest, each in the order of `days`. */
 export function findReceipts(days: readonly ReceiptDay[], query: string, style: MoneyStyle): ReceiptRow[] {
@@ -32,7 +35,7 @@ export function findReceipts(days: readonly ReceiptDay[], query: string, style: 
   const rest: ReceiptRow[] = [];
   for (const { rows } of days) {
     const byText = new Set(onlyAnAmount ? [] : searchRows(rows, query));
-    for (const row of rows) {
+    for (const row of byText.size > 0 || typed !== null ? rows : []) {
       const over = Math.abs(row.total) - amount;
       if (byText.has(row) || (over >= 0 && over < span)) {
         (over === 0 || hasNumber(row) ? exact : rest).push(row);
@@ -44,12 +47,21 @@ export function findReceipts(days: readonly ReceiptDay[], query: string, style: 
 
 export type ReceiptMark = 'Refunded' | 'Part refunded' | 'Corrected';
 
+const amendmentsByDay = new WeakMap<readonly ReceiptRow[], ReceiptRow[]>();
+
+/** The few rows of a day that refund or correct another. */
+function amendmentsIn(rows: readonly ReceiptRow[]): ReceiptRow[] {
+  const found = amendmentsByDay.get(rows) ?? rows.filter(row => row.saleId || row.reversesId);
+  amendmentsByDay.set(rows, found);
+  return found;
+}
+
 /** Tells what has become of a receipt. `days` must reach from today back to that receipt's. */
 export function receiptMarks(days: readonly Pick<ReceiptDay, 'rows'>[]): (row: ReceiptRow) => ReceiptMark | undefined {
   const refunded = new Map<string, number>();
   const corrected = new Set<string>();
   for (const { rows } of days) {
-    for (const { saleId, reversesId, total, duplicate } of rows) {
+    for (const { saleId, reversesId, total, duplicate } of amendmentsIn(rows)) {
       if (saleId && !duplicate) {
         refunded.set(saleId, (refunded.get(saleId) ?? 0) - total);
       } else if (reversesId) {

@@ -5,13 +5,12 @@ const shardOf = (id: string) => id.slice(0, 2);
 
 export const figureIn = (shards: Shards, id: string) => shards[shardOf(id)]?.[id] ?? 0;
 
-/** The same object if there are none. */
-export function withFigures(shards: Shards, figures: Record<string, number>): Shards {
-  const moved = Object.keys(figures);
+/** The same object if there are no figures. */
+export function withFigures(shards: Shards, figures: readonly [id: string, figure: number][]): Shards {
   const copies: Shards = {};
-  for (const id of moved) {
+  for (const [id, figure] of figures) {
     const shard = shardOf(id);
-    (copies[shard] ??= { ...shards[shard] })[id] = figures[id]!;
+    (copies[shard] ??= Object.assign(Object.create(null), shards[shard]))[id] = figure;
   }
-  return moved.length > 0 ? { ...shards, ...copies } : shards;
+  return figures.length > 0 ? { ...shards, ...copies } : shards;
 }

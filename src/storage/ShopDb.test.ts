@@ -210,7 +210,7 @@ test('stock comes to the same level whatever the order and grouping of arrival',
         for (let start = 0; start < arrivals.length; start += size) {
           await db.takePulled(arrivals.slice(start, start + size), {});
         }
-        expect(events.at(-1)!.stored!.stock[itemId]).toBe(21.4);
+        expect(new Map(events.at(-1)!.stored!.stock).get(itemId)).toBe(21.4);
       },
     ),
     { seed: 1 },

@@ -107,7 +107,8 @@ export class ShopDb {
   /** Stores the server's copies, but not over an edit that is still on its way there. `sync` is stored with the last of them. */
   takePulled(changes: readonly Change[], sync: Partial<SyncMarks>): Promise<void> {
     const history = changes.filter(change => !isResident(change.entity)).length;
-    return this.takeParts(history > HISTORY_PER_WRITE ? batchesOf(changes, HISTORY_PER_WRITE) : [changes], sync);
+    const parts = Math.ceil(history / HISTORY_PER_WRITE);
+    return this.takeParts(parts > 1 ? batchesOf(changes, Math.ceil(changes.length / parts)) : [changes], sync);
   }
 
   /** Drops accepted actions from the queue. `revise` returns the new state of any other, or the same object. */

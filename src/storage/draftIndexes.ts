@@ -2,12 +2,12 @@ import { applyMove, type IndexEntry, type StockLevel, stockLevel, type StockMove
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { COUNTED_TABLE, indexTable, LEVELS_TABLE } from './keys';
 import type { TableDraft } from './TableDraft';
-import { readTables, type Rows } from './tables';
+import { readTables } from './tables';
 
 /** The figures that the app keeps in memory: what each customer owes, and each item's stock. */
 export interface Figures {
-  balances: Rows<number>;
-  stock: Rows<number>;
+  balances: [customerId: string, owed: number][];
+  stock: [itemId: string, qty: number][];
 }
 
 const rowOf = ({ index, scope, key }: IndexEntry) => ({ table: indexTable(index, scope), key });
@@ -85,13 +85,10 @@ export async function draftIndexes(
   }
   await draftLevels(store, draft, removed.filter(isStock), added.filter(isStock));
 
-  const figures: Figures = { balances: {}, stock: {} };
-  for (const entry of all) {
-    if (entry.index === 'balances') {
-      figures.balances[entry.key] = draft.get<Tally>(rowOf(entry))?.owed ?? 0;
-    } else if (isStock(entry)) {
-      figures.stock[entry.scope] = draft.get<number>(levelOf(entry.scope))!;
-    }
-  }
-  return figures;
+  return {
+    balances: all
+      .filter(entry => entry.index === 'balances')
+      .map(entry => [entry.key, draft.get<Tally>(rowOf(entry))?.owed ?? 0]),
+    stock: all.filter(isStock).map(({ scope }) => [scope, draft.get<number>(levelOf(scope))!]),
+  };
 }

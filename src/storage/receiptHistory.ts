@@ -2,7 +2,7 @@ import { newestReceipts, readyForSearch, type ReceiptDay } from '@baytill/domain
 import type { Reader } from './Reader';
 
 /** Few enough that the screen draws between reads. */
-const DAYS_A_READ = 30;
+const DAYS_A_READ = 60;
 
 interface Wanted {
   /** How many days, from the newest back. */

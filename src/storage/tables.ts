@@ -80,6 +80,9 @@ async function readStored(store: KeyValueStore, tables: readonly string[]): Prom
   );
 }
 
+export const readEntries = async <Row>(store: KeyValueStore, table: string) =>
+  (await readStored(store, [table]))[0]!.map(entryOf) as [string, Row][];
+
 export const readTables = async <Row>(store: KeyValueStore, tables: readonly string[]) =>
   (await readStored(store, tables)).map(stored => Object.fromEntries(stored.map(entryOf)) as Rows<Row>);
 

@@ -3,18 +3,19 @@ import {
   type Change,
   INDEX_VERSION,
   indexEntries,
+  type Indexes,
   recordsOf,
   RESIDENT_ENTITIES,
 } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes } from './draftIndexes';
 import { batchesOf, removePrefixed, writeTexts } from './inBatches';
-import { HISTORY_PREFIX, INDEX_PREFIX, LEVELS_TABLE, META_KEY, residentTable } from './keys';
+import { HISTORY_PREFIX, INDEX_PREFIX, indexTable, LEVELS_TABLE, META_KEY, residentTable } from './keys';
 import type { Meta } from './meta';
 import type { Stored } from './planWrite';
 import { createReader, type RecordRef, refOfKey, refsIn } from './Reader';
 import { TableDraft } from './TableDraft';
-import { readLists, readTables } from './tables';
+import { readEntries, readLists } from './tables';
 
 async function readResident(store: KeyValueStore): Promise<Change[]> {
   const lists = await readLists<AnyRecord>(store, RESIDENT_ENTITIES.map(residentTable));
@@ -35,16 +36,16 @@ async function readOpen(store: KeyValueStore): Promise<Change[]> {
 
 /** All that the app holds in memory. Its size does not depend on the shop's history. */
 export async function readWorkingSet(store: KeyValueStore): Promise<Stored> {
-  const [resident, open, marked, balances, [stock = {}]] = await Promise.all([
+  const [resident, open, marked, balances, stock] = await Promise.all([
     readResident(store),
     readOpen(store),
     readListed(store, 'attention'),
-    createReader(store).index('balances'),
-    readTables<number>(store, [LEVELS_TABLE]),
+    readEntries<Indexes['balances']>(store, indexTable('balances')),
+    readEntries<number>(store, LEVELS_TABLE),
   ]);
   return {
     changes: resident.concat(open, marked),
-    balances: Object.fromEntries(Object.entries(balances).map(([id, { owed = 0 }]) => [id, owed])),
+    balances: balances.map(([id, { owed = 0 }]) => [id, owed]),
     stock,
   };
 }

@@ -269,3 +269,32 @@ test('more failed actions than one storage call takes can be retried together', 
   await device.sync();
   expect(shop.server.all('Adjustment')).toHaveLength(1000);
 });
+
+test('pages of the working set are stored together, and those before a failure are kept', async () => {
+  const first = await shop.device();
+  for (let count = 0; count < 30; count++) {
+    await first.save('Customer', { name: `Customer ${count}` });
+  }
+  await first.sync();
+  first.store.values.clear();
+  await first.restart();
+  await shop.signIn(first, 'owner');
+  shop.server.pageSize = 5;
+  const storedCursors: unknown[] = [];
+  first.transport = {
+    push: (ops, token) => shop.server.push(ops, token),
+    async pull(request, token) {
+      if (storedCursors.push(first.db.sync.cursor) > 3) {
+        throw new RequestError('No connection.');
+      }
+      return { ...(await shop.server.pull(request, token)), firstPull: { stage: 'working_set', done: 0 } };
+    },
+  };
+  await expect(first.sync()).rejects.toThrow('No connection.');
+  expect(storedCursors.map(Boolean)).toEqual([false, false, false, false, true]);
+  expect(await first.everyRecord()).toHaveLength(15);
+
+  first.transport = shop.server;
+  await first.sync();
+  expect(await first.everyRecord()).toHaveLength(shop.server.changes().length);
+});

@@ -1,4 +1,4 @@
-import { restamped, type SignInReply, writeRefusal } from '@baytill/domain';
+import { type PullReply, restamped, type SignInReply, writeRefusal } from '@baytill/domain';
 import { awaitingOwner } from '../storage/meta';
 import { withOps } from '../storage/queue';
 import type { ShopDb } from '../storage/ShopDb';
@@ -11,17 +11,32 @@ function backlog({ queue, sync }: ShopDb) {
   return { pending: queue.length - failed, failed: failed + awaitingOwner(sync) };
 }
 
+const fetchPage = (link: SyncLink, since: string | undefined) =>
+  link.transport.pull({ since, ...backlog(link.db) }, signedIn(link).token);
+
+const MOST_JOINED = 10_000;
+
+/** Storing any page of the working set rewrites most of a table, so the pages that follow are joined to it. */
+async function withFollowing(link: SyncLink, page: PullReply): Promise<PullReply> {
+  if (page.firstPull?.stage !== 'working_set' || page.changes.length >= MOST_JOINED) {
+    return page;
+  }
+  // What has arrived is stored first. The next request then meets the failure, if it lasts.
+  const next = await fetchPage(link, page.cursor).catch(() => undefined);
+  return next?.epoch === page.epoch
+    ? withFollowing(link, { ...next, changes: page.changes.concat(next.changes) })
+    : page;
+}
+
 async function pullPage(link: SyncLink): Promise<boolean> {
-  const { db, transport, clock } = link;
+  const { db, clock } = link;
   const sentAt = clock.now();
-  const { changes, cursor, epoch, hasMore, serverTime, firstPull } = await transport.pull(
-    { since: db.sync.cursor, ...backlog(db) },
-    signedIn(link).token,
-  );
+  const page = await fetchPage(link, db.sync.cursor);
   // The server read its clock between our two readings. Keeping the offset while it
   // fits that window stops a slow reply, or a suspended app, from skewing it.
-  const server = Date.parse(serverTime);
+  const server = Date.parse(page.serverTime);
   const clockOffset = Math.min(Math.max(db.sync.clockOffset, server - clock.now()), server - sentAt);
+  const { changes, cursor, epoch, hasMore, serverTime, firstPull } = await withFollowing(link, page);
   if (epoch !== db.sync.epoch) {
     await db.startEpoch(epoch);
   }

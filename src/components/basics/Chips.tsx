@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
@@ -29,7 +30,7 @@ interface ChipsProps<Value> {
   wrap?: boolean;
 }
 
-export function Chips<Value>({ choices, value, onChange, wrap }: ChipsProps<Value>) {
+function ChipRow<Value>({ choices, value, onChange, wrap }: ChipsProps<Value>) {
   const chips = choices.map((choice, index) => (
     <Chip key={index} label={choice.label} selected={choice.value === value} onPress={() => onChange(choice.value)} />
   ));
@@ -47,6 +48,8 @@ export function Chips<Value>({ choices, value, onChange, wrap }: ChipsProps<Valu
     </ScrollView>
   );
 }
+
+export const Chips = memo(ChipRow) as typeof ChipRow;
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET, maxWidth: 280, justifyContent: 'center' },

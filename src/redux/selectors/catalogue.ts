@@ -1,13 +1,19 @@
-import { type CatalogueEntity, createCodeFinder, type Records, sortByName, sortCategories } from '@baytill/domain';
+import {
+  type CatalogueEntity,
+  createCodeFinder,
+  createNameSorter,
+  type Records,
+  sortCategories,
+} from '@baytill/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectAll } from './records';
 
-const byName = weakMapMemoize(sortByName);
+const sorterOf = weakMapMemoize((_kind: CatalogueEntity) => weakMapMemoize(createNameSorter()));
 
 /** The live records of one kind, by name. The same array until one changes. */
-export const selectSorted = <E extends CatalogueEntity>(state: RootState, entity: E): readonly Records[E][] =>
-  byName(selectAll(state, entity));
+export const selectSorted = <E extends CatalogueEntity>(state: RootState, entity: E) =>
+  sorterOf(entity)(selectAll(state, entity)) as readonly Records[E][];
 
 export const selectItems = (state: RootState) => selectSorted(state, 'Item');
 

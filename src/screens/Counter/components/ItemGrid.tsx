@@ -22,6 +22,9 @@ interface TilesProps {
   empty?: ReactElement;
 }
 
+// New search results then reuse the tiles of the old.
+const byPlace = (_item: Item, place: number) => String(place);
+
 // Apart from the search box, so that a keystroke shows before the tiles are drawn again.
 const Tiles = memo(({ items, columns, onPress, empty }: TilesProps) => (
   <FlatList
@@ -29,7 +32,9 @@ const Tiles = memo(({ items, columns, onPress, empty }: TilesProps) => (
     numColumns={columns}
     initialNumToRender={7}
     maxToRenderPerBatch={4}
+    windowSize={3}
     data={items}
+    keyExtractor={byPlace}
     renderItem={({ item }) => <ItemTile item={item} columns={columns} onPress={onPress} />}
     ListEmptyComponent={empty}
     keyboardShouldPersistTaps="handled"
@@ -39,11 +44,10 @@ const Tiles = memo(({ items, columns, onPress, empty }: TilesProps) => (
 ));
 
 export function ItemGrid({ width }: { width: number }) {
-  const { items, categories, categoryId, showCategory, query, setQuery } = useItemFinder();
+  const { items, choices, categoryId, showCategory, query, setQuery, prepareSearch } = useItemFinder();
   const { addItem, addOneOff, dialog } = useNewLine(useCart().add);
   const { onCode, onSearched, scanner } = useCartScan();
   const columns = Math.max(2, Math.floor(width / NARROWEST_TILE / useWindowDimensions().fontScale));
-  const choices = [{ value: null, label: 'All' }, ...categories.map(({ id, name }) => ({ value: id, label: name }))];
   const oneOff = () => addOneOff(query.trim());
   const empty =
     items.length > 0 ? undefined : <NoItems query={query.trim()} categoryId={categoryId} onOneOff={oneOff} />;
@@ -55,6 +59,7 @@ export function ItemGrid({ width }: { width: number }) {
             <SearchBox
               value={query}
               onChange={setQuery}
+              onFocus={prepareSearch}
               onSubmitEditing={onSearched(() => setQuery(''))}
               placeholder="Item name or SKU"
             />
@@ -62,7 +67,7 @@ export function ItemGrid({ width }: { width: number }) {
           <CameraScan onCode={onCode} />
           <IconButton filled icon="create-outline" tone="ink" label="One-off line" onPress={oneOff} />
         </View>
-        {categories.length > 0 && <Chips choices={choices} value={categoryId} onChange={showCategory} />}
+        {choices.length > 1 && <Chips choices={choices} value={categoryId} onChange={showCategory} />}
       </View>
       <Tiles key={`${columns} ${categoryId}`} items={items} columns={columns} onPress={addItem} empty={empty} />
       {dialog}
