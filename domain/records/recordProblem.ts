@@ -11,14 +11,14 @@ const LONGEST_LIST = 500;
 
 const { textLength, nesting, recordBytes } = LIMITS;
 
-/** JSON spends at most six characters on one of text, and this many on a number or on punctuation. */
-const LONGEST_NUMBER = 32;
+/** The most characters that JSON spends on a value with its punctuation, and on each character of text. */
+const JSON_COST = { value: 32, character: 6 };
 
 /** Covers the fields that no schema names, which newer apps may add. It also adds up the longest that the JSON could be. */
 function jsonProblem(value: unknown, depth: number, size: { atMost: number }): string | null {
-  size.atMost += LONGEST_NUMBER;
+  size.atMost += JSON_COST.value;
   if (typeof value === 'string') {
-    size.atMost += 6 * value.length;
+    size.atMost += JSON_COST.character * value.length;
     if (value.length > textLength) {
       return `Text is limited to ${textLength} characters`;
     }

@@ -55,10 +55,11 @@ function nextTurn(queue: Waiting[]): Waiting[] {
 async function takeTurns(db: Db, shopId: string, queue: Waiting[]): Promise<void> {
   const judge = judgeOf(db, shopId);
 
+  /** Says whether it was stored as judged. If it was not, it is judged again under the shop's lock. */
   async function finish(turn: Waiting[], results: OpResult[][] | undefined): Promise<boolean> {
     if (!results) {
-      const store = (trx: Db) => judgeOf(trx, shopId)(turn).then(judged => judged());
-      answer(turn, (await withShopLock(db, shopId, store))!);
+      const again = (trx: Db) => judgeOf(trx, shopId)(turn).then(store => store());
+      answer(turn, (await withShopLock(db, shopId, again))!);
       return false;
     }
     answer(turn, results);

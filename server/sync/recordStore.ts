@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Change, type Found, type Held, linksOf, type Shop, type Wanted } from '@baytill/domain';
+import { type Change, changeKey, type Found, type Held, linksOf, type Shop, type Wanted } from '@baytill/domain';
 import { publish } from '../bus/publish';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
@@ -42,8 +42,11 @@ export async function readStored(db: Db, shopId: string, wanted: Wanted): Promis
   return found!;
 }
 
-export const findRecords = async (db: Db, shopId: string, wanted: Wanted): Promise<Held[]> =>
-  (await readStored(db, shopId, wanted)).held;
+/** Each record comes once, however often it is asked for. */
+export async function findRecords(db: Db, shopId: string, wanted: Wanted): Promise<Held[]> {
+  const { held } = await readStored(db, shopId, wanted);
+  return [...new Map(held.map(each => [changeKey(each), each])).values()];
+}
 
 export async function readShop(db: Db, shopId: string): Promise<Shop> {
   const [held] = await findRecords(db, shopId, { refs: [{ entity: 'Shop', id: shopId }] });
