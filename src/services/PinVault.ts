@@ -10,7 +10,7 @@ declare const performance: { now(): number };
 const ENTRY = 'pins';
 
 // Hermes has no JIT, so a higher cost would hold up the queue at the counter.
-const COST = { N: 2 ** 10, r: 8, p: 1 };
+const COST = { N: 2 ** 8, r: 8, p: 1 };
 
 const hashOf = async (pin: string, salt: string) => bytesToHex(await scryptAsync(pin, salt, COST));
 

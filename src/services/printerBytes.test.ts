@@ -126,3 +126,16 @@ test('Vietnamese loses its accents on a make that has no code page for it', () =
   );
   expect(texts(paperOf(job))).toEqual(['Nguyen Dau']);
 });
+
+test('a heading’s weight and height end with its line, and a blank line stays', () => {
+  const { lines } = onPaper([
+    { kind: 'title', text: 'Müller' },
+    { kind: 'text', text: 'Масло\n\nGrüße' },
+  ]);
+  expect(lines.map(({ text, bold, tall }) => [text.trim(), bold || tall])).toEqual([
+    ['Müller', true],
+    ['Масло', false],
+    ['', false],
+    ['Grüße', false],
+  ]);
+});

@@ -36,12 +36,29 @@ const encoderFor = (make: PrinterMake, columns = 48) =>
     feedBeforeCut: 4,
   });
 
+/**
+ * The three bytes that choose a character's code page, then its own, or "?". The encoder copies a whole
+ * page for each character that it is given, which takes seconds a receipt on a phone, so it is asked once.
+ */
+const encoded = weakMapMemoize((character: string, make: PrinterMake) => [
+  ...encoderFor(make).codepage('auto').text(character).encode().subarray(0, 4),
+]);
+
 /** Whether one of the make's code pages has the character, at a byte that is not a command. */
-const canPrint = weakMapMemoize((character: string, make: PrinterMake) => {
-  // The three bytes before it choose the code page. The encoder writes "?" for what it lacks.
-  const byte = encoderFor(make).codepage('auto').text(character).encode()[3] ?? 0;
-  return byte >= 0x80;
-});
+const canPrint = (character: string, make: PrinterMake) => (encoded(character, make)[3] ?? 0) >= 0x80;
+
+function lineBytes(text: string, make: PrinterMake): number[] {
+  let page: number | undefined;
+  return [...text].flatMap(character => {
+    if (character <= '~') {
+      return character.charCodeAt(0);
+    }
+    const bytes = encoded(character, make);
+    const isChosen = bytes[2] === page;
+    page = bytes[2];
+    return isChosen ? bytes.slice(3) : bytes;
+  });
+}
 
 const LOOK_ALIKES: [RegExp, string][] = [
   [/[\p{Pd}−·•]/gu, '-'],
@@ -84,13 +101,14 @@ export function printerBytes(
   { make, columns }: Pick<PrinterSettings, 'make' | 'columns'>,
   style: MoneyStyle,
 ): Uint8Array {
-  const encoder = encoderFor(make, columns).initialize().codepage('auto');
+  const encoder = encoderFor(make, columns).initialize();
   if (slip) {
     for (const { text, bold = false, tall } of paperLines(slip, columns, raw => printable(raw, make, style))) {
       encoder
         .bold(bold)
         .height(tall ? 2 : 1)
-        .line(text);
+        .raw(lineBytes(text, make))
+        .newline();
     }
     encoder.bold(false).height(1).cut('partial');
   }

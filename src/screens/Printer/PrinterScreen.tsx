@@ -25,7 +25,7 @@ const WIDTHS = [
 const MAKES = Object.entries(PRINTER_MAKES).map(([value, label]) => ({ value, label }));
 
 export function PrinterScreen() {
-  const { form, save, test, mayBeMute, forget } = usePrinterForm();
+  const { form, save, test, unanswered, mayBeMute, forget } = usePrinterForm();
   return (
     <FormScreen
       title="Printer"
@@ -51,7 +51,7 @@ export function PrinterScreen() {
       </View>
       {mayBeMute && (
         <Card>
-          {!form.watch('mute') && (
+          {unanswered && (
             <Notice message="The printer took the test page but did not answer. If the page came out, turn this on." />
           )}
           <SwitchField

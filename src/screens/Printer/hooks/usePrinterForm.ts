@@ -54,5 +54,5 @@ export function usePrinterForm() {
     }
   }
 
-  return { form, save, test, mayBeMute: unanswered || saved?.mute, forget: saved && forget };
+  return { form, save, test, unanswered, mayBeMute: unanswered || saved?.mute, forget: saved && forget };
 }
