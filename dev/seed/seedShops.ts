@@ -1,6 +1,7 @@
 import { ROLES } from '@baytill/domain';
 import type { Db } from '../../server/db/tables';
 import { playDemoShop } from './demo';
+import { zoneInDaytime } from './demo/hours';
 import { provisionShop, storeRecords } from './provision';
 import { ShopScript } from './ShopScript';
 
@@ -14,7 +15,7 @@ export async function seedShops(db: Db): Promise<string[]> {
     db.selectFrom('users').select('id').where('email', '=', `owner@${mailDomain}`).executeTakeFirst();
 
   if (!(await exists('demo.test'))) {
-    const { shop, staff } = await provisionShop(db, 'demo.test', { timeZone });
+    const { shop, staff } = await provisionShop(db, 'demo.test', { timeZone: zoneInDaytime(Date.now(), timeZone) });
     const script = new ShopScript(shop, staff.owner);
     playDemoShop(script, staff);
     await storeRecords(db, shop.id, script.changes);

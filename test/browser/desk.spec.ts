@@ -50,7 +50,7 @@ test('acceptance 2: registering a plate again opens the existing vehicle', async
   await till.tap(/^Owner: /);
   await till.look('customer-picker');
   await till.fill({ 'Name or phone': 'Ida Elm' });
-  await till.tap('New customer');
+  await till.tap('New Customer');
   await till.fill({ Phone: '+14155550132' });
   await till.sees('Elm Farm has this number too.');
   await till.look('customer-quick-add');

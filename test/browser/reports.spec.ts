@@ -72,7 +72,7 @@ test('trading day: a whole day offline, then the same report on a second device'
     await till.tap(/^Puncture repair/);
     await till.tap(/^Cart/);
     await till.tap('Add customer');
-    await till.tap('New customer');
+    await till.tap('New Customer');
     await till.fill({ Name: 'Elm Farm' });
     await till.tap('Add customer');
     await till.tap(/^Charge/);

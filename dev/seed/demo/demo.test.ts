@@ -7,12 +7,14 @@ import {
   recordsOf,
   ROLES,
   serviceStanding,
+  shopClock,
   stockLevel,
   stockMoves,
   writeRefusal,
 } from '@baytill/domain';
 import { sampleScript } from '../../../test/support/samples';
 import { playDemoShop } from '.';
+import { zoneInDaytime } from './hours';
 
 function demo(now: string, details = {}, days?: number) {
   const script = Object.assign(sampleScript(details), { now });
@@ -52,4 +54,19 @@ test('it suits any currency and hour, and writes nothing in the future', () => {
   const { script } = demo(justAfterMidnight, { currency: 'JPY', timeZone: 'Asia/Tokyo', taxInclusive: true }, 7);
   expect(recordsOf(script.changes, 'Sale').at(-1).day).toBe('2026-06-10');
   expect(script.changes.filter(({ record }) => record.updatedAt > justAfterMidnight)).toEqual([]);
+});
+
+const WORKING_HOURS = /^(09|1[0-7]):/;
+
+test('seeded at night, it still promises work for opening hours', () => {
+  const { latest } = demo('2026-06-10T23:10:00.000Z', {}, 0);
+  const promises = recordsOf(latest, 'WorkOrder').map(order => shopClock(order.promisedAt, 'UTC'));
+  expect(promises).toEqual(Array(7).fill(expect.stringMatching(WORKING_HOURS)));
+});
+
+test.each(['2026-01-10', '2026-03-15', '2026-07-10'])('it has a time zone to be open in at every hour of %s', day => {
+  for (let hour = 0; hour < 24; hour++) {
+    const now = Date.parse(day) + hour * 3_600_000;
+    expect(shopClock(now, zoneInDaytime(now, 'Europe/London'))).toMatch(WORKING_HOURS);
+  }
 });

@@ -12,6 +12,7 @@ import {
 import { countAndClose, sellOverCounter, takeReturn } from './counter';
 import { FLEETS } from './customers';
 import type { Garage } from './Garage';
+import { isSunday } from './hours';
 import { WORK } from './priceList';
 import { takeDelivery } from './stock';
 import { advance, arrive, invoice, isFleets, jobOf, startWork } from './workshop';
@@ -71,7 +72,6 @@ function settleStatement(garage: Garage, name: string): void {
 const PETTY_CASH = ['Milk and coffee', 'Courier for parts', 'Window cleaner', 'Rags and gloves'];
 /** The ages, in days, of the invoices that people have left partly paid. */
 const DEBT_AGES = [104, 73, 44, 19, 5];
-const SUNDAY = 0;
 
 /** Trades from Monday to Saturday for some days, up to the day before `today`. */
 export function playHistory(garage: Garage, today: string, days: number): void {
@@ -83,7 +83,7 @@ export function playHistory(garage: Garage, today: string, days: number): void {
 
   for (let age = days; age > 0; age--) {
     const day = addDays(today, -age);
-    if (new Date(day).getUTCDay() === SUNDAY) {
+    if (isSunday(day)) {
       continue;
     }
     const at = (clock: string) => instantAt(day, clock, script.shop.timeZone);

@@ -13,7 +13,7 @@ const DETAILS = {
   phone: '(207) 555-0199',
   email: 'service@harbourroad.example',
   taxNumber: '00-4471902',
-  receiptHeader: 'Open Monday to Saturday, 8 to 6',
+  receiptHeader: 'Servicing, tyres and repairs',
   receiptFooter: 'Thank you. Drive safely.',
   checklistDismissed: true,
   currencyLocked: true,

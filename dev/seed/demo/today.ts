@@ -3,12 +3,12 @@ import { byCard } from './counter';
 import { FLEETS } from './customers';
 import type { Garage } from './Garage';
 import { counterSales, type Happening, playDay } from './history';
+import { afterWorkingHours } from './hours';
 import { WORK, type Work } from './priceList';
 import { countStock } from './stock';
 import { advance, arrive, invoice, isFleets, jobOf, startWork } from './workshop';
 
-const HALF_HOUR = 1_800_000;
-const HOUR = 2 * HALF_HOUR;
+const HOUR = 3_600_000;
 /** In days from today. */
 const SERVICES_DUE = [-16, -3, 4, 11, 23];
 const RUNNING_LOW = [
@@ -25,7 +25,7 @@ export function playToday(garage: Garage, now: number): void {
   const spare = garage.all('Vehicle').filter(vehicle => !isFleets(garage, vehicle) && !vehicle.nextService);
 
   type Step = (orderId: string) => unknown;
-  /** A job that arrives at `when`, is promised some hours from now, and takes its steps through the day. */
+  /** A job that arrives at `when`, is promised some working hours from now, and takes its steps through the day. */
   function job(
     when: number,
     fleet: keyof typeof FLEETS | null,
@@ -34,7 +34,7 @@ export function playToday(garage: Garage, now: number): void {
     ...steps: Step[]
   ): Happening[] {
     const vehicle = fleet ? garage.all('Vehicle').find(({ plate }) => plate === FLEETS[fleet].plate) : spare.pop();
-    const promisedAt = new Date(now - (now % HALF_HOUR) + dueIn * HOUR).toISOString();
+    const promisedAt = afterWorkingHours(now, dueIn, timeZone);
     let orderId = '';
     return [
       [when, () => (orderId = arrive(garage, vehicle!, work, promisedAt))],
@@ -53,19 +53,19 @@ export function playToday(garage: Garage, now: number): void {
       collectDues(ctx, { customerId: order.customerId, shift: garage.shift, tenders, order }),
     );
   };
-  const ticket = { name: 'Blue van, back at 3', lines: garage.lines({ 'Screenwash, 5 L': 2, 'Headlamp bulb H7': 1 }) };
+  const ticket = { name: 'Blue van, back soon', lines: garage.lines({ 'Screenwash, 5 L': 2, 'Headlamp bulb H7': 1 }) };
 
   // Seeded before dawn, the shop has simply opened early.
   const opens = Math.max(at('00:00'), Math.min(at('08:00'), now - 3 * HOUR));
   playDay(garage, opens, Math.min(now, at('18:00')), [
     [1, () => countStock(garage, RUNNING_LOW)],
     ...counterSales(garage, 7),
-    ...job(3, null, WORK['Oil service'], 0, start, complete, id => invoice(garage, id)),
-    ...job(6, null, WORK.Clutch, 48, start, awaitParts, takeDeposit),
+    ...job(3, null, WORK['Oil service'], 0.5, start, complete, id => invoice(garage, id)),
+    ...job(6, null, WORK.Clutch, 18, start, awaitParts, takeDeposit),
     ...job(12, null, WORK['Two tyres and alignment'], 1, start, complete),
     ...job(20, 'Elm Farm', WORK['Front brakes'], -0.5, start),
     ...job(45, 'City Couriers', WORK['Full service'], 2, start, proposeWipers),
-    ...job(80, null, WORK['Air-con'], 24),
+    ...job(80, null, WORK['Air-con'], 9),
     ...job(92, 'Northside Cabs', { ...WORK.Knock, lines: {} }, 4),
     [98, () => garage.as('cashier', ctx => parkTicket(ctx, { ...ticket, id: ctx.newId() }))],
   ]);

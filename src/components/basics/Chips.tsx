@@ -1,7 +1,8 @@
-import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
+import { announceSelected } from './announceSelected';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -10,11 +11,19 @@ export interface Choice<Value> {
   label: string;
 }
 
-export function Chip({ label, selected, onPress }: { label: string; selected?: boolean; onPress(): unknown }) {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
+  label: string;
+  selected?: boolean;
+  /** A long label takes more lines, so that a price at its end is not cut off. */
+  wrap?: boolean;
+  onPress(): unknown;
+}
+
+export function Chip({ label, selected, wrap, ...tap }: ChipProps) {
   return (
-    <Tap onPress={onPress} accessibilityState={{ selected }} style={styles.target}>
+    <Tap {...tap} {...announceSelected(selected)} style={styles.target}>
       <View style={[styles.chip, selected && styles.selected]}>
-        <Txt size={14} weight="semibold" tone={selected ? 'onBrand' : 'slate'} numberOfLines={1}>
+        <Txt size={14} weight="semibold" tone={selected ? 'onBrand' : 'slate'} numberOfLines={wrap ? undefined : 1}>
           {label}
         </Txt>
       </View>
@@ -30,14 +39,31 @@ interface ChipsProps<Value> {
   wrap?: boolean;
 }
 
+/** A row opens with its chosen chip no further in than this, which is in view on any phone. */
+const IN_VIEW = 150;
+
 function ChipRow<Value>({ choices, value, onChange, wrap }: ChipsProps<Value>) {
+  const scroller = useRef<ScrollView>(null);
+  const opening = useRef(value);
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    value === opening.current &&
+    layout.x > IN_VIEW &&
+    scroller.current?.scrollTo({ x: layout.x - IN_VIEW, animated: false });
   const chips = choices.map((choice, index) => (
-    <Chip key={index} label={choice.label} selected={choice.value === value} onPress={() => onChange(choice.value)} />
+    <Chip
+      key={index}
+      wrap={wrap}
+      label={choice.label}
+      selected={choice.value === value}
+      onPress={() => onChange(choice.value)}
+      onLayout={choice.value === opening.current ? reveal : undefined}
+    />
   ));
   return wrap ? (
     <View style={[styles.row, styles.wrapped]}>{chips}</View>
   ) : (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -52,12 +78,12 @@ function ChipRow<Value>({ choices, value, onChange, wrap }: ChipsProps<Value>) {
 export const Chips = memo(ChipRow) as typeof ChipRow;
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: 280, justifyContent: 'center' },
+  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: 290, paddingVertical: 3, justifyContent: 'center' },
   chip: {
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     paddingVertical: 9,
     alignItems: 'center',
-    borderRadius: radius.round,
+    borderRadius: radius.header,
     backgroundColor: palette.well,
   },
   selected: { backgroundColor: palette.brand },

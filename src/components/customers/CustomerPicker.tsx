@@ -20,7 +20,7 @@ function NewCustomerDialog({ query, onPick, onClose }: CustomerPickerProps & { q
   const { form, save } = useCustomerForm(customerFromQuery(query));
   return (
     <FormDialog
-      title="New customer"
+      title="New Customer"
       form={form}
       saveLabel="Add customer"
       onSave={async details => onPick(await save(details))}
@@ -53,7 +53,7 @@ export function CustomerPicker({ onPick, onClose, title = 'Choose a customer' }:
       onClose={onClose}
       emptyMessage="No customers yet."
       extra={query => (
-        <Row icon="person-add-outline" title="New customer" tone="brand" onPress={() => setAdding({ query })} />
+        <Row icon="person-add-outline" title="New Customer" tone="brand" onPress={() => setAdding({ query })} />
       )}
     />
   );

@@ -1,7 +1,8 @@
 import { blankReceipt, editShop, receiptTextForm } from '@baytill/domain';
-import { FormScreen, SectionTitle, TextField, toast, useZodForm } from '../../components';
+import { Card, FormScreen, SectionTitle, TextField, toast, useZodForm } from '../../components';
 import { SlipView } from '../../components/receipts/SlipView';
 import { useCommit, useShop } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 
 export function ReceiptTextScreen({ navigation }: RouteProps<'ReceiptText'>) {
@@ -21,15 +22,17 @@ export function ReceiptTextScreen({ navigation }: RouteProps<'ReceiptText'>) {
         navigation.goBack();
       }}
     >
-      <TextField
-        form={form}
-        name="receiptHeader"
-        label="Header"
-        kind="notes"
-        placeholder="Opening hours, website"
-        hint="Your name, address and tax number come from Shop details."
-      />
-      <TextField form={form} name="receiptFooter" label="Footer" kind="notes" placeholder="Thanks, returns policy" />
+      <Card style={layout.stack}>
+        <TextField
+          form={form}
+          name="receiptHeader"
+          label="Header"
+          kind="notes"
+          placeholder="Opening hours, website"
+          hint="Your name, address and tax number come from Shop details."
+        />
+        <TextField form={form} name="receiptFooter" label="Footer" kind="notes" placeholder="Thanks, returns policy" />
+      </Card>
       <SectionTitle title="Preview" />
       <SlipView slip={blankReceipt({ ...shop, ...form.watch() })} />
     </FormScreen>

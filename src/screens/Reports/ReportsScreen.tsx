@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Chips, HeaderPill, Loadable, TabScreen, useIsWide } from '../../components';
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { Chips, HeaderPill, Loadable, TabScreen } from '../../components';
+import { Columns, WidePage } from '../../components/frame/Columns';
 import { LastSyncNote } from '../../components/reports/LastSyncNote';
 import { PeriodBar } from '../../components/reports/PeriodBar';
 import { useHistory } from '../../components/reports/useHistory';
@@ -15,19 +16,6 @@ import { MoneySections } from './components/MoneySections';
 import { Overview } from './components/Overview';
 import { ShiftsSection } from './components/ShiftsSection';
 import { SoldSections } from './components/SoldSections';
-import { styles } from './styles';
-
-/** Side by side on a tablet, one after the other on a phone. */
-function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
-  const wide = useIsWide();
-  const column = [layout.stack, wide && layout.fill];
-  return (
-    <View style={wide ? styles.columns : layout.stack}>
-      <View style={column}>{first}</View>
-      <View style={column}>{second}</View>
-    </View>
-  );
-}
 
 export function ReportsScreen() {
   const navigation = useNavigation();
@@ -44,7 +32,7 @@ export function ReportsScreen() {
         </View>
       }
     >
-      <ScrollView contentContainerStyle={[styles.page, layout.padded, layout.stack]}>
+      <WidePage>
         <Chips choices={PERIOD_CHOICES} value={name} onChange={chooseName} />
         <LastSyncNote />
         <View testID="report" style={layout.stack}>
@@ -74,7 +62,7 @@ export function ReportsScreen() {
             <Columns first={<ShiftsSection range={range} />} second={<DuesSection />} />
           </BelowTheFold>
         </View>
-      </ScrollView>
+      </WidePage>
     </TabScreen>
   );
 }

@@ -14,10 +14,34 @@ interface SettingsLink {
   needs: Ability;
 }
 
-export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
+export interface Section {
+  title: string;
+  /** Staff open these during the day. They fill a tablet's first column. */
+  daily?: boolean;
+  links: SettingsLink[];
+}
+
+/** Most used first. */
+export const SECTIONS: Section[] = [
   {
     title: 'Trading',
+    daily: true,
     links: [
+      {
+        title: 'Receipts',
+        detail: 'Find and reprint past sales',
+        icon: 'receipt-outline',
+        route: 'Receipts',
+        needs: 'till',
+      },
+      {
+        title: 'Shifts',
+        detail: 'The drawer and its history',
+        icon: 'time-outline',
+        route: 'Shifts',
+        needs: 'till',
+      },
+      { title: 'Customers', detail: 'Find, add and edit', icon: 'people-outline', route: 'Customers', needs: 'till' },
       {
         title: 'Catalogue',
         detail: 'Items, discounts and taxes',
@@ -32,21 +56,33 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         route: 'Stock',
         needs: 'manage',
       },
+    ],
+  },
+  {
+    title: 'This device',
+    daily: true,
+    links: [
       {
-        title: 'Receipts',
-        detail: 'Find and reprint past sales',
-        icon: 'receipt-outline',
-        route: 'Receipts',
+        title: 'Printer',
+        detail: 'Paper and cash drawer',
+        icon: 'print-outline',
+        route: 'Printer',
         needs: 'till',
       },
       {
-        title: 'Shifts',
-        detail: 'The cash drawer, today and before',
-        icon: 'time-outline',
-        route: 'Shifts',
+        title: 'Customer display',
+        detail: 'Show customers their sale',
+        icon: 'tv-outline',
+        route: 'DisplayPairing',
         needs: 'till',
       },
-      { title: 'Customers', detail: 'Find, add and edit', icon: 'people-outline', route: 'Customers', needs: 'till' },
+      {
+        title: 'Sync',
+        detail: 'What is waiting to be sent',
+        icon: 'cloud-outline',
+        route: 'Sync',
+        needs: 'till',
+      },
     ],
   },
   {
@@ -54,7 +90,7 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
     links: [
       {
         title: 'Shop details',
-        detail: 'Address, currency, tax and units',
+        detail: 'Address, currency and tax',
         icon: 'storefront-outline',
         route: 'ShopDetails',
         needs: 'manage',
@@ -80,6 +116,11 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         route: 'Devices',
         needs: 'manage',
       },
+    ],
+  },
+  {
+    title: 'Your data',
+    links: [
       {
         title: 'Needs attention',
         detail: 'Conflicts between devices',
@@ -87,50 +128,19 @@ export const SECTIONS: { title: string; links: SettingsLink[] }[] = [
         route: 'NeedsAttention',
         needs: 'manage',
       },
-    ],
-  },
-  {
-    title: 'Your data',
-    links: [
       {
         title: 'Import',
-        detail: 'Items and customers from a file',
+        detail: 'Items or customers',
         icon: 'cloud-upload-outline',
         route: 'Import',
         needs: 'manage',
       },
       {
         title: 'Export',
-        detail: 'Sales, tax, dues and all records',
+        detail: 'Sales, tax and all records',
         icon: 'share-outline',
         route: 'Export',
         needs: 'manage',
-      },
-    ],
-  },
-  {
-    title: 'This device',
-    links: [
-      {
-        title: 'Sync',
-        detail: 'What is waiting to be sent',
-        icon: 'cloud-outline',
-        route: 'Sync',
-        needs: 'till',
-      },
-      {
-        title: 'Printer',
-        detail: 'Receipt printer and cash drawer',
-        icon: 'print-outline',
-        route: 'Printer',
-        needs: 'till',
-      },
-      {
-        title: 'Customer display',
-        detail: 'Show the sale on a second device',
-        icon: 'tv-outline',
-        route: 'DisplayPairing',
-        needs: 'till',
       },
     ],
   },

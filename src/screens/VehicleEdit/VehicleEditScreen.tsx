@@ -23,7 +23,7 @@ export function VehicleEditScreen({ navigation, route }: RouteProps<'VehicleEdit
   }
 
   return (
-    <FormScreen title={stored ? 'Edit Vehicle' : 'New Vehicle'} form={form} onSave={onSave}>
+    <FormScreen title={stored ? 'Edit vehicle' : 'New vehicle'} form={form} onSave={onSave}>
       <Card style={layout.stack}>
         <TextField
           form={form}

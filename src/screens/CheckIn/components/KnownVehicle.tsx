@@ -49,7 +49,7 @@ export function KnownVehicle({
   return (
     <>
       {followUps.data?.orders.filter(isOpenOrder).map(({ id, number }) => (
-        <Notice key={id} icon="clipboard-outline" message={`This car already has an open order, ${number}.`}>
+        <Notice key={id} icon="clipboard-outline" message={`This vehicle already has an open order, ${number}.`}>
           <Button kind="link" label="Open it" aria-label={`Open order ${number}`} onPress={() => onOpenOrder(id)} />
         </Notice>
       ))}

@@ -87,7 +87,7 @@ export function StrangerFields(checkIn: CheckInState) {
         {hasVehicles && (
           <Row
             icon="search-outline"
-            title="Find a known car"
+            title="Find a known vehicle"
             detail="By plate, name or phone"
             onPress={() => setFinding(true)}
           />

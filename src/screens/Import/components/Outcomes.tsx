@@ -1,6 +1,7 @@
 import { formatNumber, type ImportPreview, type PreviewRow, type RowProblem } from '@baytill/domain';
 import { View } from 'react-native';
 import { Money, Row, Tap, type Tone, Txt } from '../../../components';
+import { announceSelected } from '../../../components/basics/announceSelected';
 import { useShop } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
 import { styles } from '../styles';
@@ -31,7 +32,7 @@ export function OutcomeTiles({ preview, chosen, onChoose }: OutcomeTilesProps) {
           <Tap
             key={outcome.key}
             aria-label={`${outcome.label}: ${formatNumber(count, locale)}`}
-            accessibilityState={{ selected: outcome === chosen }}
+            {...announceSelected(outcome === chosen)}
             onPress={() => onChoose(outcome)}
             style={[styles.tile, outcome === chosen && styles.chosenTile]}
           >

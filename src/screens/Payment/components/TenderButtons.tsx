@@ -1,6 +1,7 @@
 import type { TenderKind } from '@baytill/domain';
 import { View } from 'react-native';
 import { Icon, type IconName, Tap, Txt } from '../../../components';
+import { announceSelected } from '../../../components/basics/announceSelected';
 import { layout } from '../../../styles/layout';
 import { styles } from '../styles';
 
@@ -26,7 +27,7 @@ export function TenderButtons({ value, onAccount, onChange }: TenderButtonsProps
         return (
           <Tap
             key={kind}
-            accessibilityState={{ selected }}
+            {...announceSelected(selected)}
             onPress={() => onChange(kind)}
             style={[styles.tender, !onAccount && styles.tenderInline, selected && styles.tenderChosen]}
           >

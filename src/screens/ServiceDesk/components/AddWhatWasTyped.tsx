@@ -10,7 +10,7 @@ export function AddWhatWasTyped({ query }: { query: string }) {
   const addCustomer = (
     <Row
       icon="person-add-outline"
-      title="Add a customer"
+      title="New Customer"
       detail={person}
       onPress={() => navigate('CustomerEdit', { query: person })}
     />

@@ -37,7 +37,7 @@ export function ClosedFooter({ view }: { view: OrderView }) {
   const { saleId, vehicleId } = view.order;
   const main: Action = saleId
     ? { label: 'View receipt', onPress: () => navigation.navigate('Receipt', { kind: 'sale', id: saleId }) }
-    : { label: 'Check In again', onPress: () => navigation.navigate('CheckIn', { vehicleId }) };
+    : { label: 'Check in again', onPress: () => navigation.navigate('CheckIn', { vehicleId }) };
   return (
     <>
       {repeat && <Button kind="secondary" icon="repeat" label="Repeat" onPress={repeat} style={layout.fill} />}

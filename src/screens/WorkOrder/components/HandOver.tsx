@@ -25,7 +25,7 @@ export function HandOver({ view: { order, customer, bill, deposit, sale }, show 
       <RowGroup>
         {order.status === 'completed' && contact ? (
           <View style={styles.contact}>
-            <Row icon="key-outline" title="Say that the car is ready" detail={`${customer.name} · ${contact}`} />
+            <Row icon="key-outline" title="Say that it is ready" detail={`${customer.name} · ${contact}`} />
             <ContactButtons customer={customer} message={readyMessage(shop, customer, vehicle, bill.total - deposit)} />
           </View>
         ) : null}

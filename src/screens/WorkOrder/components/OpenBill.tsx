@@ -67,7 +67,12 @@ export function OpenBill({ view, show }: OrderProps) {
         )}
       </TotalsCard>
       <LinesInState state="proposed" lines={lines} customer={customer} onPress={edit}>
-        <Button kind="link" label="Record answer" onPress={() => show({ name: 'approval' })} style={styles.titleLink} />
+        <Button
+          kind="link"
+          label="Record approval"
+          onPress={() => show({ name: 'approval' })}
+          style={styles.titleLink}
+        />
       </LinesInState>
       <LinesInState state="declined" lines={lines} customer={customer} onPress={edit} />
       <DeclinedBefore order={order} />

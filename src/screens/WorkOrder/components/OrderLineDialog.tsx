@@ -20,7 +20,7 @@ export function OrderLineDialog({ view, line, onClose }: SheetProps & { line: Wo
 
   async function remove() {
     await change((_, job) => removeOrderLine(job, line.id));
-    toast.done(`Removed ${line.name}`, {
+    toast.done(`${line.name} removed`, {
       label: 'Undo',
       onPress: () => change((ctx, job) => restoreOrderLine(ctx, job, line)),
     });
