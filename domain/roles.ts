@@ -3,6 +3,7 @@ import {
   type Change,
   type Entity,
   isAgainstDues,
+  isCorrection,
   isDeleted,
   isFinishedSale,
   type Role,
@@ -48,7 +49,7 @@ function abilityToWrite({ entity, record }: Change): Ability | null {
       }
       return record.source === 'work_order' && isFinishedSale(record) ? 'desk' : 'counter';
     case 'Payment':
-      if (record.amount < 0 || record.purpose === 'refund' || record.reversesId || record.replacesId) {
+      if (record.amount < 0 || record.purpose === 'refund' || isCorrection(record)) {
         return 'manage';
       }
       return isAgainstDues(record) || record.purpose === 'left_unpaid' || record.fromDeposit ? 'desk' : 'till';

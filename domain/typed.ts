@@ -9,6 +9,7 @@ const tidy = (most: number) =>
   z.string().overwrite(withoutUnstorable).trim().max(most, `Use at most ${most} characters.`);
 
 export const required = (message: string) => tidy(LIMITS.nameLength).min(1, message);
+export const reason = required('Enter a reason.');
 export const label = tidy(LIMITS.nameLength).transform(value => value || null);
 export const text = tidy(LIMITS.textLength).transform(value => value || null);
 

@@ -1,2 +1,3 @@
 export * from './passkeys';
 export * from './pins';
+export * from './session';

@@ -1,4 +1,5 @@
 import { showNumber } from '../numbering';
+import { countOf } from '../phrases';
 import type { AppliedDiscount, Change, Item, Records, Shop } from '../records';
 import type { CatalogueEntity } from './commands';
 
@@ -13,7 +14,7 @@ const NAMED_AT_MOST = 3;
 function listed(noun: string, names: readonly string[]): string[] {
   const more = names.length - NAMED_AT_MOST;
   const some = names.slice(0, NAMED_AT_MOST).join(', ') + (more > 0 ? ` and ${more} more` : '');
-  return names.length === 0 ? [] : [`${names.length} ${noun}${names.length > 1 ? 's' : ''} (${some})`];
+  return names.length === 0 ? [] : [`${countOf(names.length, noun)} (${some})`];
 }
 
 const itemsThat = (all: All, uses: (item: Item) => boolean) =>

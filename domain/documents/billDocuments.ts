@@ -1,5 +1,6 @@
 import { formatMoney, formatPercent, sumOf } from '../money';
 import { showNumber } from '../numbering';
+import { known } from '../phrases';
 import type { Customer, SaleLine, Shop, Vehicle } from '../records';
 import type { SaleStanding } from '../refunds';
 import { discountText, lineQuantity } from '../sales';
@@ -7,7 +8,7 @@ import { estimateParts, type PrintedJob, receiptOfSale, salePayments } from '../
 import { billTotals, lineRemarks } from '../slips/billParts';
 import { fact, passage, row, shopFooter, type SlipPart, words } from '../slips/slip';
 import { formatDate, formatDateTime, formatDay } from '../time';
-import { type BusinessDocument, type DocumentTable, known, letterhead, partyPanel, vehiclePanel } from './layout';
+import { type BusinessDocument, type DocumentTable, letterhead, partyPanel, vehiclePanel } from './layout';
 
 const lineTable = (shop: Shop, lines: readonly SaleLine[], title?: string): DocumentTable => ({
   kind: 'table',

@@ -1,6 +1,7 @@
 import { formatMoney, formatNumber } from '../money';
 import { showNumber } from '../numbering';
 import { type Job, orderBill } from '../orders';
+import { known } from '../phrases';
 import type { BillLine, Customer, Refund, Sale, Shop, Vehicle, WorkOrder } from '../records';
 import { refundableLines } from '../refunds';
 import { lineQuantity } from '../sales';
@@ -8,7 +9,7 @@ import { lineRemarks } from '../slips/billParts';
 import { distance, fact, row, words } from '../slips/slip';
 import { formatDate, formatDay } from '../time';
 import { describeNextService } from '../vehicles';
-import { type BusinessDocument, type DocumentTable, known, letterhead, partyPanel, vehiclePanel } from './layout';
+import { type BusinessDocument, type DocumentTable, letterhead, partyPanel, vehiclePanel } from './layout';
 
 export interface Visit extends Job {
   sale?: Sale;

@@ -1,3 +1,4 @@
+import { known } from '../phrases';
 import type { Customer, DocumentRequest, Shop, Vehicle } from '../records';
 import { distance, type SlipPart } from '../slips/slip';
 import { vehicleTitle } from '../vehicles';
@@ -40,9 +41,6 @@ export interface BusinessDocument {
   headline: { label: string; value: string };
   sections: Section[];
 }
-
-export const known = (...lines: (string | false | null | undefined)[]) =>
-  lines.filter((line): line is string => Boolean(line));
 
 export const partyPanel = (
   label: string,

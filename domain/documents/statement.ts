@@ -2,12 +2,12 @@ import { ageDebts, releasedAt, settleAccountAsAt, standingPayments } from '../du
 import type { AccountRow } from '../indexes';
 import { showNumber } from '../numbering';
 import { isOpenOrder } from '../orders';
+import { known } from '../phrases';
 import { type Sale, TENDER_NAMES, type WorkOrder } from '../records';
 import type { DayRange } from '../reports';
 import { compareText } from '../search';
 import { addDays, shopDay } from '../time';
 import { normalisePlate } from '../vehicles';
-import { known } from './layout';
 
 /** As much of a finished sale or a refund as a statement shows. */
 export type StatementBill = { entity: 'Sale' | 'Refund' } & Pick<

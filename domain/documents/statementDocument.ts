@@ -1,9 +1,10 @@
 import { AGE_NAMES } from '../dues';
 import { formatMoney, formatNumber } from '../money';
+import { known } from '../phrases';
 import type { Customer, Shop } from '../records';
 import { row, shopFooter } from '../slips/slip';
 import { formatDay } from '../time';
-import { type BusinessDocument, known, letterhead, partyPanel } from './layout';
+import { type BusinessDocument, letterhead, partyPanel } from './layout';
 import type { Statement } from './statement';
 
 export function statementDocument(shop: Shop, customer: Customer, statement: Statement): BusinessDocument {

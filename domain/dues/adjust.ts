@@ -2,7 +2,7 @@ import { type CommandContext, newAuthored } from '../command';
 import { formatMoney } from '../money';
 import type { Change, MoneyTender, Shift } from '../records';
 import { RuleError } from '../RuleError';
-import { openShiftId } from '../sales/finishSale';
+import { openShiftId } from '../shifts/openShift';
 
 interface DuesChange {
   customerId: string;

@@ -1,9 +1,10 @@
 import { type CommandContext, newAuthored } from '../command';
+import { sumOf } from '../money';
 import { isOpenOrder } from '../orders/status';
-import type { Change, Shift, WorkOrder } from '../records';
+import type { Change, Payment, Shift, WorkOrder } from '../records';
 import { RuleError } from '../RuleError';
-import { openShiftId } from '../sales/finishSale';
 import type { Tender } from '../sales/tenders';
+import { openShiftId } from '../shifts/openShift';
 
 interface Collection {
   customerId: string;
@@ -39,3 +40,7 @@ export function collectDues(
     },
   }));
 }
+
+/** What the deposits among these payments come to. */
+export const depositsAmong = (payments: readonly Payment[]) =>
+  sumOf(payments, ({ purpose, amount }) => (purpose === 'deposit' ? amount : 0));

@@ -1,4 +1,5 @@
 import { formatMoney } from '../money';
+import { countOf } from '../phrases';
 import type { BillLine, Customer, Shop, Vehicle } from '../records';
 import { formatDay } from '../time';
 import { type DistanceStyle, formatOdometer } from '../vehicles/describe';
@@ -28,9 +29,7 @@ export function toggleComplaint(complaint: string, phrase: string): string {
 
 /** "12 months or 20,000 km". */
 export const warrantyTerm = ({ months, distance }: NonNullable<BillLine['warranty']>, style: DistanceStyle) =>
-  [months && `${months} month${months === 1 ? '' : 's'}`, distance && formatOdometer(distance, style)]
-    .filter(Boolean)
-    .join(' or ');
+  [months && countOf(months, 'month'), distance && formatOdometer(distance, style)].filter(Boolean).join(' or ');
 
 /** "8 Jan 2028 or 104,210 km". */
 export const warrantyEnd = ({ untilDay, untilOdometer }: Warranty, style: DistanceStyle) =>

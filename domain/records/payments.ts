@@ -42,6 +42,9 @@ export type Payment = z.infer<typeof paymentFields>;
 /** Money taken against a customer's account rather than for a sale. */
 export const isAgainstDues = ({ purpose }: Pick<Payment, 'purpose'>) => purpose === 'dues' || purpose === 'deposit';
 
+/** An opposite payment, or the replacement that follows it. */
+export const isCorrection = ({ reversesId, replacesId }: Payment) => Boolean(reversesId ?? replacesId);
+
 export const paymentSchema = paymentFields
   .refine(p => p.tender !== 'on_account' || p.customerId, 'On account needs a customer')
   .refine(

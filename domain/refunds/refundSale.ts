@@ -2,8 +2,8 @@ import { type Author, type CommandContext, newAuthored } from '../command';
 import { showNumber } from '../numbering';
 import { type Change, isFinishedSale, type MoneyTender, type Refund, type Shift } from '../records';
 import { RuleError } from '../RuleError';
-import { openShiftId } from '../sales/finishSale';
 import type { Tender } from '../sales/tenders';
+import { openShiftId } from '../shifts/openShift';
 import { shopHour } from '../time';
 import { previewRefund, type SaleStanding } from './preview';
 

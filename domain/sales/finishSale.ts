@@ -1,16 +1,9 @@
 import { type CommandContext, newAuthored } from '../command';
 import { showNumber } from '../numbering';
 import { moveOrder } from '../orders/status';
-import {
-  type Change,
-  isOpenShift,
-  type Payment,
-  type Sale,
-  type Shift,
-  type Vehicle,
-  type WorkOrder,
-} from '../records';
+import type { Change, Payment, Sale, Shift, Vehicle, WorkOrder } from '../records';
 import { RuleError } from '../RuleError';
+import { openShiftId } from '../shifts/openShift';
 import { shopHour } from '../time';
 import { type Bill, checkBill } from './bill';
 import { balanceAfter, type Tender } from './tenders';
@@ -24,14 +17,6 @@ export interface Charge extends Bill {
   ticket?: Sale;
   /** The completed order that this invoices. Only an invoice may be left partly unpaid. */
   job?: { order: WorkOrder; vehicle: Vehicle | undefined };
-}
-
-/** The id of the shift that takes some money. */
-export function openShiftId(shift: Shift | undefined): string {
-  if (!shift || !isOpenShift(shift)) {
-    throw new RuleError('Open a shift first.');
-  }
-  return shift.id;
 }
 
 export function assertUncharged(ticket: Sale | undefined): void {

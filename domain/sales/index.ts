@@ -2,7 +2,6 @@ export * from './bill';
 export * from './cart';
 export * from './cashEntry';
 export * from './discountForm';
-export * from './display';
 export * from './finishSale';
 export * from './lineForm';
 export * from './lineText';

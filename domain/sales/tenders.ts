@@ -3,6 +3,13 @@ import { sumOf } from '../money';
 import { type Payment, TENDER_NAMES, type TenderKind } from '../records';
 import { RuleError } from '../RuleError';
 
+/** What a payment is for. */
+export type Payable =
+  | { kind: 'cart' }
+  | { kind: 'order'; orderId: string }
+  | { kind: 'deposit'; orderId: string }
+  | { kind: 'dues'; customerId: string };
+
 /** A payment in progress, before the sale that it pays exists. */
 export type Tender = Pick<Payment, 'tender' | 'amount' | 'tendered' | 'reference' | 'fromDeposit'>;
 
@@ -57,3 +64,7 @@ export function tenderLabel(
   }
   return payment.purpose === 'left_unpaid' ? 'Left unpaid' : TENDER_NAMES[payment.tender];
 }
+
+/** What these payments took in, less what they paid out. What went on account moved no money. */
+export const moneyMoved = (payments: readonly Payment[]) =>
+  sumOf(payments, ({ tender, amount }) => (tender === 'on_account' ? 0 : amount));

@@ -2,7 +2,7 @@ import { type Author, type CommandContext, newAuthored } from '../command';
 import { type CashMovement, type Change, isOpenShift, type Shift } from '../records';
 import type { FixedTallies } from '../reports/tallies';
 import { RuleError } from '../RuleError';
-import { openShiftId } from '../sales/finishSale';
+import { openShiftId } from './openShift';
 import { summariseShift } from './summary';
 
 export const MOVEMENT_NAMES: Record<CashMovement['type'], string> = { pay_in: 'Pay in', pay_out: 'Pay out' };

@@ -7,4 +7,4 @@ export const openShiftForm = (style: MoneyStyle) => z.object({ openingFloat: typ
 export const closeShiftForm = (style: MoneyStyle) => z.object({ counted: typed.amount(style) });
 
 export const cashMovementForm = (style: MoneyStyle) =>
-  z.object({ amount: typed.positiveAmount(style), reason: typed.required('Enter a reason.') });
+  z.object({ amount: typed.positiveAmount(style), reason: typed.reason });

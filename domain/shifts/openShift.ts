@@ -1,5 +1,5 @@
 import { type CommandContext, newRecord } from '../command';
-import type { Change, Shift } from '../records';
+import { type Change, isOpenShift, type Shift } from '../records';
 import { RuleError } from '../RuleError';
 
 /** `current` is the shift that this device is in now, if any. */
@@ -18,4 +18,12 @@ export function openShift(ctx: CommandContext, openingFloat: number, current: Sh
     openingFloat,
   };
   return [{ entity: 'Shift', record }];
+}
+
+/** The id of the shift that takes some money. */
+export function openShiftId(shift: Shift | undefined): string {
+  if (!shift || !isOpenShift(shift)) {
+    throw new RuleError('Open a shift first.');
+  }
+  return shift.id;
 }

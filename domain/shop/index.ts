@@ -1,3 +1,4 @@
-export * from './newShop';
+export * from './checklist';
 export * from './details';
+export * from './newShop';
 export * from './staff';

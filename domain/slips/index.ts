@@ -1,4 +1,3 @@
-export * from './forms';
 export * from './lines';
 export * from './orderSlips';
 export * from './printer';

@@ -1,6 +1,7 @@
 import { standingPayments } from '../dues';
 import { formatMoney, sumOf } from '../money';
 import { showNumber } from '../numbering';
+import { dotted } from '../phrases';
 import type { Customer, Payment, Refund, Sale, Shop, WorkOrder } from '../records';
 import type { SaleStanding } from '../refunds';
 import { changeDue, lineQuantity, taxLabel, tenderLabel } from '../sales';
@@ -77,7 +78,7 @@ function tenders(shop: Shop, payments: readonly Payment[], sign = 1): SlipPart {
   return [
     ...payments.map(payment =>
       row(
-        [tenderLabel(payment), payment.reference && `ref ${payment.reference}`].filter(Boolean).join(' · '),
+        dotted(tenderLabel(payment), payment.reference && `ref ${payment.reference}`),
         formatMoney(sign * (payment.tendered ?? payment.amount), shop),
       ),
     ),

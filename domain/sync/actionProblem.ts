@@ -1,7 +1,5 @@
 import { sumOf } from '../money';
-import { type Change, type Entity, isFinishedSale, type Payment, recordsOf } from '../records';
-
-const isCorrection = (payment: Payment) => Boolean(payment.reversesId ?? payment.replacesId);
+import { type Change, type Entity, isCorrection, isFinishedSale, type Payment, recordsOf } from '../records';
 
 /** One of the payments that a sale was finished with. */
 export const isSaleTender = (payment: Payment) =>

@@ -1,6 +1,6 @@
 import { type CommandContext, newAuthored } from '../command';
 import { standingPayments } from '../dues';
-import { sumOf } from '../money';
+import { groupBy } from '../lists';
 import { showNumber } from '../numbering';
 import { checkIn, stepOrder } from '../orders';
 import {
@@ -15,8 +15,8 @@ import {
   type WorkOrderLine,
 } from '../records';
 import { RuleError } from '../RuleError';
-import { openShiftId } from '../sales';
 import { compareText } from '../search';
+import { openShiftId } from '../shifts/openShift';
 
 /** A conflict that the server has kept safe, and that only the owner can settle. */
 export type Conflict = { id: string; at: string } & (
@@ -35,19 +35,14 @@ export function openConflicts(
   resolutions: Readonly<Record<string, unknown>>,
 ): Conflict[] {
   const open = Object.values(marked).filter(({ record }) => !resolutions[record.id]);
-  const lines = recordsOf(open, 'WorkOrderLine');
+  const linesByOrder = groupBy(recordsOf(open, 'WorkOrderLine'), line => line.orderId);
   const conflicts: Conflict[] = [
     ...recordsOf(open, 'Sale').map(sale => ({ kind: 'charge' as const, id: sale.id, at: sale.createdAt, sale })),
     // The refund of a duplicate charge carries its mark, but is how that charge gets settled.
     ...recordsOf(open, 'Refund')
       .filter(refund => !marked[refund.saleId])
       .map(refund => ({ kind: 'refund' as const, id: refund.id, at: refund.createdAt, refund })),
-    ...[...new Map(lines.map(line => [line.orderId, line.createdAt]))].map(([id, at]) => ({
-      kind: 'lines' as const,
-      id,
-      at,
-      lines: lines.filter(line => line.orderId === id),
-    })),
+    ...[...linesByOrder].map(([id, lines]) => ({ kind: 'lines' as const, id, at: lines.at(-1)!.createdAt, lines })),
   ];
   for (const vehicle of Object.values(vehicles)) {
     const survivor = vehicle.mergedInto && !vehicle.deleted && vehicles[vehicle.mergedInto];
@@ -60,10 +55,6 @@ export function openConflicts(
 
 export const markSettled = (ctx: CommandContext, records: readonly { id: string }[], note?: string): Change[] =>
   records.map(({ id }) => ({ entity: 'Resolution', record: { ...newAuthored(ctx, id), note } }));
-
-/** What these payments took in, less what they paid out. What went on account moved no money. */
-export const moneyMoved = (payments: readonly Payment[]) =>
-  sumOf(payments, ({ tender, amount }) => (tender === 'on_account' ? 0 : amount));
 
 /** Puts the money of a walk-in's duplicate refund back into the current shift, by the tenders that it left by. */
 export function takeBackRefund(

@@ -1,6 +1,6 @@
 import { sumOf } from '../money';
 import { showNumber } from '../numbering';
-import { type Change, type Entity, isDeleted, isFinishedSale, type Payment } from '../records';
+import { type Change, type Entity, isCorrection, isDeleted, isFinishedSale, type Payment } from '../records';
 import { MOVEMENT_NAMES } from '../shifts';
 
 const KINDS: Record<Entity, string> = {
@@ -29,8 +29,9 @@ const KINDS: Record<Entity, string> = {
   Mail: 'E-mail',
 };
 
-function paymentKind({ purpose, amount, reversesId, replacesId }: Payment): string {
-  if (reversesId || replacesId) {
+function paymentKind(payment: Payment): string {
+  const { purpose, amount } = payment;
+  if (isCorrection(payment)) {
     return 'Payment correction';
   }
   if (purpose === 'dues') {

@@ -1,4 +1,5 @@
 import { isResident } from '../indexes/workingSet';
+import { groupBy } from '../lists';
 import type { Change } from '../records';
 import { compareText } from '../search';
 import { actionIdOf } from './actionProblem';
@@ -11,12 +12,10 @@ const turn = (action: readonly Change[]) => (action.some(isMarked) ? 2 : isResid
 
 /** Records that a restored server has lost, as actions in the order to send them. A sale goes with its payments. */
 export function lostActions(lost: readonly Change[]): Change[][] {
-  const actions = new Map<string, Change[]>();
-  for (const change of lost) {
-    // A Resolution has the id of the record that it settles.
-    const id = change.entity === 'Resolution' ? `done ${change.record.id}` : actionIdOf(change);
-    actions.set(id, [...(actions.get(id) ?? []), change]);
-  }
+  // A Resolution has the id of the record that it settles.
+  const actions = groupBy(lost, change =>
+    change.entity === 'Resolution' ? `done ${change.record.id}` : actionIdOf(change),
+  );
   return [...actions.values()].sort(
     (a, b) => turn(a) - turn(b) || compareText(a[0]!.record.updatedAt, b[0]!.record.updatedAt),
   );

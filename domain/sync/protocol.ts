@@ -1,4 +1,4 @@
-import type { AnyRecord, Change, Entity, Role, Shop } from '../records';
+import type { AnyRecord, Change, Entity } from '../records';
 
 /** One record's new state, on its way to the server. A delete carries the body too. */
 export interface SyncOp {
@@ -40,21 +40,4 @@ export interface PullReply {
   serverTime: string;
   /** During a pull from the start: which part is being sent, and how much of the whole is done, from 0 to 1. */
   firstPull?: { stage: 'working_set' | 'history'; done: number };
-}
-
-export interface Account {
-  id: string;
-  authSubject: string;
-  shopId: string;
-  role: Role;
-  name: string;
-  email: string;
-}
-
-export interface SignInReply {
-  token: string;
-  user: Account;
-  shop: Shop;
-  device: { prefix: string };
-  serverTime: string;
 }

@@ -1,4 +1,4 @@
-import { RuleError } from '@baytill/domain';
+import { groupBy, RuleError } from '@baytill/domain';
 import type { Db } from '../db/tables';
 import { addUser } from '../shops/addUser';
 import { insertShop } from '../shops/createShop';
@@ -45,8 +45,7 @@ async function loadAccount(
 
 /** Loads every account or none. Loading the same ones again changes nothing. */
 export function loadAccounts(db: Db, accounts: readonly RetailAccount[]) {
-  const byShop = new Map<string, RetailAccount[]>(accounts.map(account => [account['shop id'], []]));
-  accounts.forEach(account => byShop.get(account['shop id'])!.push(account));
+  const byShop = groupBy(accounts, account => account['shop id']);
 
   return db.transaction().execute(async trx => {
     const shops = await trx.selectFrom('shops').select(['id', 'retail_id']).execute();

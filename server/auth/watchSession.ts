@@ -1,6 +1,7 @@
+import { SIGNED_OUT } from '@baytill/domain';
 import type { WebSocket } from '@fastify/websocket';
 import type { Services } from '../http/feature';
-import { firstToken, SIGNED_OUT, whenClosed } from '../http/sockets';
+import { firstToken, whenClosed } from '../http/sockets';
 import { findSession, hashToken, type Session, sessionTopic } from './sessions';
 
 /** The session that a socket's first message names. The socket closes if there is none, or once it ends. */

@@ -1,9 +1,17 @@
-import { type AccountRow, accountRow, recordsOf, settleAccountAsAt, type Settlement, type Shop } from '@baytill/domain';
+import {
+  type AccountRow,
+  accountRow,
+  listAt,
+  recordsOf,
+  settleAccountAsAt,
+  type Settlement,
+  type Shop,
+} from '@baytill/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { findRecords } from '../sync/recordStore';
 import { scanRecords } from '../sync/scanRecords';
-import { eachInTurns, listAt } from '../lists';
+import { eachInTurns } from '../inTurns';
 
 /** Takes in even what a device with a fast clock dated tomorrow. */
 const NOW = '9999-12-31';

@@ -4,6 +4,7 @@ import {
   type ImportField,
   type ImportKind,
   ITEM_TYPE_NAMES,
+  listAt,
   listDues,
   type Shop,
   shopDay,
@@ -17,7 +18,7 @@ import type { Db } from '../db/tables';
 import { modifierHeading } from '../import/read/ticks';
 import { bare, type CsvRow, figuresFor } from '../sheets/writeCsv';
 import { allRecords, scanRecords } from '../sync/scanRecords';
-import { inTurns, listAt } from '../lists';
+import { inTurns } from '../inTurns';
 import { readSettlements } from './accounts';
 import type { SheetWriter } from './SheetWriter';
 

@@ -4,6 +4,7 @@ import {
   type DayRange,
   type Entity,
   indexEntries,
+  isCorrection,
   isFinishedSale,
   ITEM_TYPE_NAMES,
   recordsOf,
@@ -109,7 +110,7 @@ export const paymentsSheet: SheetWriter = async function* (db, shop, period) {
     yield page.flatMap(change => {
       const { record: payment } = change;
       const { byTender, apart } = takingsOf(talliesOf(change));
-      const note = payment.reversesId || payment.replacesId ? 'Correction' : payment.refundId && 'Refund';
+      const note = isCorrection(payment) ? 'Correction' : payment.refundId && 'Refund';
       // What a duplicate put on account is in neither list, as it never counted.
       return [...byTender, ...apart].map(({ label }) => [
         ...when(payment, shop),

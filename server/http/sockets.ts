@@ -7,9 +7,6 @@ const MESSAGE_BYTES = 500_000;
 const HEARTBEAT_MS = 25_000;
 const GREETING_MS = 10_000;
 
-/** The close code for a credential that is wrong or has ended. */
-export const SIGNED_OUT = 4401;
-
 const greeting = z.object({ token: z.string() });
 
 /** The `{ token }` that a socket sends first, or '' if it does not. In the address, proxies would log it. */

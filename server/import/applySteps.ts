@@ -1,7 +1,7 @@
 import { recordProblem, recordsOf } from '@baytill/domain';
 import type { Db } from '../db/tables';
 import { findRecords, withShopLock, writeRecords } from '../sync/recordStore';
-import { inTurns } from '../lists';
+import { inTurns } from '../inTurns';
 import { applyEdit, type Edit } from './plan/edits';
 
 const STEPS_PER_TRANSACTION = 250;

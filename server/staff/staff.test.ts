@@ -1,8 +1,7 @@
-import { LAST_OWNER_STAYS } from '@baytill/domain';
+import { LAST_OWNER_STAYS, SIGNED_OUT } from '@baytill/domain';
 import { sampleAction } from '../../test/support/everyEntity';
 import { type ApiClient, apiClient, newOwner, withBackend } from '../../test/support/testBackend';
 import { openSocket } from '../../test/support/testSocket';
-import { SIGNED_OUT } from '../http/sockets';
 import { listStaff } from './staff';
 
 const backend = withBackend();

@@ -1,7 +1,7 @@
+import { SIGNED_OUT } from '@baytill/domain';
 import { sampleScript } from '../../test/support/samples';
 import { apiClient, newTestShop, withBackend } from '../../test/support/testBackend';
 import { openSocket } from '../../test/support/testSocket';
-import { SIGNED_OUT } from '../http/sockets';
 
 const backend = withBackend();
 

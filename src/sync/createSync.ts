@@ -1,10 +1,9 @@
+import { SIGNED_OUT } from '@baytill/domain';
 import type { Network } from '../devices/basics';
 import { keepSocket } from '../services/keepSocket';
 import type { SyncLink } from './SyncLink';
 import { syncRound } from './syncRound';
 import { SyncWorker, type WorkerHooks } from './SyncWorker';
-
-const SESSION_ENDED = 4401;
 
 /** A shop's worker. From `start` on, it wakes when the network changes and when the server nudges. */
 export function createSync(link: SyncLink, network: Network, hooks: Omit<WorkerHooks, 'round'>) {
@@ -20,7 +19,7 @@ export function createSync(link: SyncLink, network: Network, hooks: Omit<WorkerH
         token,
         onMessage: wake,
         // The round then meets its 401, so a device that the owner signs out locks at once.
-        onClose: code => code === SESSION_ENDED && wake(),
+        onClose: code => code === SIGNED_OUT && wake(),
         longestWaitMs: 60_000,
       });
       stops.push(live.stop, network.onChange(wake));

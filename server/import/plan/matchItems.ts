@@ -1,5 +1,5 @@
-import type { Item } from '@baytill/domain';
-import { eachInTurns, listAt } from '../../lists';
+import { type Item, listAt } from '@baytill/domain';
+import { eachInTurns } from '../../inTurns';
 import type { ItemRow } from '../read/items';
 import { CODES, keyOf } from '../read/repeats';
 import type { Plan } from './Plan';

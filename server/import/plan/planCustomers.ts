@@ -10,7 +10,7 @@ import {
 import type { Db } from '../../db/tables';
 import { readSettlements } from '../../export/accounts';
 import { allRecords } from '../../sync/scanRecords';
-import { eachInTurns } from '../../lists';
+import { eachInTurns } from '../../inTurns';
 import { matchKey, Namesakes } from '../Namesakes';
 import type { CustomerRow, VehicleRow } from '../read/customers';
 import { differences, type Edit } from './edits';

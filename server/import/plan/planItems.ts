@@ -1,7 +1,7 @@
 import { IMPORT_FIELDS, type Item, newAuthored, type StockEntry } from '@baytill/domain';
 import type { Db } from '../../db/tables';
 import { allRecords } from '../../sync/scanRecords';
-import { eachInTurns } from '../../lists';
+import { eachInTurns } from '../../inTurns';
 import { type ItemRow, typeNamed } from '../read/items';
 import { catalogueLinks } from './catalogueLinks';
 import type { Edit } from './edits';

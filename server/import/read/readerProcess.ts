@@ -1,4 +1,4 @@
-import { RuleError } from '@baytill/domain';
+import { batchesOf, RuleError } from '@baytill/domain';
 import { type Reading, readImport, type ReadRequest } from './readImport';
 
 export type ReaderMessage = { refusal: string } | { part: Partial<Reading> } | { done: true };
@@ -12,8 +12,8 @@ async function answer(request: ReadRequest): Promise<void> {
   const { items, customers, problems, skipped, ...summary } = await readImport(request);
   await send({ part: summary });
   for (const [name, list] of Object.entries({ items, customers, problems, skipped })) {
-    for (let at = 0; at < list.length; at += PART_ROWS) {
-      await send({ part: { [name]: list.slice(at, at + PART_ROWS) } });
+    for (const rows of batchesOf<unknown>(list, PART_ROWS)) {
+      await send({ part: { [name]: rows } });
     }
   }
   await send({ done: true });

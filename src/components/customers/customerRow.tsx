@@ -1,7 +1,7 @@
 import type { Customer } from '@baytill/domain';
 import type { RowProps } from '../list/Row';
-import { DuesPill } from './DuesPill';
-import { Initials } from './Initials';
+import { DuesPill } from '../dues/DuesPill';
+import { Initials } from '../basics/Initials';
 
 /** How every list shows a customer. */
 export const customerRow = ({ id, name, phone }: Customer): RowProps => ({

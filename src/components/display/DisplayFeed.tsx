@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectDisplayView } from '../../redux/selectors/display';
-import { thanksEnded } from '../../redux/slices/displaySlices';
+import { thanksEnded } from '../../redux/slices/servingSlice';
 import { feedDisplay } from '../../redux/thunks/display';
 
 /** Long enough to count the change. */

@@ -1,4 +1,4 @@
-import { askForMail, DOCUMENT_NAMES, formatDayRange, formatNearTime, type Mail } from '@baytill/domain';
+import { askForMail, DOCUMENT_NAMES, dotted, formatDayRange, formatNearTime, type Mail } from '@baytill/domain';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Pill, SectionTitle, Txt } from '..';
@@ -32,11 +32,11 @@ function useMailState(mail: Mail): { label: string; mood: Mood; reason?: string 
 function MailRow({ mail }: { mail: Mail }) {
   const shop = useShop();
   const { reason, retry, ...pill } = useMailState(mail);
-  const facts = [
+  const facts = dotted(
     DOCUMENT_NAMES[mail.document],
     mail.period && formatDayRange(mail.period, shop),
     formatNearTime(mail.delivery?.at ?? mail.createdAt, useNow(), shop),
-  ];
+  );
   return (
     <View style={styles.row}>
       <View style={layout.row}>
@@ -46,7 +46,7 @@ function MailRow({ mail }: { mail: Mail }) {
         <Pill {...pill} />
       </View>
       <Txt size={14} tone="muted">
-        {facts.filter(Boolean).join(' · ')}
+        {facts}
       </Txt>
       {reason ? (
         <View style={layout.row}>

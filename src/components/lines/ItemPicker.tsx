@@ -7,7 +7,7 @@ import { Divider, Money, PickerDialog, Row, Txt } from '..';
 import { ScannerInput } from '../barcodes/ScannerInput';
 import { useItemScan } from '../barcodes/useItemScan';
 import { StockLeft } from '../stock/StockLeft';
-import { LINE_ICONS } from './icons';
+import { LINE_ICONS } from './itemTypes';
 import { useNewLine } from './useNewLine';
 
 export const ItemPrice = ({ price }: Pick<Item, 'price'>) =>

@@ -1,4 +1,4 @@
-import { type BillLine, billLineForm, ITEM_TYPE_NAMES, ITEM_TYPES, taxLabel } from '@baytill/domain';
+import { type BillLine, billLineForm, taxLabel } from '@baytill/domain';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
@@ -7,10 +7,10 @@ import { selectLineCatalogue } from '../../redux/selectors/lines';
 import type { RootState } from '../../redux/types';
 import { layout } from '../../styles/layout';
 import { Button, ChipsField, FormDialog, TextField, useZodForm } from '..';
+import { AmountField } from '../money/AmountField';
 import { DiscountFields } from './DiscountFields';
+import { TYPE_CHOICES } from './itemTypes';
 import { ModifierField } from './ModifierField';
-
-const TYPES = ITEM_TYPES.map(value => ({ value, label: ITEM_TYPE_NAMES[value] }));
 
 interface LineDialogProps<Line> {
   line: Line;
@@ -70,17 +70,15 @@ export function LineDialog<Line extends BillLine>({
           suffix={line.unit ?? ''}
           style={layout.fill}
         />
-        <TextField
+        <AmountField
           form={form}
           name="unitPrice"
-          kind="decimal"
           label="Price"
-          suffix={shop.currency}
           autoFocus={askPrice && Boolean(line.name)}
           style={layout.fill}
         />
       </View>
-      {oneOff && <ChipsField form={form} name="type" label="Type" choices={TYPES} />}
+      {oneOff && <ChipsField form={form} name="type" label="Type" choices={TYPE_CHOICES} />}
       {taxes.length > 1 && (oneOff || onRemove) && (
         <ChipsField form={form} name="tax" label="Tax" choices={taxChoices} />
       )}

@@ -1,5 +1,5 @@
 export * from './DiscountDialog';
-export * from './icons';
+export * from './itemTypes';
 export * from './ItemPicker';
 export * from './LineDialog';
 export * from './useNewLine';

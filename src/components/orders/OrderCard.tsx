@@ -7,7 +7,7 @@ import { selectDues } from '../../redux/selectors/dues';
 import { selectJob } from '../../redux/selectors/orders';
 import { layout } from '../../styles/layout';
 import { Card, Divider, Icon, Money, Pill, Txt } from '..';
-import { DuesPill } from '../customers/DuesPill';
+import { DuesPill } from '../dues/DuesPill';
 import { VehicleSummary } from '../vehicles/VehicleSummary';
 
 /** The one thing that the advisor should know first: a debt, then where the estimate stands. */

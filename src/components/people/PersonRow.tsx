@@ -1,5 +1,5 @@
 import { type Author, ROLE_NAMES } from '@baytill/domain';
-import { Initials } from '../customers/Initials';
+import { Initials } from '../basics/Initials';
 import { Row, type RowProps } from '../list/Row';
 
 export const PersonRow = ({ person, ...row }: { person: Author } & Pick<RowProps, 'trailing' | 'onPress'>) => (

@@ -1,4 +1,4 @@
-import { PHOTO_LIMITS, PHOTO_STAGES, type PhotoStage, RuleError } from '@baytill/domain';
+import { countOf, PHOTO_LIMITS, PHOTO_STAGES, type PhotoStage, RuleError } from '@baytill/domain';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDevices } from '../../devices/useDevices';
@@ -53,7 +53,7 @@ export function PhotoStrip(props: PhotoStripProps) {
     <View>
       <Row
         title={title}
-        detail={shots.length === 1 ? '1 photo' : `${shots.length || 'No'} photos`}
+        detail={shots.length > 0 ? countOf(shots.length, 'photo') : 'No photos'}
         trailing={onAdd && <AddButtons {...props} />}
       />
       {shots.length > 0 && (

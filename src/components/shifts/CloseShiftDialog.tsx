@@ -1,12 +1,13 @@
 import { closeShift, closeShiftForm, withTotal } from '@baytill/domain';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormDialog, Loadable, Money, Notice, TextField, toast, Txt, useZodForm } from '..';
+import { FormDialog, Loadable, Money, Notice, toast, Txt, useZodForm } from '..';
 import { useAppSelector, useCommit, useShop } from '../../redux/hooks';
 import { selectPartPayments } from '../../redux/selectors/checkout';
 import { layout } from '../../styles/layout';
+import { AmountField } from '../money/AmountField';
 import { DifferencePill } from './DifferencePill';
-import { FigureCard } from './FigureCard';
+import { FigureCard } from '../money/FigureCard';
 import { useShiftDetails } from './useShiftDetails';
 
 interface CloseShiftProps {
@@ -38,14 +39,7 @@ export function CloseShiftDialog({ shiftId, onClose, onCounted }: CloseShiftProp
       {partPaid && (
         <Notice message="A payment on this device is only part taken. Its cash is not in these figures until you finish it." />
       )}
-      <TextField
-        form={form}
-        name="counted"
-        label="Counted cash"
-        kind="decimal"
-        suffix={shop.currency}
-        hint="All the cash in the drawer, with the float."
-      />
+      <AmountField form={form} name="counted" label="Counted cash" hint="All the cash in the drawer, with the float." />
       <Loadable from={details} cards={1}>
         {({ working, expected }) => (
           <>

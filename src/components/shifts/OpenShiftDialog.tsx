@@ -1,8 +1,9 @@
 import { formatNearTime, openShift, openShiftForm } from '@baytill/domain';
-import { Button, FormDialog, Row, RowGroup, TextField, Txt, useZodForm } from '..';
+import { Button, FormDialog, Row, RowGroup, Txt, useZodForm } from '..';
 import { useAll, useAppDispatch, useAppSelector, useCommit, useNow, useShop } from '../../redux/hooks';
 import { selectCurrentShift } from '../../redux/selectors/shifts';
 import { chooseShift } from '../../redux/thunks/shifts';
+import { AmountField } from '../money/AmountField';
 
 export function OpenShiftDialog({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
@@ -26,12 +27,10 @@ export function OpenShiftDialog({ onClose }: { onClose(): void }) {
       onClose={onClose}
       onSave={({ openingFloat }) => commit((ctx, { state }) => openShift(ctx, openingFloat, selectCurrentShift(state)))}
     >
-      <TextField
+      <AmountField
         form={form}
         name="openingFloat"
         label="Opening float"
-        kind="decimal"
-        suffix={shop.currency}
         hint="The cash in the drawer now. Enter 0 if there is none."
         autoFocus={elsewhere.length === 0}
       />

@@ -1,4 +1,4 @@
-import { formatNumber, type Item, stockState } from '@baytill/domain';
+import { type Item, lineQuantity, stockState } from '@baytill/domain';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector, useShop } from '../../redux/hooks';
 import { selectStanding } from '../../redux/selectors/stock';
@@ -13,6 +13,6 @@ export const STOCK_STATES = {
 export function useStanding(item: Item) {
   const { locale } = useShop();
   const standing = useAppSelector(state => selectStanding(state, item.id), shallowEqual);
-  const show = (qty: number) => [formatNumber(qty, locale), item.unit].filter(Boolean).join(' ');
+  const show = (qty: number) => lineQuantity({ qty, unit: item.unit }, locale);
   return standing && { ...standing, state: stockState(standing, item), show };
 }

@@ -3,12 +3,12 @@ import {
   type Bill,
   type Customer,
   depositTenders,
+  type Payable,
   priceBill,
   type PricedBill,
   type Tender,
 } from '@baytill/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import type { Payable } from '../../types/routes/counter';
 import { payableKey } from '../slices/tendersSlice';
 import type { RootState } from '../types';
 import { selectDues, selectOrderDeposit } from './dues';

@@ -1,12 +1,10 @@
-import { type Payment, sumOf } from '@baytill/domain';
+import { depositsAmong, type Payment } from '@baytill/domain';
 import type { RootState } from '../types';
 import { selectAll, selectBalance } from './records';
 
 // The store holds a payment only while its order is open, which is when a deposit is held.
 const held = (state: RootState, matches: (payment: Payment) => boolean) =>
-  sumOf(selectAll(state, 'Payment'), payment =>
-    payment.purpose === 'deposit' && matches(payment) ? payment.amount : 0,
-  );
+  depositsAmong(selectAll(state, 'Payment').filter(matches));
 
 export const selectOrderDeposit = (state: RootState, orderId: string) =>
   held(state, payment => payment.orderId === orderId);

@@ -1,21 +1,25 @@
-import { type Bill, type Job, orderBill, type PriceList, sortOrderLines, type WorkOrderLine } from '@baytill/domain';
+import {
+  type Bill,
+  groupBy,
+  type Job,
+  orderBill,
+  type PriceList,
+  sortOrderLines,
+  type WorkOrderLine,
+} from '@baytill/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../types';
 import { selectAll, selectById } from './records';
 
 const NO_LINES: readonly WorkOrderLine[] = [];
 
-const linesByOrder = weakMapMemoize((lines: readonly WorkOrderLine[]) => {
-  const groups: Record<string, WorkOrderLine[]> = {};
-  for (const line of sortOrderLines(lines)) {
-    (groups[line.orderId] ??= []).push(line);
-  }
-  return groups;
-});
+const linesByOrder = weakMapMemoize((lines: readonly WorkOrderLine[]) =>
+  groupBy(sortOrderLines(lines), line => line.orderId),
+);
 
 /** All of an open order's lines, in the order that they were added. */
 export const selectOrderLines = (state: RootState, orderId: string): readonly WorkOrderLine[] =>
-  linesByOrder(selectAll(state, 'WorkOrderLine'))[orderId] ?? NO_LINES;
+  linesByOrder(selectAll(state, 'WorkOrderLine')).get(orderId) ?? NO_LINES;
 
 const jobOf = weakMapMemoize((order: Job['order'], lines: Job['lines'], customer: Job['customer']): Job => ({
   order,

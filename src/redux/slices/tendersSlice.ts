@@ -1,6 +1,5 @@
-import type { Tender } from '@baytill/domain';
+import type { Payable, Tender } from '@baytill/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Payable } from '../../types/routes/counter';
 import { shopSwitched } from '../events';
 
 /** Money that has been taken for something that is not finished yet. */

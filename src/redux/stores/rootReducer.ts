@@ -1,12 +1,13 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { backend } from '../../services/backend';
 import { cartSlice } from '../slices/cartSlice';
-import { pairingsSlice, servingSlice } from '../slices/displaySlices';
+import { pairingsSlice } from '../slices/pairingsSlice';
 import { drawerSlice } from '../slices/drawerSlice';
 import { printerSlice } from '../slices/printerSlice';
 import { profileSlice } from '../slices/profileSlice';
 import { receiptDaysSlice } from '../slices/receiptDaysSlice';
 import { recordsReducer } from '../slices/recordsSlice';
+import { servingSlice } from '../slices/servingSlice';
 import { sessionSlice } from '../slices/sessionSlice';
 import { syncReducer } from '../slices/syncSlice';
 import { tendersSlice } from '../slices/tendersSlice';

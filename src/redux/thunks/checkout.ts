@@ -7,6 +7,7 @@ import {
   finishSale,
   followingStock,
   LIMITS,
+  type Payable,
   type ReceiptRow,
   RuleError,
   sumOf,
@@ -14,7 +15,6 @@ import {
 } from '@baytill/domain';
 import { newId } from '../../devices/newId';
 import type { Reader } from '../../storage/Reader';
-import type { Payable } from '../../types/routes/counter';
 import {
   CART,
   type Checkout,
@@ -27,7 +27,7 @@ import { selectOrderBill } from '../selectors/orders';
 import { selectById } from '../selectors/records';
 import { selectCurrentShift } from '../selectors/shifts';
 import { selectVehicle } from '../selectors/vehicles';
-import { customerPaid } from '../slices/displaySlices';
+import { customerPaid } from '../slices/servingSlice';
 import { type PartPayment, paymentRecorded, tendersChanged } from '../slices/tendersSlice';
 import type { AppThunk, RootState } from '../types';
 import { commit, readStored } from './commit';

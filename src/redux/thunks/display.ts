@@ -2,7 +2,7 @@ import { DISPLAY_GONE, DISPLAY_REFUSED, type DisplaySale, type DisplayView } fro
 import { displayService } from '../../services/displayService';
 import { keepSocket } from '../../services/keepSocket';
 import { selectDisplayView } from '../selectors/display';
-import { pairingChanged } from '../slices/displaySlices';
+import { pairingChanged } from '../slices/pairingsSlice';
 import type { AppThunk } from '../types';
 
 /** The display's place in the keychain, beside the users' tokens. */

@@ -1,15 +1,7 @@
-import { addPhotos, type Album, deletePhoto, type PhotoStage, recordsOf, sortPhotos } from '@baytill/domain';
-import type { Reader } from '../../storage/Reader';
+import { addPhotos, deletePhoto, type PhotoStage } from '@baytill/domain';
+import { readAlbum } from '../../storage/orders';
 import type { AppThunk } from '../types';
 import { commit } from './commit';
-
-export const readPhotos = async (read: Reader, orderId: string) =>
-  sortPhotos(recordsOf(await read.children([orderId]), 'Photo'));
-
-async function readAlbum(read: Reader, orderId: string): Promise<Album> {
-  const order = (await read.record('WorkOrder', orderId))!;
-  return { order, sale: await read.record('Sale', order.saleId), photos: await readPhotos(read, orderId) };
-}
 
 /** `uris` are a picker's temporary files. */
 export const attachPhotos =

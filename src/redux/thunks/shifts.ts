@@ -3,10 +3,10 @@ import { selectShop } from '../selectors/session';
 import { selectShiftIsReady } from '../selectors/shifts';
 import { shiftChosen } from '../slices/drawerSlice';
 import type { AppThunk } from '../types';
+import { serverNow } from './serverNow';
 
 // From the clock and not from a render, which may date from before the device slept overnight.
-const today: AppThunk<string> = (_dispatch, getState, { devices }) =>
-  shopDay(devices.clock.now() + getState().sync.marks.clockOffset, selectShop(getState()).timeZone);
+const today: AppThunk<string> = (dispatch, getState) => shopDay(dispatch(serverNow()), selectShop(getState()).timeZone);
 
 export const checkShift = (): AppThunk<boolean> => (dispatch, getState) =>
   selectShiftIsReady(getState(), dispatch(today));

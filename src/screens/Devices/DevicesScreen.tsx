@@ -1,6 +1,6 @@
 import type { ShopDevice } from '@baytill/domain';
 import { Screen, SectionTitle, Txt } from '../../components';
-import { FromServer } from '../../components/online/FromServer';
+import { FromServer } from '../../components/states/FromServer';
 import { useListDevicesQuery } from '../../services/devicesService';
 import { DeviceCard } from './components/DeviceCard';
 

@@ -2,7 +2,7 @@ import { formatDay } from '@baytill/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip, DateDialog, EmptyState, ListScreen, Loadable } from '../../components';
-import { AgedDues } from '../../components/reports/AgedDues';
+import { AgedDues } from '../../components/dues/AgedDues';
 import { LastSyncNote } from '../../components/reports/LastSyncNote';
 import { useShop } from '../../redux/hooks';
 import { layout } from '../../styles/layout';

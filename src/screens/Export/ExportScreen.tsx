@@ -1,16 +1,12 @@
 import { type DayRange, exportFileName, type ExportSheet } from '@baytill/domain';
 import { ActivityIndicator } from 'react-native';
-import { Card, Chips, Icon, Row, RowGroup, type RowProps, Screen, SectionTitle } from '../../components';
+import { Icon, Row, RowGroup, type RowProps, Screen, SectionTitle } from '../../components';
 import { useRest } from '../../components/basics/useRest';
-import { PeriodBar } from '../../components/reports/PeriodBar';
-import { PERIOD_CHOICES, usePeriod } from '../../components/reports/usePeriod';
+import { BookPeriod } from '../../components/reports/BookPeriod';
+import { usePeriod } from '../../components/reports/usePeriod';
 import { palette } from '../../constants/palette';
 import { useAppDispatch, useToday } from '../../redux/hooks';
 import { shareServerFile } from '../../redux/thunks/share';
-import { styles } from './styles';
-
-/** Books are kept by the month and the year. The bar below offers any other days. */
-const PERIODS = PERIOD_CHOICES.filter(({ label }) => /month|year/.test(label));
 
 function ExportRow({ subject, range, ...row }: RowProps & { subject: ExportSheet | 'records'; range: DayRange }) {
   const dispatch = useAppDispatch();
@@ -34,17 +30,15 @@ function ExportRow({ subject, range, ...row }: RowProps & { subject: ExportSheet
 }
 
 export function ExportScreen() {
-  const { range, name, chooseName, chooseDays } = usePeriod('This month');
+  const period = usePeriod('This month');
+  const { range } = period;
   const row = (subject: ExportSheet | 'records', icon: RowProps['icon'], title: string, detail: string) => (
     <ExportRow subject={subject} range={range} icon={icon} title={title} detail={detail} />
   );
   return (
     <Screen title="Export">
       <SectionTitle title="For your books" />
-      <Chips choices={PERIODS} value={name} onChange={chooseName} />
-      <Card style={styles.period}>
-        <PeriodBar range={range} onChange={chooseDays} saveLabel="Use these days" />
-      </Card>
+      <BookPeriod period={period} saveLabel="Use these days" />
       <RowGroup>
         {row('sales', 'receipt-outline', 'Sales by line', 'Each line sold or refunded')}
         {row('payments', 'card-outline', 'Payments', 'Each tender, with dues and deposits')}

@@ -1,4 +1,3 @@
-import { ITEM_TYPE_NAMES, ITEM_TYPES } from '@baytill/domain';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card, ChipsField, FormScreen, SectionTitle, SwitchField, TextField, toast } from '../../components';
@@ -6,14 +5,14 @@ import { CategoryDialog } from '../../components/catalogue/CategoryDialog';
 import { DeleteButton } from '../../components/catalogue/DeleteButton';
 import { TaxDialog } from '../../components/catalogue/TaxDialog';
 import { useAbandon } from '../../components/catalogue/useAbandon';
+import { TYPE_CHOICES } from '../../components/lines/itemTypes';
+import { AmountField } from '../../components/money/AmountField';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 import { LinkField } from './components/LinkField';
 import { ModifierSection } from './components/ModifierSection';
 import { StockSection } from './components/StockSection';
 import { useItemEdit } from './hooks/useItemEdit';
-
-const TYPE_CHOICES = ITEM_TYPES.map(value => ({ value, label: ITEM_TYPE_NAMES[value] }));
 
 export function ItemEditScreen({ navigation, route }: RouteProps<'ItemEdit'>) {
   const { id } = route.params;
@@ -40,12 +39,10 @@ export function ItemEditScreen({ navigation, route }: RouteProps<'ItemEdit'>) {
       <Card style={layout.stack}>
         <View style={layout.pair}>
           {!openPrice && (
-            <TextField
+            <AmountField
               form={form}
               name="price"
               label="Price"
-              kind="decimal"
-              suffix={shop.currency}
               hint={shop.taxInclusive ? 'With tax' : 'Before tax'}
               style={layout.fill}
             />

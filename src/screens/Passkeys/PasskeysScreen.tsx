@@ -1,6 +1,6 @@
 import { formatDate, NO_PASSKEYS_HERE } from '@baytill/domain';
 import { Button, EmptyState, IconButton, Notice, Row, RowGroup, Screen, Txt } from '../../components';
-import { FromServer } from '../../components/online/FromServer';
+import { FromServer } from '../../components/states/FromServer';
 import { useAppSelector, useShop } from '../../redux/hooks';
 import { selectIsShared } from '../../redux/selectors/people';
 import { layout } from '../../styles/layout';

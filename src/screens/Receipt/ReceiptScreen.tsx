@@ -6,7 +6,7 @@ import { Button, IconButton, Screen } from '../../components';
 import { SentMails } from '../../components/documents/SentMails';
 import { ShareInvoice } from '../../components/documents/ShareInvoice';
 import { SlipView } from '../../components/receipts/SlipView';
-import { WaitingScreen } from '../../components/receipts/WaitingScreen';
+import { WaitingScreen } from '../../components/states/WaitingScreen';
 import { useDevices } from '../../devices/useDevices';
 import { useAppSelector, useShop, useStored } from '../../redux/hooks';
 import { selectOwnerAtHand } from '../../redux/selectors/people';

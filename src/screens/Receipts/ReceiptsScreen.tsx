@@ -1,9 +1,9 @@
-import { formatDay, formatNearDay } from '@baytill/domain';
+import { countOf, formatDay, formatNearDay } from '@baytill/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, DateDialog, EmptyState, IconButton, ListScreen, Notice, SectionTitle, Txt } from '../../components';
 import { ReceiptListRow } from '../../components/receipts/ReceiptListRow';
-import { WaitingScreen } from '../../components/receipts/WaitingScreen';
+import { WaitingScreen } from '../../components/states/WaitingScreen';
 import { useShop, useToday } from '../../redux/hooks';
 import { type DayHeading, useReceiptList } from './hooks/useReceiptList';
 import { styles } from './styles';
@@ -13,7 +13,7 @@ function Day({ id, count }: DayHeading) {
     <View style={styles.day}>
       <SectionTitle title={formatNearDay(id, useToday(), useShop())}>
         <Txt size={14} tone="muted">
-          {count === 1 ? '1 receipt' : `${count} receipts`}
+          {countOf(count, 'receipt')}
         </Txt>
       </SectionTitle>
     </View>

@@ -13,8 +13,8 @@ import {
   SwitchField,
   TextField,
 } from '../../components';
-import { TenderFields } from '../../components/receipts/TenderFields';
-import { WaitingScreen } from '../../components/receipts/WaitingScreen';
+import { TenderFields } from '../../components/payments/TenderFields';
+import { WaitingScreen } from '../../components/states/WaitingScreen';
 import { useAppSelector, useMoney, useStored } from '../../redux/hooks';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
 import { readStanding } from '../../storage/receipts';

@@ -4,7 +4,7 @@ import { Button, Loadable, MoreMenu, Screen, SectionTitle } from '../../componen
 import { usePrint } from '../../components/receipts/usePrint';
 import { CashMovements } from '../../components/shifts/CashMovements';
 import { CloseShiftDialog } from '../../components/shifts/CloseShiftDialog';
-import { FigureCard } from '../../components/shifts/FigureCard';
+import { FigureCard } from '../../components/money/FigureCard';
 import { useShop } from '../../redux/hooks';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';

@@ -1,7 +1,7 @@
 import { isLastOwner, type Role, ROLES, type StaffMember } from '@baytill/domain';
 import { Fragment, useState } from 'react';
 import { Button, EmptyState, RowGroup, Screen, SectionTitle, Txt } from '../../components';
-import { FromServer } from '../../components/online/FromServer';
+import { FromServer } from '../../components/states/FromServer';
 import { useListStaffQuery } from '../../services/staffService';
 import { layout } from '../../styles/layout';
 import { MemberDialog } from './components/MemberDialog';

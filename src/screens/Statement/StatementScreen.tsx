@@ -1,28 +1,26 @@
 import { formatDay } from '@baytill/domain';
 import { useCallback, useState } from 'react';
-import { Button, Card, Chips, EmptyState, ListScreen, Loadable, SectionTitle, Txt } from '../../components';
+import { Button, EmptyState, ListScreen, Loadable, SectionTitle, Txt } from '../../components';
 import { SentMails } from '../../components/documents/SentMails';
 import { ShareDialog } from '../../components/documents/ShareDialog';
+import { BookPeriod } from '../../components/reports/BookPeriod';
 import { LastSyncNote } from '../../components/reports/LastSyncNote';
-import { PeriodBar } from '../../components/reports/PeriodBar';
 import { useHistory } from '../../components/reports/useHistory';
-import { PERIOD_CHOICES, usePeriod } from '../../components/reports/usePeriod';
+import { usePeriod } from '../../components/reports/usePeriod';
 import { useRecord, useShop } from '../../redux/hooks';
 import { readStatement } from '../../storage/documents';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 import { EntryRow } from './components/EntryRow';
 import { Summary } from './components/Summary';
-import { styles } from './styles';
-
-const MONTHS_AND_YEARS = PERIOD_CHOICES.filter(({ label }) => /month|year/.test(label));
 
 export function StatementScreen({ route }: RouteProps<'Statement'>) {
   const { customerId } = route.params;
   const shop = useShop();
   const { timeZone } = shop;
   const customer = useRecord('Customer', customerId);
-  const { range, name, chooseName, chooseDays } = usePeriod('This month');
+  const period = usePeriod('This month');
+  const { range } = period;
   const stored = useHistory(
     useCallback(read => readStatement(read, customerId, range, timeZone), [customerId, range, timeZone]),
   );
@@ -37,10 +35,7 @@ export function StatementScreen({ route }: RouteProps<'Statement'>) {
             <Txt size={20} weight="bold" numberOfLines={2}>
               {customer?.name}
             </Txt>
-            <Chips choices={MONTHS_AND_YEARS} value={name} onChange={chooseName} />
-            <Card style={styles.period}>
-              <PeriodBar range={range} onChange={chooseDays} />
-            </Card>
+            <BookPeriod period={period} />
             <LastSyncNote />
             {stored.data && (
               <Summary statement={stored.data}>

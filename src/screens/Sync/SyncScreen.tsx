@@ -1,3 +1,4 @@
+import { countOf } from '@baytill/domain';
 import { Button, EmptyState, ListScreen, Notice, SectionTitle, Txt } from '../../components';
 import { useAppSelector } from '../../redux/hooks';
 import { layout } from '../../styles/layout';
@@ -22,7 +23,7 @@ export function SyncScreen() {
             <Notice
               mood="info"
               icon="images-outline"
-              message={`${photos === 1 ? '1 photo has' : `${photos} photos have`} not uploaded yet.`}
+              message={`${countOf(photos, 'photo has', 'photos have')} not uploaded yet.`}
             />
           )}
           {entries.length > 0 && (

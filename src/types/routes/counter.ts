@@ -1,9 +1,4 @@
-/** What a payment is for. */
-export type Payable =
-  | { kind: 'cart' }
-  | { kind: 'order'; orderId: string }
-  | { kind: 'deposit'; orderId: string }
-  | { kind: 'dues'; customerId: string };
+import type { Payable } from '@baytill/domain';
 
 export type CounterRoutes = {
   /** Prompts Open Shift first where none is open. */

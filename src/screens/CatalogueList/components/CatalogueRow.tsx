@@ -1,4 +1,12 @@
-import { type CatalogueEntity, formatPercent, ITEM_TYPE_NAMES, moveCategory, type Records } from '@baytill/domain';
+import {
+  type CatalogueEntity,
+  countOf,
+  dotted,
+  formatPercent,
+  ITEM_TYPE_NAMES,
+  moveCategory,
+  type Records,
+} from '@baytill/domain';
 import { type ComponentType, memo } from 'react';
 import { View } from 'react-native';
 import { IconButton, Pill, Row, Txt } from '../../../components';
@@ -14,12 +22,11 @@ interface KindProps<Kind extends CatalogueEntity> {
   onPress(): void;
 }
 
-const phrases = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 const namesOf = (parts: readonly { name: string }[]) => parts.map(({ name }) => name).join(', ');
 
 function useItemCount(id: string): string {
   const count = useAppSelector(state => selectItemCounts(state).get(id));
-  return count === 1 ? '1 item' : `${count ?? 'No'} items`;
+  return count ? countOf(count, 'item') : 'No items';
 }
 
 const Stripe = ({ colour }: { colour?: string }) => (
@@ -39,7 +46,7 @@ function ItemRow({ record: item, ...row }: KindProps<'Item'>) {
     <Row
       {...row}
       leading={<Stripe colour={category?.deleted ? undefined : category?.colour} />}
-      detail={phrases(ITEM_TYPE_NAMES[item.type], item.sku, item.unit && `per ${item.unit}`)}
+      detail={dotted(ITEM_TYPE_NAMES[item.type], item.sku, item.unit && `per ${item.unit}`)}
       trailing={item.price === null ? <Pill label="Open price" /> : <Figure text={money(item.price)} />}
     />
   );
@@ -60,7 +67,7 @@ function CategoryRow({ record: { id, name, colour }, ...row }: KindProps<'Catego
 }
 
 function ModifierGroupRow({ record: { id, required, multi, options }, ...row }: KindProps<'ModifierGroup'>) {
-  const rules = phrases(required ? 'Required' : 'Optional', multi && 'Multiple choice', useItemCount(id));
+  const rules = dotted(required ? 'Required' : 'Optional', multi && 'Multiple choice', useItemCount(id));
   return <Row {...row} detail={`${rules}\n${namesOf(options)}`} />;
 }
 
@@ -75,7 +82,7 @@ function TaxRow({ record: { id, rateBp }, ...row }: KindProps<'Tax'>) {
   return (
     <Row
       {...row}
-      detail={phrases(id === defaultTaxId && 'Default', useItemCount(id))}
+      detail={dotted(id === defaultTaxId && 'Default', useItemCount(id))}
       trailing={<Figure text={formatPercent(rateBp, locale)} />}
     />
   );

@@ -11,7 +11,7 @@ import {
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, Card, Chip, Divider, Loadable, Notice, TextField } from '../../../components';
-import { DuesPill } from '../../../components/customers/DuesPill';
+import { DuesPill } from '../../../components/dues/DuesPill';
 import { useFollowUps } from '../../../components/orders/useFollowUps';
 import { DeclinedWork, LiveWarranties } from '../../../components/orders/VehicleFollowUps';
 import { VehicleSummary } from '../../../components/vehicles/VehicleSummary';

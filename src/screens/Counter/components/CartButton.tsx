@@ -1,4 +1,4 @@
-import { sumOf } from '@baytill/domain';
+import { countOf, sumOf } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Icon, Tap, Txt } from '../../../components';
 import { useAppSelector } from '../../../redux/hooks';
@@ -11,7 +11,7 @@ export function CartButton() {
   const count = useAppSelector(state => sumOf(state.cart.lines, ({ qty }) => (Number.isInteger(qty) ? qty : 1)));
   return (
     <Tap
-      aria-label={`Cart, ${count} ${count === 1 ? 'item' : 'items'}`}
+      aria-label={`Cart, ${countOf(count, 'item')}`}
       onPress={() => navigation.navigate('Cart')}
       style={styles.cartButton}
     >

@@ -2,7 +2,7 @@ import type { Customer } from '@baytill/domain';
 import { View } from 'react-native';
 import { Card, Txt } from '../../../components';
 import { ContactButtons } from '../../../components/customers/ContactButtons';
-import { Initials } from '../../../components/customers/Initials';
+import { Initials } from '../../../components/basics/Initials';
 import { Facts } from '../../../components/list/Facts';
 import { layout } from '../../../styles/layout';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton, MoreMenu, type Tone } from '../../../components';
 import { useCustomerDeletion } from '../../../components/customers/useCustomerDeletion';
-import { useAccountTools } from '../../../components/receipts/useAccountTools';
+import { useAccountTools } from '../../../components/dues/useAccountTools';
 import { useCan, useRecord } from '../../../redux/hooks';
 
 interface CustomerActionsProps {

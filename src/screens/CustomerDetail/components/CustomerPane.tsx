@@ -4,7 +4,7 @@ import { Body, Button, Loadable, Row, RowGroup, SectionTitle, Skeleton } from '.
 import { FirstFew } from '../../../components/list/FirstFew';
 import { ReceiptListRow } from '../../../components/receipts/ReceiptListRow';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
-import { OrderHistory } from '../../../components/vehicles/OrderHistory';
+import { OrderHistory } from '../../../components/orders/OrderHistory';
 import { vehicleRow } from '../../../components/vehicles/vehicleRow';
 import { useCan, useShop } from '../../../redux/hooks';
 import { selectById } from '../../../redux/selectors/records';

@@ -1,9 +1,9 @@
 import { compareText, newestReceipts, receiptMarks } from '@baytill/domain';
 import { useCallback } from 'react';
-import { newestOrders } from '../../../components/vehicles/useVehicleOrders';
 import { useAppSelector, useRecord, useStored } from '../../../redux/hooks';
 import { selectKnownDues } from '../../../redux/selectors/customers';
 import { selectCustomerVehicles } from '../../../redux/selectors/vehicles';
+import { readCustomerOrders } from '../../../storage/orders';
 import type { Reader } from '../../../storage/Reader';
 
 async function readReceipts(read: Reader, customerId: string) {
@@ -18,6 +18,6 @@ export const useCustomerDetail = (customerId: string) => ({
   vehicles: [...useAppSelector(state => selectCustomerVehicles(state, customerId))].sort((a, b) =>
     compareText(a.plateNorm, b.plateNorm),
   ),
-  orders: useStored(useCallback(read => read.indexes('customerOrders', [customerId]).then(newestOrders), [customerId])),
+  orders: useStored(useCallback(read => readCustomerOrders(read, customerId), [customerId])),
   receipts: useStored(useCallback(read => readReceipts(read, customerId), [customerId])),
 });

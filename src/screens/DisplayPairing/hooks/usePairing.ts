@@ -2,7 +2,7 @@ import { PAIRING_MINUTES } from '@baytill/domain';
 import { useEffect, useState } from 'react';
 import { useConfirm } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { pairingChanged } from '../../../redux/slices/displaySlices';
+import { pairingChanged } from '../../../redux/slices/pairingsSlice';
 import {
   useDisplayStatusQuery,
   useOfferPairingCodeMutation,

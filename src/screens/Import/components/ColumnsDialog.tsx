@@ -1,4 +1,4 @@
-import { type ColumnMatch, IMPORT_FIELDS, type ImportKind, type ImportPreview } from '@baytill/domain';
+import { type ColumnMatch, dotted, IMPORT_FIELDS, type ImportKind, type ImportPreview } from '@baytill/domain';
 import { z } from 'zod';
 import { FormDialog, SelectField, useZodForm } from '../../../components';
 
@@ -25,7 +25,7 @@ export function ColumnsDialog({ kind, preview: { headings, columns }, ...dialog 
   const choices = [
     { value: NO_COLUMN, label: 'Not in this file' },
     ...headings.flatMap(({ heading, example }, at) =>
-      heading || example ? { value: at, label: [columnLetters(at), heading, example].filter(Boolean).join(' · ') } : [],
+      heading || example ? { value: at, label: dotted(columnLetters(at), heading, example) } : [],
     ),
   ];
   return (

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card, PressField, SectionTitle, SwitchField, TextField } from '../../../components';
 import { CameraScan } from '../../../components/barcodes/CameraScan';
+import { AmountField } from '../../../components/money/AmountField';
 import { useStanding } from '../../../components/stock/useStanding';
-import { useShop } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
 import type { ItemForm } from '../hooks/useItemEdit';
 import { styles } from '../styles';
@@ -22,7 +22,6 @@ function Level({ item }: { item: Item }) {
 }
 
 export function StockSection({ form, item }: { form: ItemForm; item: Item | undefined }) {
-  const shop = useShop();
   const tracksStock = useWatch({ control: form.control, name: 'tracksStock' });
   return (
     <>
@@ -35,12 +34,10 @@ export function StockSection({ form, item }: { form: ItemForm; item: Item | unde
             <CameraScan once onCode={code => form.setValue('barcode', code, { shouldDirty: true })} />
           </View>
         </View>
-        <TextField
+        <AmountField
           form={form}
           name="cost"
           label="Cost"
-          kind="decimal"
-          suffix={shop.currency}
           hint="What you pay for one, before tax. Only owners see it."
         />
         <SwitchField form={form} name="tracksStock" label="Track stock" hint="Each sale lowers the level." />

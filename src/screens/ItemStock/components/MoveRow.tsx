@@ -1,4 +1,4 @@
-import { formatNearTime, formatNumber, type LedgerMove, showNumber } from '@baytill/domain';
+import { dotted, formatNearTime, formatNumber, type LedgerMove, showNumber } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { View } from 'react-native';
@@ -21,8 +21,8 @@ export function MoveRow({ move: { id, kind, at, change, level } }: { move: Ledge
   return (
     <Row
       icon={icon}
-      title={[title, reference].filter(Boolean).join(' · ')}
-      detail={[formatNearTime(at, useNow(), shop), record?.authorName].filter(Boolean).join(' · ')}
+      title={dotted(title, reference)}
+      detail={dotted(formatNearTime(at, useNow(), shop), record?.authorName)}
       trailing={
         <View>
           <Txt weight="bold" tone={change > 0 ? 'good' : 'ink'} align="right" figures>

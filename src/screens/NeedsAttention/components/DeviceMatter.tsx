@@ -1,3 +1,4 @@
+import { countOf } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { FailingDevice } from '../../../components/sync/useFailingDevices';
 import type { StackNavigation } from '../../../types/routes';
@@ -11,7 +12,7 @@ export function DeviceMatter({ device: { name, prefix, current, failed, lastSync
   return (
     <Matter
       icon="phone-portrait-outline"
-      title={`${current ? 'This device' : `${name} (${prefix})`} holds ${failed} failed ${failed === 1 ? 'change' : 'changes'}`}
+      title={`${current ? 'This device' : `${name} (${prefix})`} holds ${countOf(failed, 'failed change')}`}
       at={lastSyncAt}
       story={`Failed changes are safe on the device, but no other device has them. ${remedy}`}
       links={

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { BillRow, Button, toast } from '../../../components';
-import { PayBackDialog, WriteOffDialog } from '../../../components/receipts/accountDialogs';
+import { PayBackDialog, WriteOffDialog } from '../../../components/dues/accountDialogs';
 import { useShiftGate } from '../../../components/shifts/useShiftGate';
 import { useAppSelector, useCommit } from '../../../redux/hooks';
 import { selectDues } from '../../../redux/selectors/dues';

@@ -1,14 +1,13 @@
-import { type Customer, RuleError, takeTender, type Tender, type TenderKind } from '@baytill/domain';
+import { type Customer, type Payable, RuleError, takeTender, type Tender, type TenderKind } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFinishPayment } from '../../../components/payments/useFinishPayment';
 import { useShiftGate } from '../../../components/shifts/useShiftGate';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { type Checkout, selectCheckout } from '../../../redux/selectors/checkout';
-import { paymentLeft, paymentOpened } from '../../../redux/slices/displaySlices';
+import { paymentLeft, paymentOpened } from '../../../redux/slices/servingSlice';
 import { editCart } from '../../../redux/thunks/cart';
 import { holdTenders } from '../../../redux/thunks/checkout';
-import type { Payable } from '../../../types/routes/counter';
 import { useOffer } from './useOffer';
 
 export function usePayment(payable: Payable) {

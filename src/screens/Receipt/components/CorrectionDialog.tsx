@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import { FormDialog, PressField, toast, Txt, useZodForm } from '../../../components';
 import { CustomerPicker } from '../../../components/customers/CustomerPicker';
 import { AmountField } from '../../../components/money/AmountField';
-import { TenderFields } from '../../../components/receipts/TenderFields';
+import { TenderFields } from '../../../components/payments/TenderFields';
 import { useCommit, useRecord, useShop } from '../../../redux/hooks';
 
 export function CorrectionDialog({ payment, onClose }: { payment: Payment; onClose(): void }) {
@@ -45,7 +45,9 @@ export function CorrectionDialog({ payment, onClose }: { payment: Payment; onClo
           Enter what really happened. The payment's own shift and day are put right, and no money moves.
         </Txt>
         <TenderFields form={form} label="Paid by" tenders={correctionTenders(payment)} />
-        {isAgainstDues(payment) && <AmountField form={form} hint="Enter 0 to cancel the payment." />}
+        {isAgainstDues(payment) && (
+          <AmountField form={form} name="amount" label="Amount" hint="Enter 0 to cancel the payment." />
+        )}
         {payment.purpose === 'dues' && (
           <PressField label="Customer" value={customer?.name} onPress={() => setPicking(true)} />
         )}

@@ -1,4 +1,4 @@
-import { changeDue, type Receipt, sumOf } from '@baytill/domain';
+import { changeDue, moneyMoved, type Receipt } from '@baytill/domain';
 import { View } from 'react-native';
 import { Icon, Money, Txt } from '../../../components';
 import { layout } from '../../../styles/layout';
@@ -6,7 +6,7 @@ import { styles } from '../styles';
 
 function headline(receipt: Receipt): [label: string, amount: number] {
   const change = changeDue(receipt.payments);
-  const moved = sumOf(receipt.payments, ({ tender, amount }) => (tender === 'on_account' ? 0 : amount));
+  const moved = moneyMoved(receipt.payments);
   if (change > 0) {
     return ['Change due', change];
   }

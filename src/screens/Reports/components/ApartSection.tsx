@@ -1,6 +1,6 @@
-import type { Report } from '@baytill/domain';
+import { countOf, type Report } from '@baytill/domain';
 import { Notice, SectionTitle } from '../../../components';
-import { FigureCard } from '../../../components/shifts/FigureCard';
+import { FigureCard } from '../../../components/money/FigureCard';
 
 /** Money that moved without being a sale. */
 export const ApartSection = ({ report: { apart, duplicateCount } }: { report: Report }) => (
@@ -14,7 +14,7 @@ export const ApartSection = ({ report: { apart, duplicateCount } }: { report: Re
     {duplicateCount > 0 && (
       <Notice
         icon="copy-outline"
-        message={`${duplicateCount} duplicate ${duplicateCount === 1 ? 'charge or refund is' : 'charges or refunds are'} left out of sales.`}
+        message={`${countOf(duplicateCount, 'duplicate charge or refund is', 'duplicate charges or refunds are')} left out of sales.`}
       />
     )}
   </>

@@ -1,6 +1,6 @@
 import { type Report, salesWorking, taxLabel } from '@baytill/domain';
 import { Money, Row, RowGroup, SectionTitle } from '../../../components';
-import { FigureCard } from '../../../components/shifts/FigureCard';
+import { FigureCard } from '../../../components/money/FigureCard';
 import { useMoney, useShop } from '../../../redux/hooks';
 import { ShareSection } from './ShareSection';
 

@@ -1,4 +1,4 @@
-import { formatDateTime, type ShiftSummary } from '@baytill/domain';
+import { countOf, formatDateTime, type ShiftSummary } from '@baytill/domain';
 import { Notice, Row, RowGroup } from '../../../components';
 import { ShiftPill } from '../../../components/shifts/ShiftRow';
 import { useMoney, useShop } from '../../../redux/hooks';
@@ -14,7 +14,7 @@ export function ShiftFacts({ summary }: { summary: ShiftSummary }) {
         <Row
           icon="phone-portrait-outline"
           title={shift.deviceName}
-          detail={`${takings.saleCount} ${takings.saleCount === 1 ? 'sale' : 'sales'}`}
+          detail={countOf(takings.saleCount, 'sale')}
           trailing={<ShiftPill summary={summary} />}
         />
         <Row

@@ -1,6 +1,7 @@
 import { type CashMovement, cashMovementForm, moveCash, MOVEMENT_NAMES } from '@baytill/domain';
 import { useWatch } from 'react-hook-form';
 import { Chips, FormDialog, TextField, useZodForm } from '../../../components';
+import { AmountField } from '../../../components/money/AmountField';
 import { useCommit, useMoney, useShop } from '../../../redux/hooks';
 import { selectCurrentShift } from '../../../redux/selectors/shifts';
 
@@ -31,12 +32,10 @@ export function CashMovementDialog({ type, expected, onClose }: CashMovementProp
       onClose={onClose}
       onSave={movement => commit((ctx, { state }) => moveCash(ctx, selectCurrentShift(state), { type, ...movement }))}
     >
-      <TextField
+      <AmountField
         form={form}
         name="amount"
         label="Amount"
-        kind="decimal"
-        suffix={shop.currency}
         warning={overdraws && `The drawer should hold only ${money(expected)}.`}
         autoFocus
       />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Loadable, Money, Shortcut, Txt } from '../../../components';
 import { CashMovements, MOVEMENT_ICONS } from '../../../components/shifts/CashMovements';
-import { FigureCard } from '../../../components/shifts/FigureCard';
+import { FigureCard } from '../../../components/money/FigureCard';
 import { useShiftDetails } from '../../../components/shifts/useShiftDetails';
 import { useNow, useShop } from '../../../redux/hooks';
 import { styles } from '../styles';

@@ -1,4 +1,4 @@
-import type { Statement } from '@baytill/domain';
+import { countOf, type Statement } from '@baytill/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BillCard, BillRow, Money, Plate, SectionTitle, Txt } from '../../../components';
@@ -11,7 +11,7 @@ const vehicleRow = ({ plate, invoices, amount }: Statement['vehicles'][number]) 
     <View style={layout.row}>
       {plate ? <Plate plate={plate} size={14} /> : <Txt weight="semibold">Counter sales</Txt>}
       <Txt size={14} tone="muted" numberOfLines={1} style={layout.fill}>
-        {invoices === 1 ? '1 invoice' : `${invoices} invoices`}
+        {countOf(invoices, 'invoice')}
       </Txt>
       <Money amount={amount} />
     </View>

@@ -1,4 +1,4 @@
-import type { Item } from '@baytill/domain';
+import { dotted, type Item } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -16,7 +16,7 @@ export const StockRow = memo(({ item }: { item: Item }) => {
   return (
     <Row
       title={item.name}
-      detail={[item.sku, reserved > 0 && `${show(reserved)} reserved`].filter(Boolean).join(' · ')}
+      detail={dotted(item.sku, reserved > 0 && `${show(reserved)} reserved`)}
       trailing={
         <View style={styles.level}>
           <Txt weight="bold" figures>

@@ -11,23 +11,17 @@ import {
 } from '@baytill/domain';
 import { useCallback } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useStore } from 'react-redux';
 import type { z } from 'zod';
 import { toast, useZodForm } from '../../../components';
-import { useDevices } from '../../../devices/useDevices';
-import { useCommit, useShop } from '../../../redux/hooks';
-import type { RootState } from '../../../redux/types';
+import { useAppDispatch, useCommit, useShop } from '../../../redux/hooks';
+import { serverNow } from '../../../redux/thunks/serverNow';
 import type { CatalogueRoutes } from '../../../types/routes/catalogue';
 
 export function useStockSheet({ kind, itemId }: CatalogueRoutes['StockSheet']) {
   const { locale } = useShop();
-  const { clock } = useDevices();
-  const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
   const commit = useCommit();
-  const now = useCallback(
-    () => new Date(clock.now() + store.getState().sync.marks.clockOffset).toISOString(),
-    [clock, store],
-  );
+  const now = useCallback(() => dispatch(serverNow()), [dispatch]);
   const schema = stockSheetForm(kind, locale);
   const form = useZodForm(schema, { lines: itemId ? [{ itemId, qty: '', at: now() }] : [], note: '' });
   const { fields, prepend, remove } = useFieldArray({ control: form.control, name: 'lines' });

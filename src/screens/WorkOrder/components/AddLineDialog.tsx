@@ -1,6 +1,7 @@
 import {
   addOrderLines,
   type Change,
+  countOf,
   createSearch,
   formatDate,
   orderBill,
@@ -15,12 +16,12 @@ import {
 import { useState } from 'react';
 import { Money, PickerDialog, Row, toast } from '../../../components';
 import { ItemPicker } from '../../../components/lines';
-import { useVehicleOrders } from '../../../components/vehicles/useVehicleOrders';
+import { useVehicleOrders } from '../../../components/orders/useVehicleOrders';
 import { useAppSelector, useShop } from '../../../redux/hooks';
 import { selectSorted } from '../../../redux/selectors/catalogue';
 import { selectPriceList } from '../../../redux/selectors/orders';
+import { readOrder } from '../../../storage/orders';
 import { useJobCommit } from '../hooks/useJobCommit';
-import { readOrder } from '../hooks/useOrderView';
 import type { SheetProps } from '../types';
 
 const searchPackages = createSearch<ServicePackage>(({ name }) => [name, 'package']);
@@ -72,7 +73,7 @@ export function AddLineDialog({ view: { order }, onClose }: SheetProps) {
             key={entry.id}
             icon="layers-outline"
             title={entry.name}
-            detail={`Package of ${entry.lines.length} ${entry.lines.length === 1 ? 'line' : 'lines'}`}
+            detail={`Package of ${countOf(entry.lines.length, 'line')}`}
             trailing={<Money amount={priceBill(shop, { lines: packageLines(entry, prices) }).subtotal} />}
             onPress={() => addPackage(entry)}
           />

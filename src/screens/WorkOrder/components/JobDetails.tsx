@@ -2,7 +2,7 @@ import { formatNearTime, isOpenOrder, lateness } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Icon, type IconName, Row, RowGroup, SectionTitle } from '../../../components';
 import { customerRow } from '../../../components/customers/customerRow';
-import { DuesPill } from '../../../components/customers/DuesPill';
+import { DuesPill } from '../../../components/dues/DuesPill';
 import { useNow, useRecord, useShop } from '../../../redux/hooks';
 import type { OrderProps, Sheet } from '../types';
 import { Fact } from './Fact';

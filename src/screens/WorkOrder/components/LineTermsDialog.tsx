@@ -1,9 +1,10 @@
-import { editOrderLine, formatDate, lineTermsForm, warrantyLasts, type WorkOrderLine } from '@baytill/domain';
+import { dotted, editOrderLine, formatDate, lineTermsForm, warrantyLasts, type WorkOrderLine } from '@baytill/domain';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ChipsField, Dialog, FormDialog, Loadable, SelectField, TextField, useZodForm } from '../../../components';
-import { type FollowUps, useFollowUps } from '../../../components/orders/useFollowUps';
+import { useFollowUps } from '../../../components/orders/useFollowUps';
 import { useShop, useToday } from '../../../redux/hooks';
+import type { FollowUps } from '../../../storage/orders';
 import { layout } from '../../../styles/layout';
 import { CHARGES } from '../choices';
 import { useJobCommit } from '../hooks/useJobCommit';
@@ -29,7 +30,7 @@ function TermsForm({ view: { order }, line, onClose, orders, warranties }: Terms
   const reason = useWatch({ control: form.control, name: 'reason' });
   const jobs = past.map(({ id, number, createdAt, complaint }) => ({
     value: id,
-    label: [number, formatDate(createdAt, shop), complaint].filter(Boolean).join(' · '),
+    label: dotted(number, formatDate(createdAt, shop), complaint),
   }));
 
   return (

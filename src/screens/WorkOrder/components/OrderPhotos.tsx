@@ -3,7 +3,8 @@ import { useCallback } from 'react';
 import { Loadable, RowGroup, SectionTitle } from '../../../components';
 import { PhotoStrip } from '../../../components/photos/PhotoStrip';
 import { useAppDispatch, useStored, useToday } from '../../../redux/hooks';
-import { attachPhotos, discardPhoto, readPhotos } from '../../../redux/thunks/photos';
+import { attachPhotos, discardPhoto } from '../../../redux/thunks/photos';
+import { readPhotos } from '../../../storage/orders';
 import type { OrderView } from '../hooks/useOrderView';
 
 const STAGES: PhotoStage[] = ['check_in', 'completion'];

@@ -8,7 +8,7 @@ import {
   type Technician,
 } from '@baytill/domain';
 import { Button, Icon, PickerDialog, Row, useConfirm } from '../../../components';
-import { Initials } from '../../../components/customers/Initials';
+import { Initials } from '../../../components/basics/Initials';
 import { useAll, useRecord } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
 import { useJobCommit } from '../hooks/useJobCommit';

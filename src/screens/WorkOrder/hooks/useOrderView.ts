@@ -1,46 +1,14 @@
-import {
-  type Job,
-  orderBill,
-  priceBill,
-  type PricedBill,
-  recordsOf,
-  type Refund,
-  type Sale,
-  sortOrderLines,
-  sumOf,
-} from '@baytill/domain';
+import { orderBill, priceBill, type PricedBill } from '@baytill/domain';
 import { useCallback, useMemo } from 'react';
 import { type Loading, useAppSelector, useShop, useStored } from '../../../redux/hooks';
 import { selectOrderDeposit } from '../../../redux/selectors/dues';
 import { selectJob } from '../../../redux/selectors/orders';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
-import type { Reader } from '../../../storage/Reader';
+import { readOrder, type StoredOrder } from '../../../storage/orders';
 
-export interface OrderView extends Job {
+export interface OrderView extends StoredOrder {
   /** The invoice's own figures, once there is one. */
   bill: PricedBill;
-  deposit: number;
-  sale?: Sale;
-  refunds: readonly Refund[];
-}
-
-type StoredOrder = Omit<OrderView, 'bill'>;
-
-/** Any order from storage. Null if it has not reached this device. */
-export async function readOrder(read: Reader, orderId: string): Promise<StoredOrder | null> {
-  const order = await read.record('WorkOrder', orderId);
-  if (!order) {
-    return null;
-  }
-  const parts = await read.children(order.saleId ? [orderId, order.saleId] : [orderId]);
-  return {
-    order,
-    lines: sortOrderLines(recordsOf(parts, 'WorkOrderLine')),
-    customer: await read.record('Customer', order.customerId),
-    deposit: sumOf(recordsOf(parts, 'Payment'), payment => (payment.purpose === 'deposit' ? payment.amount : 0)),
-    sale: await read.record('Sale', order.saleId),
-    refunds: recordsOf(parts, 'Refund'),
-  };
 }
 
 /** An open order comes from memory at once, and a closed one from storage. */

@@ -1,8 +1,8 @@
 import { type ComponentProps, useEffect } from 'react';
 import { useDevices } from '../../devices/useDevices';
 import { isUnreachable } from '../../services/backend';
-import { EmptyState } from '../states/EmptyState';
-import { Loadable } from '../states/Loadable';
+import { EmptyState } from './EmptyState';
+import { Loadable } from './Loadable';
 
 type FromServerProps<T> = ComponentProps<typeof Loadable<T>> & {
   /** Ends the sentence "Connect to ...". */

@@ -1,6 +1,6 @@
 import type { Loading } from '../../redux/hooks';
 import { Screen } from '../frame/Screen';
-import { Loadable } from '../states/Loadable';
+import { Loadable } from './Loadable';
 
 /** Stands for a screen until what it shows has been read: a skeleton, or the reason that the read failed. */
 export const WaitingScreen = ({ title, from }: { title: string; from: Loading<unknown> }) => (

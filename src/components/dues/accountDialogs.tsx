@@ -21,7 +21,7 @@ import { FormDialog } from '../form/FormFrames';
 import { TextField } from '../form/TextField';
 import { useZodForm } from '../form/useZodForm';
 import { AmountField } from '../money/AmountField';
-import { TenderFields } from './TenderFields';
+import { TenderFields } from '../payments/TenderFields';
 
 interface AccountDialogProps {
   customerId: string;
@@ -47,7 +47,12 @@ export function WriteOffDialog({ customerId, onClose }: AccountDialogProps) {
         toast.done(`${money(values.amount)} written off`);
       }}
     >
-      <AmountField form={form} hint={`They owe ${money(dues)}. The oldest debt goes first.`} />
+      <AmountField
+        form={form}
+        name="amount"
+        label="Amount"
+        hint={`They owe ${money(dues)}. The oldest debt goes first.`}
+      />
       <TextField form={form} name="reason" label="Reason" />
     </FormDialog>
   );
@@ -71,7 +76,7 @@ export function OpeningDuesDialog({ customerId, onClose }: AccountDialogProps) {
           toast.done('Dues updated');
         }}
       >
-        <AmountField form={form} kind="signed" hint="Start with a minus for credit." />
+        <AmountField form={form} name="amount" label="Amount" kind="signed" hint="Start with a minus for credit." />
         <PressField
           label="Owed since"
           icon="calendar-outline"
@@ -119,7 +124,7 @@ export function PayBackDialog({ customerId, onClose }: AccountDialogProps) {
         navigation.navigate('Receipt', { kind: 'dues', id: payment!.record.id, fresh: true });
       }}
     >
-      <AmountField form={form} hint={`They have ${money(credit)} of credit.`} />
+      <AmountField form={form} name="amount" label="Amount" hint={`They have ${money(credit)} of credit.`} />
       <TenderFields form={form} label="Give back by" tenders={MONEY_TENDERS} />
     </FormDialog>
   );

@@ -1,4 +1,4 @@
-import { formatDate, formatOdometer, type OrderRow, priceBill } from '@baytill/domain';
+import { dotted, formatDate, formatOdometer, type OrderRow, priceBill } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { type Loading, useAppSelector, useShop } from '../../redux/hooks';
@@ -11,7 +11,7 @@ import { Tap } from '../basics/Tap';
 import { Txt } from '../basics/Txt';
 import { FirstFew } from '../list/FirstFew';
 import { Money } from '../money/Money';
-import { StatusPill } from '../orders/StatusPill';
+import { StatusPill } from './StatusPill';
 import { Loadable } from '../states/Loadable';
 import { Skeleton } from '../states/Skeleton';
 
@@ -21,11 +21,11 @@ function Visit({ row, showPlate }: { row: OrderRow; showPlate?: boolean }) {
   const vehicle = useAppSelector(state => selectVehicle(state, row.vehicleId));
   const openBill = useAppSelector(state => selectOrderBill(state, row.id));
   const total = openBill ? priceBill(shop, openBill).total : row.total;
-  const notes = [
+  const notes = dotted(
     row.number,
     row.odometerIn !== null && formatOdometer(row.odometerIn, shop),
     !showPlate && vehicle?.customerId !== row.customerId && 'Earlier owner',
-  ];
+  );
   return (
     <Tap onPress={() => navigation.navigate('WorkOrder', { orderId: row.id })} style={styles.visit}>
       <View style={layout.spread}>
@@ -41,7 +41,7 @@ function Visit({ row, showPlate }: { row: OrderRow; showPlate?: boolean }) {
         <View style={[layout.wrap, layout.fill]}>
           {showPlate && vehicle && <Plate plate={vehicle.plate} size={12} />}
           <Txt size={12} tone="muted" style={layout.shrink}>
-            {notes.filter(Boolean).join(' · ')}
+            {notes}
           </Txt>
         </View>
         <StatusPill status={row.status} />

@@ -1,8 +1,8 @@
-import { AGE_NAMES, type DuesList } from '@baytill/domain';
+import { AGE_NAMES, countOf, type DuesList } from '@baytill/domain';
 import { View } from 'react-native';
 import { BillRow, Card, Divider, Money, Txt } from '..';
 import { palette } from '../../constants/palette';
-import { ShareRow } from './ShareRow';
+import { ShareRow } from '../reports/ShareRow';
 
 const AGE_COLOURS = [palette.dash, palette.accent, palette.brandLight, palette.brandDeep];
 
@@ -13,7 +13,7 @@ export function AgedDues({ list: { rows, owed, ages, credit, depositsHeld } }: {
     <Card>
       <View accessible>
         <Txt size={14} tone="muted">
-          {debtors === 0 ? 'Nobody owes anything' : `Owed by ${debtors} ${debtors === 1 ? 'customer' : 'customers'}`}
+          {debtors === 0 ? 'Nobody owes anything' : `Owed by ${countOf(debtors, 'customer')}`}
         </Txt>
         <Money size={28} align="left" amount={owed} />
       </View>

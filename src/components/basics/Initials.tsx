@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
-import { Txt } from '../basics/Txt';
+import { Txt } from './Txt';
 
 const initialsOf = (name: string) =>
   name

@@ -1,3 +1,2 @@
-export * from './checklist';
 export * from './exports';
 export * from './imports';

@@ -1,0 +1,2 @@
+export * from './pairing';
+export * from './view';
