@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { billOnDisplay, DISPLAY_GONE, DISPLAY_REFUSED, LIMITS, priceBill } from '@baytill/domain';
 import WebSocket from 'ws';
 import { sampleLine } from '../../test/support/samples';
@@ -44,6 +45,7 @@ test('the largest cart crosses instances, and leaves the display and the server 
     feed.on('open', () => feed.send(JSON.stringify({ token: till.token })));
     feed.on('message', () => feed.send(JSON.stringify({ ...view, customer: 'Elm Farm' })));
     const display = await socketTo(`/display/${pairId}`, token);
+    expect(await display.next()).toBe('');
     expect(JSON.parse(await display.next())).toEqual(view);
 
     feed.terminate();
@@ -58,6 +60,16 @@ test('the largest cart crosses instances, and leaves the display and the server 
     await instance.stop();
   }
 }, 60_000);
+
+test('a display that unpairs itself is gone from its till too', async () => {
+  const till = await newTill();
+  const { pairId, token } = await till.pair();
+  const display = new WebSocket(`${backend.serverUrl}/display/${pairId}`);
+  display.on('open', () => display.send(JSON.stringify({ token })));
+  display.on('message', () => display.send('unpair'));
+  expect((await once(display, 'close'))[0]).toBe(DISPLAY_REFUSED);
+  expect((await till.call('/display')).body).toEqual({ paired: false });
+});
 
 test("a display's credential opens its own socket and no other route", async () => {
   const [till, other] = await Promise.all([newTill(), newTill()]);

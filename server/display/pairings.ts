@@ -25,10 +25,16 @@ declare module '../db/tables' {
   }
 }
 
+type WhichDisplay = { id?: string } & ({ device_id: string } | { token_hash: string });
+
 export const displayTopic = (pairId: string) => `display:${pairId}`;
 
-export async function unpair({ db, bus }: Services, deviceId: string): Promise<void> {
-  const ended = await db.deleteFrom('displays').where('device_id', '=', deviceId).returning('id').executeTakeFirst();
+export async function unpair({ db, bus }: Services, which: WhichDisplay): Promise<void> {
+  const ended = await db
+    .deleteFrom('displays')
+    .where(where => where.and(which))
+    .returning('id')
+    .executeTakeFirst();
   if (ended) {
     bus.publish(displayTopic(ended.id), 'unpaired');
   }
@@ -37,7 +43,7 @@ export async function unpair({ db, bus }: Services, deviceId: string): Promise<v
 /** A till has one display, so a new code ends the pairing before it. */
 export async function offerCode(services: Services, { deviceId, shopId }: Session): Promise<PairingCode> {
   const { db } = services;
-  await unpair(services, deviceId);
+  await unpair(services, { device_id: deviceId });
   await db
     .deleteFrom('displays')
     .where('code_expires_at', '<', sql<Date>`now()`)
@@ -71,7 +77,7 @@ export async function redeemCode(db: Db, code: string): Promise<PairedDisplay> {
   return { pairId: id, token, shopName: (await readShop(db, shop_id)).name };
 }
 
-export const findDisplay = (db: Db, which: { id?: string; device_id?: string; token_hash?: string }) =>
+export const findDisplay = (db: Db, which: WhichDisplay) =>
   db
     .selectFrom('displays')
     .select(['token_hash', 'shown'])

@@ -5,7 +5,7 @@ import { hashToken } from '../auth/sessions';
 import { socketSession } from '../auth/watchSession';
 import type { Services } from '../http/feature';
 import { firstToken, whenClosed } from '../http/sockets';
-import { displayTopic, findDisplay } from './pairings';
+import { displayTopic, findDisplay, unpair } from './pairings';
 
 // The till holds the truth. A display that connects asks it afresh, and is never given a stored view.
 
@@ -53,6 +53,9 @@ export async function serveDisplay(socket: WebSocket, services: Services, pairId
   const shown = inTurn(socket, () => check().then(display => display && socket.send(display.shown ?? 'null')));
   follow(socket, services, pairId, { shown, unpaired: check });
   if (await check()) {
+    const leave = inTurn(socket, () => unpair(services, which));
+    socket.on('message', data => String(data) === 'unpair' && leave());
+    socket.send('');
     bus.publish(displayTopic(pairId), 'wanted');
   }
 }

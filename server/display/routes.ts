@@ -21,7 +21,11 @@ const pair = {
   body: pairingForm,
   response: { 200: pairedDisplaySchema },
 };
-const watch = { summary: "WebSocket: send a display's { token }, then hear its till's sale", security: [], params };
+const watch = {
+  summary: "WebSocket: send a display's { token }, then hear its till's sale, or send `unpair`",
+  security: [],
+  params,
+};
 const feed = { summary: "WebSocket: send a session's { token }, then each view of this till's sale", params };
 
 export const displayRoutes: Feature = async (app, services) => {
@@ -36,7 +40,7 @@ export const displayRoutes: Feature = async (app, services) => {
   app.post('/display/code', { onRequest, schema: offer }, ({ session }) => offerCode(services, session));
 
   app.delete('/display', { onRequest, schema: end }, async ({ session }) => {
-    await unpair(services, session.deviceId);
+    await unpair(services, { device_id: session.deviceId });
     return {};
   });
 

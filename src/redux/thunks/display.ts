@@ -51,16 +51,16 @@ export const becomeDisplay =
     await flush();
   };
 
-export const stopBeingDisplay =
+const stopBeingDisplay =
   (): AppThunk =>
   async (dispatch, _getState, { tokens }) => {
     dispatch(pairingChanged({ asDisplay: undefined }));
     await tokens.set(CREDENTIAL, undefined);
   };
 
-/** Follows the till's sale. Returns the way to stop. */
+/** Follows the till's sale. */
 export const watchTill =
-  (pairId: string, show: (sale?: DisplaySale) => void): AppThunk<() => void> =>
+  (pairId: string, show: (sale?: DisplaySale) => void): AppThunk<{ stop(): void; unpair(): Promise<void> }> =>
   (dispatch, getState, { devices, tokens }) => {
     let stale: ReturnType<typeof setTimeout> | undefined;
     function hear(view: DisplayView | null) {
@@ -78,9 +78,15 @@ export const watchTill =
       onMessage: text => text && hear(JSON.parse(text)),
       onClose: code => (code === DISPLAY_REFUSED ? dispatch(stopBeingDisplay()) : show()),
     });
-    return () => {
-      clearTimeout(stale);
-      link.stop();
-      show();
+    return {
+      stop() {
+        clearTimeout(stale);
+        link.stop();
+        show();
+      },
+      unpair() {
+        link.send('unpair');
+        return dispatch(stopBeingDisplay());
+      },
     };
   };

@@ -1,10 +1,10 @@
 import type { DisplaySale } from '@baytill/domain';
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useConfirm } from '../../../components';
 import { useDevices } from '../../../devices/useDevices';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { stopBeingDisplay, watchTill } from '../../../redux/thunks/display';
+import { watchTill } from '../../../redux/thunks/display';
 
 const UNPAIR = {
   title: 'Unpair this display?',
@@ -18,9 +18,14 @@ export function useMirror() {
   const confirm = useConfirm();
   const { pairId, shopName } = useAppSelector(state => state.pairings.asDisplay) ?? {};
   const [sale, setSale] = useState<DisplaySale>();
-  useEffect(() => (pairId ? dispatch(watchTill(pairId, setSale)) : undefined), [dispatch, pairId]);
+  const unpair = useRef<() => Promise<void>>(undefined);
+  useEffect(() => {
+    const watch = pairId ? dispatch(watchTill(pairId, setSale)) : undefined;
+    unpair.current = watch?.unpair;
+    return watch?.stop;
+  }, [dispatch, pairId]);
   useEffect(() => (pairId ? keepAwake() : undefined), [keepAwake, pairId]);
   // A customer's swipe, or the back button, must not leave for Sign-in.
   usePreventRemove(pairId !== undefined, () => {});
-  return { shopName, sale, unpair: async () => (await confirm(UNPAIR)) && dispatch(stopBeingDisplay()) };
+  return { shopName, sale, unpair: async () => (await confirm(UNPAIR)) && unpair.current?.() };
 }
