@@ -11,3 +11,8 @@ export const isObviousPin = (pin: string) =>
 /** How long to wait after this many wrong PINs in a row. */
 export const pinWaitSeconds = (wrongTries: number) =>
   wrongTries < FREE_TRIES ? 0 : Math.min(LONGEST_WAIT_SECONDS, FIRST_WAIT_SECONDS * 2 ** (wrongTries - FREE_TRIES));
+
+export const IDLE_LOCK_MINUTES = 5;
+
+/** Long enough to lock the till. Setting the clock back counts too. */
+export const isLongPause = (since: number, now: number) => Math.abs(now - since) >= IDLE_LOCK_MINUTES * 60_000;

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { BrandMark, Breakdown, DialogHost } from '../components';
 import { palette } from '../constants/palette';
 import { useAppSelector } from '../redux/hooks';
+import { useIdle } from '../screens/Lock/hooks/useIdle';
+import { IdleCover } from '../screens/Lock/IdleCover';
+import { layout } from '../styles/layout';
 import type { StackRoutes } from '../types/routes';
 import { SessionStack } from './SessionStack';
 
@@ -21,6 +24,7 @@ export interface ShellProps {
 /** Shows nothing of the shop until storage has been read, and never an empty shop in place of a failed read. */
 export function Shell({ onRestart, ref }: ShellProps) {
   const { phase, message } = useAppSelector(state => state.session);
+  const { idle, noteTouch, resume } = useIdle();
   if (phase === 'starting') {
     return (
       <View style={styles.launch}>
@@ -39,9 +43,12 @@ export function Shell({ onRestart, ref }: ShellProps) {
   }
   return (
     <NavigationContainer ref={ref} theme={THEME} documentTitle={{ enabled: false }}>
-      <DialogHost>
-        <SessionStack />
-      </DialogHost>
+      <View onStartShouldSetResponderCapture={noteTouch} style={layout.fill}>
+        <DialogHost>
+          <SessionStack />
+          {idle && <IdleCover onProved={resume} />}
+        </DialogHost>
+      </View>
     </NavigationContainer>
   );
 }

@@ -205,3 +205,29 @@ test('shared tablet: only the shop’s staff join, and one person leaving leaves
   await till.home();
   await till.synced();
 });
+
+test('shared tablet: a till that is left alone locks, and its PIN brings back what was typed', async ({
+  device,
+  garage,
+}) => {
+  const till = await device(garage.staff.owner);
+  const minutesOn = (minutes: number) => till.page.clock.setSystemTime(Date.now() + minutes * 60_000);
+  await openPeople(till);
+  await till.tap('Set a PIN');
+  await enter(till, PINS.Dana, PINS.Dana);
+  await till.home();
+  await minutesOn(3);
+  await till.tap(/^Shop details/);
+  await minutesOn(6);
+  await till.fill({ Phone: '555 0142' });
+  await till.tap('Letter');
+
+  await minutesOn(12);
+  await till.sees('Who is at the till?');
+  await expect(till.button('Save')).toHaveCount(0);
+  await till.look('lock-idle');
+  await enter(till, PINS.Priya);
+  await till.sees('That PIN is wrong.');
+  await enter(till, PINS.Dana);
+  await expect(till.field('Phone')).toHaveValue('555 0142');
+});

@@ -1,38 +1,15 @@
-import { View } from 'react-native';
-import { Button, Card, Divider, Icon, Notice, OnBack, RowGroup, Txt } from '../../components';
+import { Button, Notice, OnBack, RowGroup } from '../../components';
 import { PersonRow } from '../../components/people/PersonRow';
-import { PinCheck } from '../../components/people/PinCheck';
-import { WelcomeFrame } from '../../components/people/WelcomeFrame';
-import { useShop } from '../../redux/hooks';
+import { LockFrame } from './components/LockFrame';
+import { PinCard } from './components/PinCard';
 import { useLock } from './hooks/useLock';
-import { styles } from './styles';
 
 export function LockScreen() {
-  const shop = useShop();
   const { people, chosen, message, choose, unlock, signInAs } = useLock();
-  const hero = (
-    <View style={styles.hero}>
-      <Icon name="lock-closed" size={26} tone="onBrand" />
-      <Txt role="heading" size={24} weight="bold" tone="onBrand" align="center">
-        Who is at the till?
-      </Txt>
-      <Txt size={14} tone="onBrand" numberOfLines={1}>
-        {shop.name}
-      </Txt>
-    </View>
-  );
   return (
-    <WelcomeFrame hero={hero}>
+    <LockFrame>
       {chosen ? (
-        <Card style={styles.card}>
-          <PersonRow
-            person={chosen}
-            trailing={people.length > 1 && <Button kind="link" label="Not you?" onPress={() => choose(undefined)} />}
-          />
-          {people.length > 1 && <OnBack undo={() => choose(undefined)} />}
-          <Divider />
-          <PinCheck userId={chosen.id} prompt="Enter your PIN" onProved={unlock} />
-        </Card>
+        <PinCard person={chosen} onProved={unlock} onSomeoneElse={() => choose(undefined)} />
       ) : (
         <RowGroup>
           {people.map(person => (
@@ -40,11 +17,12 @@ export function LockScreen() {
           ))}
         </RowGroup>
       )}
+      {chosen && people.length > 1 && <OnBack undo={() => choose(undefined)} />}
       {message ? <Notice message={message} /> : null}
       {chosen && <Button kind="link" label="Forgot your PIN?" onPress={() => signInAs(chosen.email)} />}
       {(!chosen || people.length === 1) && (
         <Button kind="link" icon="person-add-outline" label="Add a person" onPress={() => signInAs('')} />
       )}
-    </WelcomeFrame>
+    </LockFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { IDLE_LOCK_MINUTES } from '@baytill/domain';
 import { Button, Dialog, EmptyState, Pill, Row, RowGroup, Screen, SectionTitle, Txt } from '../../components';
 import { PersonRow } from '../../components/people/PersonRow';
 import { PinCheck } from '../../components/people/PinCheck';
@@ -57,7 +58,7 @@ export function SharedDeviceScreen() {
           </RowGroup>
           <Txt size={14} tone="muted">
             Your PIN works only on this device. Lock the till when you step away. It also locks each time the app
-            starts.
+            starts, and after {IDLE_LOCK_MINUTES} minutes without a touch.
           </Txt>
         </>
       )}
