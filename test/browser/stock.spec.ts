@@ -148,3 +148,25 @@ test('the owner receives and counts stock, and the low list follows', async ({ d
   await till.sees('Received · DN 4471');
   await till.look('item-stock');
 });
+
+test('an unsaved count survives a restart, and is gone once saved', async ({ device, garage }) => {
+  await garage.seed(shelves);
+  const till = await device(garage.staff.owner);
+  async function startCount() {
+    await till.tab('Settings');
+    await till.tap(/^Stock/);
+    await till.tap(/^Count/);
+  }
+  await startCount();
+  await scan(till, UPC);
+  await scan(till, UPC);
+  await till.sees('2 × Headlamp bulb');
+  await till.restart();
+  await startCount();
+  await till.sees('Carrying on where you left off');
+  await till.tap('Save count');
+  await seesButton(till, /^Headlamp bulb 2/);
+  await till.tap(/^Count/);
+  await scan(till, UPC);
+  await till.sees('1 × Headlamp bulb');
+});

@@ -16,14 +16,17 @@ import { toast, useZodForm } from '../../../components';
 import { useAppDispatch, useCommit, useShop } from '../../../redux/hooks';
 import { serverNow } from '../../../redux/thunks/serverNow';
 import type { CatalogueRoutes } from '../../../types/routes/catalogue';
+import { useKeptDraft } from './useKeptDraft';
 
 export function useStockSheet({ kind, itemId }: CatalogueRoutes['StockSheet']) {
-  const { locale } = useShop();
+  const { id: shopId, locale } = useShop();
   const dispatch = useAppDispatch();
   const commit = useCommit();
   const now = useCallback(() => dispatch(serverNow()), [dispatch]);
   const schema = stockSheetForm(kind, locale);
   const form = useZodForm(schema, { lines: itemId ? [{ itemId, qty: '', at: now() }] : [], note: '' });
+  // Only a count is safe to bring back: a delivery that was saved just before a crash would be received twice.
+  useKeptDraft(form, kind === 'count' && !itemId ? `count:${shopId}` : undefined);
   const { fields, prepend, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const placeOf = (item: Item) => form.getValues('lines').findIndex(line => line.itemId === item.id);
   const touch = useCallback(
