@@ -1,6 +1,7 @@
 import { cancelOrder, checkIn, recordsOf, stepOrder } from '@baytill/domain';
 import type { ShopScript } from '../../dev/seed/ShopScript';
 import { sampleLine } from '../support/samples';
+import { quickClient } from '../support/testBackend';
 import { counterShop } from './support/counterShop';
 import { expect, test } from './support/fixtures';
 import type { Till } from './support/Till';
@@ -168,4 +169,17 @@ test('a half-tendered sale survives a restart and a changed bill, and is charged
   await till.restart();
   await till.sees('The cart is empty');
   await expect(till.button('Resume')).toHaveCount(0);
+});
+
+test('a change of role stops a payment that its taker could no longer finish', async ({ device, garage, stack }) => {
+  const { advisor, owner } = garage.staff;
+  await garage.seed(finishedJob);
+  const till = await device(advisor);
+  await invoice(till);
+  await takeCard(till, '60');
+  await (await quickClient(stack, owner)).call(`/staff/${advisor.id}`, { role: 'cashier' }, 'PATCH');
+  await till.sees(/^Only a service advisor or the owner can do this/);
+  await expect(till.button(/^Take cash/)).toHaveCount(0);
+  await till.home();
+  await till.sees('$60.00 taken from Elm Farm, not finished');
 });

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../constants/metrics';
-import { useAppDispatch, useAppSelector, useCan, useMoney, useRecord } from '../../redux/hooks';
-import { selectPartPayments } from '../../redux/selectors/checkout';
+import { useAppDispatch, useAppSelector, useMoney, useRecord } from '../../redux/hooks';
+import { selectPartPayments, selectPaymentRefusal } from '../../redux/selectors/checkout';
 import type { PartPayment } from '../../redux/slices/tendersSlice';
 import { forgetRecorded } from '../../redux/thunks/checkout';
 import { layout } from '../../styles/layout';
@@ -14,7 +14,7 @@ function Reminder({ payable, customerId, tenders }: PartPayment) {
   const navigation = useNavigation();
   const taken = useMoney()(sumOf(tenders, ({ amount }) => amount));
   const customer = useRecord('Customer', customerId);
-  const allowed = useCan(payable.kind === 'cart' ? 'counter' : 'desk');
+  const allowed = useAppSelector(state => !selectPaymentRefusal(state, payable));
   return (
     <View style={[layout.column, styles.reminder]}>
       <Notice icon="wallet-outline" message={`${taken} taken${customer ? ` from ${customer.name}` : ''}, not finished`}>

@@ -1,4 +1,5 @@
 import {
+  abilityRefusal,
   balanceAfter,
   type Bill,
   type Customer,
@@ -14,7 +15,7 @@ import type { RootState } from '../types';
 import { selectDues, selectOrderDeposit } from './dues';
 import { selectOrderBill } from './orders';
 import { selectById } from './records';
-import { selectShop } from './session';
+import { selectAuthor, selectShop } from './session';
 
 export const CART: Payable = { kind: 'cart' };
 
@@ -33,6 +34,10 @@ export const selectPartPayments = createSelector(
   (state: RootState) => state.tenders,
   byKey => Object.values(byKey),
 );
+
+/** Why whoever is at the till may not take this payment, or null. Their role can change in the middle of one. */
+export const selectPaymentRefusal = (state: RootState, { kind }: Payable) =>
+  abilityRefusal(selectAuthor(state).role, kind === 'cart' ? 'counter' : 'desk', selectShop(state));
 
 /** Where a payment stands. */
 export interface Checkout {

@@ -3,6 +3,7 @@ import { Button, Notice, Screen, Scroller, Skeleton, useIsWide } from '../../com
 import { TicketNotice } from '../../components/cart/TicketNotice';
 import { CustomerPicker } from '../../components/customers/CustomerPicker';
 import { useAppSelector } from '../../redux/hooks';
+import { selectPaymentRefusal } from '../../redux/selectors/checkout';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
@@ -22,7 +23,8 @@ export function PaymentScreen({ route }: RouteProps<'Payment'>) {
   const wide = useIsWide();
   const tight = useWindowDimensions().height < ROOMY && !wide;
   const loading = !useAppSelector(selectHistoryLoaded) && route.params.kind === 'dues';
-  const ending = nothingToTake(checkout);
+  const refusal = useAppSelector(state => selectPaymentRefusal(state, route.params));
+  const ending = nothingToTake(checkout, refusal);
   const showsCard = checkout.tenders.length > 0 || (route.params.kind === 'deposit' && !ending);
 
   if (loading) {

@@ -22,8 +22,11 @@ function closedOrder({ taken }: Checkout): Ending {
 }
 
 /** Why no more money can be taken, and what to do next. Undefined while some can. */
-export function nothingToTake(checkout: Checkout): Ending | undefined {
+export function nothingToTake(checkout: Checkout, refusal: string | null): Ending | undefined {
   const { payable, closed, due, taken } = checkout;
+  if (refusal) {
+    return { message: `${refusal} Anything taken so far is kept for them.` };
+  }
   if (closed) {
     return closedOrder(checkout);
   }
