@@ -12,6 +12,16 @@ export class RequestError extends Error {
   }
 }
 
+/** `message` is the server's own, where its answer had one. */
+export const refusedWith = (status: number, message?: string) =>
+  new RequestError(message ?? `The server answered with error ${status}.`, status);
+
+/** For a reply of the wrong shape: a Wi-Fi sign-in page answers 200 to anything. */
+export const notOurServer = () => new RequestError('This network is not letting the app reach its server.');
+
+export const isUnauthorised = (error: unknown): error is RequestError =>
+  error instanceof RequestError && error.status === 401;
+
 export type Call = AxiosRequestConfig & { url: string; token?: string };
 export type Http = <Reply>(call: Call) => Promise<Reply>;
 
@@ -34,10 +44,7 @@ export const createHttp =
       }
       const { response } = error;
       throw response
-        ? new RequestError(
-            response.data?.message ?? `The server answered with error ${response.status}.`,
-            response.status,
-          )
+        ? refusedWith(response.status, response.data?.message)
         : new RequestError('No connection to the server. Connect and try again.');
     }
   };

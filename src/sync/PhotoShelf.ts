@@ -1,7 +1,7 @@
 import { can, PHOTO_LIMITS, pictureProblem, recordsOf, RuleError, sortPhotos } from '@baytill/domain';
 import pLimit from 'p-limit';
 import type { Folder } from '../devices/Folder';
-import { type Call, type Http, RequestError } from '../services/http';
+import { type Call, type Http, notOurServer, RequestError } from '../services/http';
 import { batchesOf } from '../storage/inBatches';
 import { signedIn, type SyncLink } from './SyncLink';
 
@@ -158,11 +158,11 @@ export class PhotoShelf {
     }
   }
 
-  /** A Wi-Fi sign-in page answers 200 to anything, so a reply counts only if it has `field`. */
+  /** A reply counts only if it has `field`. */
   private async call<Reply>(call: Call, field: keyof Reply): Promise<Reply> {
     const reply = await this.http<Reply>({ ...call, token: this.deskToken(), timeout: 120_000 });
     if (!reply?.[field]) {
-      throw new RequestError('This network is not letting the app reach its server.');
+      throw notOurServer();
     }
     return reply;
   }

@@ -1,14 +1,11 @@
 import type { PullReply, PullRequest, PushReply, SyncOp } from '@baytill/domain';
-import { type Http, RequestError } from '../services/http';
+import { type Http, notOurServer } from '../services/http';
 
 /** The server's two sync routes. A failure is a RequestError. */
 export interface SyncTransport {
   push(ops: SyncOp[], token: string): Promise<PushReply>;
   pull(request: PullRequest, token: string): Promise<PullReply>;
 }
-
-// A Wi-Fi sign-in page answers 200 to anything.
-const notOurServer = () => new RequestError('This network is not letting the app reach its server.');
 
 export const httpTransport = (http: Http): SyncTransport => ({
   async push(ops, token) {

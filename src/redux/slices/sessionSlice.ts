@@ -26,3 +26,5 @@ export const sessionSlice = createSlice({
 export const { phaseChanged, peopleChanged } = sessionSlice.actions;
 
 export const tillLocked = (lockedFor?: SessionState['lockedFor']) => phaseChanged({ phase: 'locked', lockedFor });
+
+export const storageFailed = (error: Error) => phaseChanged({ phase: 'failed', message: error.message });

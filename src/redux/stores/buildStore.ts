@@ -5,7 +5,9 @@ import { backend } from '../../services/backend';
 import { createHttp } from '../../services/http';
 import { PinVault } from '../../services/PinVault';
 import { TokenVault } from '../../services/TokenVault';
-import { callAsUser, resumeSession, storageFailed } from '../thunks/session';
+import { storageFailed } from '../slices/sessionSlice';
+import { callAsUser } from '../thunks/callAsUser';
+import { resumeSession } from '../thunks/resumeSession';
 import type { AppDispatch, Runtime } from '../types';
 import { PERSISTED, rootReducer } from './rootReducer';
 

@@ -1,4 +1,4 @@
-import { RequestError } from '../../services/http';
+import { refusedWith, RequestError } from '../../services/http';
 import { selectAuthor } from '../selectors/session';
 import type { AppThunk } from '../types';
 import { syncNow } from './sync';
@@ -38,7 +38,7 @@ export const shareServerFile =
       throw new RequestError('The file did not download. Check the connection and free space, and try again.');
     });
     if (status !== 200) {
-      throw new RequestError(reasonIn(body) ?? `The server answered with error ${status}.`, status);
+      throw refusedWith(status, reasonIn(body));
     }
     await share();
   };

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { BrandMark, Button, Txt } from '../../components';
 import { WelcomeFrame } from '../../components/people/WelcomeFrame';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { signIn } from '../../redux/thunks/session';
+import { signIn } from '../../redux/thunks/signIn';
 import { DisplayLink } from './components/DisplayLink';
 import { SignInCard } from './components/SignInCard';
 import { useSignIn } from './hooks/useSignIn';

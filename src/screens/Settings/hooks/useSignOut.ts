@@ -1,8 +1,9 @@
+import { countOf } from '@baytill/domain';
 import { useConfirm } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectIsShared } from '../../../redux/selectors/people';
 import { selectQueue } from '../../../redux/selectors/sync';
-import { signOut } from '../../../redux/thunks/session';
+import { signOut } from '../../../redux/thunks/signIn';
 
 export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();
@@ -13,7 +14,7 @@ export function useSignOut(): () => Promise<void> {
     : 'other devices will not see that work until someone signs in here again';
   const message =
     unsynced > 0
-      ? `${unsynced === 1 ? '1 change has' : `${unsynced} changes have`} not synced yet. Nothing is lost, but ${delay}.`
+      ? `${countOf(unsynced, 'change has', 'changes have')} not synced yet. Nothing is lost, but ${delay}.`
       : 'You will need a connection to sign in again.';
 
   return async () => {

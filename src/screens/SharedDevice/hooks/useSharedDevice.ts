@@ -6,7 +6,7 @@ import { selectPeople } from '../../../redux/selectors/people';
 import { selectAuthor } from '../../../redux/selectors/session';
 import { tillLocked } from '../../../redux/slices/sessionSlice';
 import { setOwnPin } from '../../../redux/thunks/people';
-import { signOut } from '../../../redux/thunks/session';
+import { signOut } from '../../../redux/thunks/signIn';
 
 /** What the open PIN dialog asks for: the present PIN, or a new one. */
 type PinStep = { title: string } & ({ onProved(): unknown } | { onChosen(pin: string): unknown });

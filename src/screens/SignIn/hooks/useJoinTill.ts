@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppDispatch } from '../../../redux/hooks';
-import { joinTill } from '../../../redux/thunks/session';
+import { joinTill } from '../../../redux/thunks/signIn';
 import { useSignIn } from './useSignIn';
 
 export function useJoinTill(lastEmail: string) {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { messageOf } from '../../../components';
 import { useDevices } from '../../../devices/useDevices';
 import { useAppDispatch } from '../../../redux/hooks';
-import { requestPasscode } from '../../../redux/thunks/passcode';
+import { requestPasscode } from '../../../redux/thunks/signIn';
 import { isUnreachable } from '../../../services/backend';
 import { usePasskeyChallengeMutation } from '../../../services/passkeysService';
 import { type Proof, useReachServerQuery } from '../../../services/signInService';
