@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BrandMark, Breakdown, DialogHost } from '../components';
+import { BrandMark, Breakdown, DialogHost, toast } from '../components';
 import { palette } from '../constants/palette';
 import { useAppSelector } from '../redux/hooks';
 import { useIdle } from '../screens/Lock/hooks/useIdle';
@@ -42,7 +42,12 @@ export function Shell({ onRestart, ref }: ShellProps) {
     );
   }
   return (
-    <NavigationContainer ref={ref} theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={ref}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onStateChange={toast.withdrawAction}
+    >
       <View onStartShouldSetResponderCapture={noteTouch} style={layout.fill}>
         <DialogHost>
           <SessionStack />

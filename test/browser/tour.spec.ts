@@ -1,3 +1,4 @@
+import { playDemoShop } from '../../dev/seed/demo';
 import { expect, test } from './support/fixtures';
 import { moveToMidday } from './support/midday';
 import { outsizeShop } from './support/outsizeShop';
@@ -77,4 +78,23 @@ test('tour: an empty shop', async ({ device, garage }) => {
     await walk(till, 'empty', tab, legs);
     await till.home();
   }
+});
+
+test('tour: the demo shop, as the README shows it', async ({ device, garage }) => {
+  test.slow();
+  await garage.seed(moveToMidday);
+  await garage.seed(script => playDemoShop(script, garage.staff, 21));
+  const till = await device(garage.staff.owner);
+  await walk(till, 'demo', 'Reports', [[['Last 7 days', 'week']]]);
+  await expect(till.button('Last 7 days')).toHaveAttribute('aria-pressed', 'true');
+  await walk(till, 'demo', 'Service Desk', [
+    [[/^AB12 CD/, 'order'], ['Mark completed'], [/^Invoice \$/], [/^Join/], ['Card']],
+  ]);
+  await till.fill({ Amount: '200', Reference: '4471' });
+  await till.tap(/^Take card/);
+  await till.tap('$100');
+  await till.look('demo-payment');
+  await till.tap(/^Take cash/);
+  await till.tap('Done');
+  await walk(till, 'demo', 'Counter', [[[/^Screenwash/], [/^Screenwash/], [/^Coolant/], [/^Engine oil 5W/, 'sale']]]);
 });

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 52,
     paddingHorizontal: 12,
+    paddingVertical: 3,
     borderRadius: radius.button,
     flexDirection: 'row',
     alignItems: 'center',

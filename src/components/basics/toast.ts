@@ -12,8 +12,12 @@ export const messageOf = (error: unknown) =>
     ? error
     : (error as { message?: string } | undefined)?.message || 'Something went wrong. Try again.';
 
+let offersAction = false;
+
 function show(type: 'success' | 'error', message: string, action: ToastAction | undefined, visibilityTime: number) {
-  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+  offersAction = action !== undefined;
+  // News keeps clear of the work. An action comes within reach of a thumb.
+  Toast.show({ type, position: action ? 'bottom' : 'top', text1: message, props: { action }, visibilityTime });
   // A phone's screen reader says nothing of a view that appears.
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -21,4 +25,6 @@ function show(type: 'success' | 'error', message: string, action: ToastAction | 
 export const toast = {
   done: (message: string, action?: ToastAction) => show('success', message, action, action ? 6000 : 2500),
   problem: (error: unknown, action?: ToastAction) => show('error', messageOf(error), action, 5000),
+  /** An action such as Undo belongs to the screen that offered it. */
+  withdrawAction: () => offersAction && Toast.hide(),
 };

@@ -14,26 +14,22 @@ export function CartHead() {
   const ticketId = useAppSelector(state => state.cart.ticketId);
   const ticket = useRecord('Sale', ticketId);
   const [picking, setPicking] = useState(false);
-  const row = customer && customerRow(customer);
   return (
     <>
       <SectionTitle title={ticket?.ticketName ?? 'Ticket'}>
         {!customer && <Button kind="link" label="Add customer" onPress={() => setPicking(true)} />}
       </SectionTitle>
       <TicketNotice />
-      {row && (
+      {customer && (
         <Row
-          {...row}
+          {...customerRow(customer)}
           trailing={
-            <>
-              {row.trailing}
-              <IconButton
-                icon="close-circle"
-                tone="muted"
-                label="Remove customer"
-                onPress={() => cart.setCustomer(null)}
-              />
-            </>
+            <IconButton
+              icon="close-circle"
+              tone="muted"
+              label="Remove customer"
+              onPress={() => cart.setCustomer(null)}
+            />
           }
         />
       )}

@@ -8,5 +8,6 @@ export const customerRow = ({ id, name, phone }: Customer): RowProps => ({
   title: name,
   detail: phone,
   leading: <Initials name={name} />,
-  trailing: <DuesPill customerId={id} />,
+  aside: <DuesPill customerId={id} />,
+  trailing: null,
 });

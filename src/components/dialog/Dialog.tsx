@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   },
   scroller: { flexGrow: 0 },
   content: { paddingHorizontal: 20, paddingBottom: GUTTER, gap: 12 },
-  footer: { flexDirection: 'row', gap: 10, paddingTop: 4 },
+  footer: { flexDirection: 'row', gap: 10, paddingTop: 12, borderTopWidth: 1, borderColor: palette.border },
 });

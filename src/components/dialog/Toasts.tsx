@@ -35,10 +35,11 @@ function drawToast({ type, text1, props: { action }, isVisible, hide }: ToastCon
 
 const LOOKS = { success: drawToast, error: drawToast };
 
-/** Floats above a screen's pinned actions, so that it never covers the next step. */
-export const Toasts = () => (
-  <Toast config={LOOKS} position="bottom" avoidKeyboard={false} bottomOffset={useSafeAreaInsets().bottom + 152} />
-);
+/** At the top it covers only the title. At the bottom it floats above the pinned actions and the tabs. */
+export function Toasts() {
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={LOOKS} avoidKeyboard={false} topOffset={top + 6} bottomOffset={bottom + 152} />;
+}
 
 const styles = StyleSheet.create({
   toast: {

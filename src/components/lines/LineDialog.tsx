@@ -75,7 +75,7 @@ export function LineDialog<Line extends BillLine>({
           name="unitPrice"
           label="Price"
           autoFocus={askPrice && Boolean(line.name)}
-          style={layout.fill}
+          style={layout.wider}
         />
       </View>
       {oneOff && <ChipsField form={form} name="type" label="Type" choices={TYPE_CHOICES} />}

@@ -21,7 +21,13 @@ export function ModifierField<Values extends FieldValues>({
     <Field label={`${group.name} · ${rule}`} error={fieldState.error?.message}>
       <View style={[layout.wrap, styles.options]}>
         {group.options.map((option, at) => (
-          <Chip key={at} label={modifierText(option, shop)} selected={picked.includes(at)} onPress={() => toggle(at)} />
+          <Chip
+            key={at}
+            wrap
+            label={modifierText(option, shop)}
+            selected={picked.includes(at)}
+            onPress={() => toggle(at)}
+          />
         ))}
       </View>
     </Field>

@@ -14,25 +14,37 @@ export interface RowProps {
   tone?: Tone;
   /** Stands in place of the icon. */
   leading?: ReactNode;
+  /** A pill, a plate or an amount. It drops under the words where it would squeeze them. */
+  aside?: ReactNode;
   /** Stands in place of the chevron. */
   trailing?: ReactNode;
   onPress?(): unknown;
 }
 
-export function Row({ title, detail, icon, tone, leading, trailing, onPress }: RowProps) {
+export function Row({ title, detail, icon, tone, leading, aside, trailing, onPress }: RowProps) {
+  const words = (
+    <View style={aside ? styles.besideAside : layout.fill}>
+      <Txt weight="semibold" tone={tone} numberOfLines={2}>
+        {title}
+      </Txt>
+      {detail ? (
+        <Txt size={14} tone="muted" numberOfLines={3}>
+          {detail}
+        </Txt>
+      ) : null}
+    </View>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} />)}
-      <View style={layout.fill}>
-        <Txt weight="semibold" tone={tone} numberOfLines={2}>
-          {title}
-        </Txt>
-        {detail ? (
-          <Txt size={14} tone="muted" numberOfLines={3}>
-            {detail}
-          </Txt>
-        ) : null}
-      </View>
+      {aside ? (
+        <View style={styles.withAside}>
+          {words}
+          {aside}
+        </View>
+      ) : (
+        words
+      )}
       {trailing === undefined ? onPress && <Icon name="chevron-forward" tone="muted" /> : trailing}
     </>
   );
@@ -57,5 +69,15 @@ export function RowGroup({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 9, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  withAside: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    rowGap: 4,
+  },
+  besideAside: { flexBasis: 124, flexGrow: 1, flexShrink: 1 },
   group: { paddingVertical: 2, gap: 0 },
 });

@@ -1,6 +1,6 @@
 import { type Bill, type BillLine, lineDetail, priceBill, warrantyTerm } from '@baytill/domain';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShop } from '../../redux/hooks';
 import { Card, Money, Row } from '..';
 import { LINE_ICONS } from '../lines';
@@ -24,11 +24,8 @@ export function LineList({ lines, unbilled, onPress }: LineListProps) {
           icon={LINE_ICONS[line.type]}
           title={line.name}
           detail={lineDetail(line, shop) + (line.warranty ? `\nWarranty for ${warrantyTerm(line.warranty, shop)}` : '')}
-          trailing={
-            <View style={styles.amount}>
-              <Money amount={line.lineTotal} {...(unbilled && { tone: 'muted', weight: 'medium' })} />
-            </View>
-          }
+          aside={<Money amount={line.lineTotal} {...(unbilled && { tone: 'muted', weight: 'medium' })} />}
+          trailing={null}
           onPress={onPress && (() => onPress(line.id))}
         />
       ))}
@@ -45,5 +42,4 @@ export function QuotedLines({ lines, customer, ...list }: Omit<LineListProps, 'l
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 6, gap: 0 },
-  amount: { maxWidth: '45%' },
 });

@@ -17,7 +17,7 @@ export function CashMovements({ movements }: { movements: readonly CashMovement[
             icon={MOVEMENT_ICONS[type]}
             title={reason}
             detail={`${MOVEMENT_NAMES[type]} by ${authorName}\n${formatNearTime(createdAt, now, shop)}`}
-            trailing={<Money amount={type === 'pay_in' ? amount : -amount} />}
+            aside={<Money amount={type === 'pay_in' ? amount : -amount} />}
           />
         ))}
       </RowGroup>

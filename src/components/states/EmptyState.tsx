@@ -9,7 +9,8 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
-  action?: { label: string; onPress(): unknown };
+  /** `secondary` where the screen's main action is pinned below. */
+  action?: { label: string; kind?: 'secondary'; onPress(): unknown };
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {

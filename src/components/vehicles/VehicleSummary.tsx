@@ -25,7 +25,7 @@ export function VehicleSummary({ vehicleId, customerId, children }: VehicleSumma
         {vehicle && <Plate plate={vehicle.plate} />}
         {children}
       </View>
-      <Txt weight="bold" numberOfLines={2}>
+      <Txt weight="bold" numberOfLines={3}>
         {vehicleTitle(vehicle ?? {})}
         {customer && <Txt size={14} tone="muted">{` · ${customer.name}`}</Txt>}
       </Txt>

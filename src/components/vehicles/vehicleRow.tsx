@@ -1,5 +1,5 @@
 import { type Vehicle, vehicleTitle } from '@baytill/domain';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Plate } from '../basics/Plate';
 import type { RowProps } from '../list/Row';
 
@@ -7,13 +7,10 @@ import type { RowProps } from '../list/Row';
 export const vehicleRow = (vehicle: Vehicle, detail?: string): RowProps => ({
   title: vehicleTitle(vehicle),
   detail,
-  trailing: (
-    <View style={styles.plate}>
+  trailing: null,
+  aside: (
+    <View>
       <Plate plate={vehicle.plate} size={14} />
     </View>
   ),
-});
-
-const styles = StyleSheet.create({
-  plate: { maxWidth: '50%' },
 });

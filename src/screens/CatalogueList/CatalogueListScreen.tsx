@@ -53,7 +53,9 @@ export function CatalogueListScreen({ navigation, route }: RouteProps<'Catalogue
               title={`Add your first ${noun}.`}
               message={`${purpose}.`}
               action={
-                kind === 'Item' ? { label: 'Import a file', onPress: () => navigation.navigate('Import') } : undefined
+                kind === 'Item'
+                  ? { label: 'Import a file', kind: 'secondary', onPress: () => navigation.navigate('Import') }
+                  : undefined
               }
             />
           )

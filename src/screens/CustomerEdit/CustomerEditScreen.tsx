@@ -14,7 +14,7 @@ export function CustomerEditScreen({ navigation, route: { params } }: RouteProps
   const remove = useCustomerDeletion(useAbandon(form));
   return (
     <FormScreen
-      title={stored ? 'Edit Customer' : 'New Customer'}
+      title={stored ? 'Edit customer' : 'New Customer'}
       form={form}
       secondary={
         atDesk && stored && <Button kind="danger" icon="trash-outline" label="Delete" onPress={() => remove(stored)} />

@@ -12,7 +12,11 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
   const query = useDeferredValue(typed);
   const find = useCustomerSearch();
   const canImport = useCan('manage');
-  const importFile = { label: 'Import a file', onPress: () => navigation.navigate('Import', { kind: 'customers' }) };
+  const importFile = {
+    label: 'Import a file',
+    kind: 'secondary' as const,
+    onPress: () => navigation.navigate('Import', { kind: 'customers' }),
+  };
   return (
     <ListScreen
       title="Customers"

@@ -44,7 +44,7 @@ export function ItemEditScreen({ navigation, route }: RouteProps<'ItemEdit'>) {
               name="price"
               label="Price"
               hint={shop.taxInclusive ? 'With tax' : 'Before tax'}
-              style={layout.fill}
+              style={layout.wider}
             />
           )}
           <TextField

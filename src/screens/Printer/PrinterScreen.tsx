@@ -34,21 +34,23 @@ export function PrinterScreen() {
       secondary={<Button kind="secondary" icon="print-outline" label="Test print" onPress={test} style={layout.fill} />}
     >
       <SectionTitle title="Connection" />
-      <Txt size={14} tone="muted">
-        Use a receipt printer on the same network as this device. Most print their address if you hold Feed while you
-        switch them on.
-      </Txt>
-      <View style={layout.pair}>
-        <TextField
-          form={form}
-          name="host"
-          label="IP address"
-          kind="signed"
-          placeholder="192.168.1.50"
-          style={layout.fill}
-        />
-        <TextField form={form} name="port" label="Port" kind="whole" style={styles.port} />
-      </View>
+      <Card style={layout.stack}>
+        <Txt size={14} tone="muted">
+          Use a receipt printer on the same network as this device. Most print their address if you hold Feed while you
+          switch them on.
+        </Txt>
+        <View style={layout.pair}>
+          <TextField
+            form={form}
+            name="host"
+            label="IP address"
+            kind="signed"
+            placeholder="192.168.1.50"
+            style={layout.fill}
+          />
+          <TextField form={form} name="port" label="Port" kind="whole" style={styles.port} />
+        </View>
+      </Card>
       {mayBeMute && (
         <Card>
           {unanswered && (
@@ -63,20 +65,22 @@ export function PrinterScreen() {
         </Card>
       )}
       <SectionTitle title="Paper" />
-      <ChipsField
-        form={form}
-        name="columns"
-        label="Paper width"
-        choices={WIDTHS}
-        hint="If lines spill over on 80 mm paper, choose narrow."
-      />
-      <SelectField
-        form={form}
-        name="make"
-        label="Make"
-        choices={MAKES}
-        hint="If accents or currency signs print wrongly, try another."
-      />
+      <Card style={layout.stack}>
+        <ChipsField
+          form={form}
+          name="columns"
+          label="Paper width"
+          choices={WIDTHS}
+          hint="If lines spill over on 80 mm paper, choose narrow."
+        />
+        <SelectField
+          form={form}
+          name="make"
+          label="Make"
+          choices={MAKES}
+          hint="If accents or currency signs print wrongly, try another."
+        />
+      </Card>
       <SectionTitle title="After a sale" />
       <Card>
         <SwitchField

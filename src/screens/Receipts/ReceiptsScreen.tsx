@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Button, DateDialog, EmptyState, IconButton, ListScreen, Notice, SectionTitle, Txt } from '../../components';
 import { ReceiptListRow } from '../../components/receipts/ReceiptListRow';
 import { WaitingScreen } from '../../components/states/WaitingScreen';
-import { useShop, useToday } from '../../redux/hooks';
+import { useCan, useShop, useToday } from '../../redux/hooks';
+import type { RouteProps } from '../../types/routes';
 import { type DayHeading, useReceiptList } from './hooks/useReceiptList';
 import { styles } from './styles';
 
@@ -20,10 +21,15 @@ function Day({ id, count }: DayHeading) {
   );
 }
 
-export function ReceiptsScreen() {
+export function ReceiptsScreen({ navigation }: RouteProps<'Receipts'>) {
   const shop = useShop();
   const list = useReceiptList();
   const [picking, setPicking] = useState(false);
+  const sells = useCan('counter');
+  const firstSale = {
+    label: sells ? 'Go to the Counter' : 'Go to the Service Desk',
+    onPress: () => navigation.popTo('Home', { screen: sells ? 'Counter' : 'ServiceDesk' }),
+  };
   if (list.loading.error) {
     return <WaitingScreen title="Receipts" from={list.loading} />;
   }
@@ -63,6 +69,7 @@ export function ReceiptsScreen() {
             icon="receipt-outline"
             title={list.from ? 'No receipts that far back' : 'No receipts yet'}
             message="Charge a sale or invoice a work order, and its receipt is kept here."
+            action={list.from ? undefined : firstSale}
           />
         }
       />

@@ -18,6 +18,7 @@ import { WaitingScreen } from '../../components/states/WaitingScreen';
 import { useAppSelector, useMoney, useStored } from '../../redux/hooks';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
 import { readStanding } from '../../storage/receipts';
+import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 import { ReturnedLine } from './components/ReturnedLine';
 import { useRefund } from './hooks/useRefund';
@@ -62,9 +63,15 @@ function RefundView({ standing }: { standing: SaleStanding }) {
           />
         </Card>
       )}
-      <TextField form={form} name="reason" label="Reason" />
-      <Chips choices={USUAL_REASONS} onChange={reason => form.setValue('reason', reason, { shouldValidate: true })} />
-      {preview?.asMoney !== 0 && <TenderFields form={form} label="Give back by" tenders={MONEY_TENDERS} />}
+      <Card style={layout.stack}>
+        <TextField form={form} name="reason" label="Reason" />
+        <Chips
+          choices={USUAL_REASONS}
+          value={form.watch('reason')}
+          onChange={reason => form.setValue('reason', reason, { shouldValidate: true })}
+        />
+        {preview?.asMoney !== 0 && <TenderFields form={form} label="Give back by" tenders={MONEY_TENDERS} />}
+      </Card>
       {preview && (
         <BillCard>
           {preview.taxTotal > 0 && <BillRow label="Includes tax" amount={preview.taxTotal} />}

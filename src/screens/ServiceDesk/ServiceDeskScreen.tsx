@@ -23,7 +23,7 @@ export function ServiceDeskScreen() {
             <Board filter={filter} open={open} openId={detail?.id} />
           )}
         </View>
-        {wide && <DetailPane key={detail?.id} detail={detail} onGone={close} />}
+        {wide && <DetailPane key={detail?.id} detail={detail} open={open} onGone={close} />}
       </View>
       {detail && <OnBack undo={close} />}
     </TabScreen>

@@ -6,6 +6,8 @@ export const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: '42%', minWidth: 360, maxWidth: 440, borderRightWidth: 1, borderColor: palette.border },
   noDetail: { flex: 1, justifyContent: 'center' },
+  tallies: { flexDirection: 'row', gap: 8 },
+  tally: { flex: 1, paddingVertical: 12, paddingHorizontal: 4 },
   shortcuts: { flexDirection: 'row' },
   listLink: {
     flexGrow: 1,

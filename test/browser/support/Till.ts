@@ -12,6 +12,9 @@ export const SIZES = {
   tablet: { width: 1024, height: 768 + TOOLS_HEIGHT },
 };
 
+/** `tall` shows what a small phone has to scroll to. */
+const PICTURES = { ...SIZES, tall: { width: 360, height: 1500 } };
+
 type Name = string | RegExp;
 
 /** One device with the app open, driven by what a person sees. Strings match whole names. */
@@ -97,7 +100,7 @@ export class Till {
     const folder = process.env.SCREENSHOTS;
     if (folder) {
       const before = this.page.viewportSize()!;
-      for (const [size, viewport] of Object.entries(SIZES)) {
+      for (const [size, viewport] of Object.entries(PICTURES)) {
         await this.page.setViewportSize(viewport);
         await this.page.waitForTimeout(150);
         await this.page.locator('#app').screenshot({ path: path.join(folder, `${name}.${size}.png`) });

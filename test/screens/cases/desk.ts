@@ -9,7 +9,7 @@ export const desk: ScreenCases = {
     return { shows: 'Brakes squeal' };
   },
   Customers: script => ({ shows: sampleCustomer(script).name }),
-  CustomerEdit: script => ({ params: { customerId: sampleCustomer(script).id }, shows: 'Edit Customer' }),
+  CustomerEdit: script => ({ params: { customerId: sampleCustomer(script).id }, shows: 'Edit customer' }),
   CustomerDetail(script) {
     const { sale } = sampleDebt(script, sampleShift(script), sampleVehicle(script), 4000);
     return { params: { customerId: sale.customerId }, shows: 'Invoiced' };

@@ -25,7 +25,8 @@ export function TicketRow({ ticket, onOpen, onVoid }: TicketRowProps) {
         <Row
           title={name}
           detail={`${when}\n${ticket.lines.map(line => line.name).join(', ')}`}
-          trailing={<Money amount={priceBill(shop, { ...ticket, customer }).total} />}
+          trailing={null}
+          aside={<Money amount={priceBill(shop, { ...ticket, customer }).total} />}
           onPress={() => onOpen(ticket)}
         />
       </View>

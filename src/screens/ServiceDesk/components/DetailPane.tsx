@@ -1,17 +1,15 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { EmptyState } from '../../../components';
 import { PaneFrame } from '../../../components/frame/PaneFrame';
 import { CustomerActions } from '../../CustomerDetail/components/CustomerActions';
 import { CustomerPane } from '../../CustomerDetail/components/CustomerPane';
 import { VehicleActions } from '../../VehicleDetail/components/VehicleActions';
 import { VehiclePane } from '../../VehicleDetail/components/VehiclePane';
 import { WorkOrderPane } from '../../WorkOrder/WorkOrderPane';
-import type { Detail } from '../hooks/useDetailOpener';
-import { styles } from '../styles';
+import type { Detail, Opener } from '../hooks/useDetailOpener';
+import { Workload } from './Workload';
 
 /** A tablet's second pane. */
-export const DetailPane = memo(({ detail, onGone }: { detail?: Detail; onGone(): void }) => {
+export const DetailPane = memo(({ detail, open, onGone }: { detail?: Detail; open: Opener; onGone(): void }) => {
   switch (detail?.kind) {
     case 'order':
       return <WorkOrderPane orderId={detail.id} />;
@@ -28,14 +26,6 @@ export const DetailPane = memo(({ detail, onGone }: { detail?: Detail; onGone():
         </PaneFrame>
       );
     default:
-      return (
-        <View style={styles.noDetail}>
-          <EmptyState
-            icon="clipboard-outline"
-            title="Details show here"
-            message="Choose a work order, or search for a vehicle or a customer."
-          />
-        </View>
-      );
+      return <Workload open={open} />;
   }
 });

@@ -2,7 +2,7 @@ import { compareText, STATUS_NAMES, type WorkOrder } from '@baytill/domain';
 import { useMemo } from 'react';
 import { useAll } from '../../../redux/hooks';
 
-const STATUSES = ['checked_in', 'in_progress', 'awaiting_parts', 'completed'] as const;
+export const STATUSES = ['checked_in', 'in_progress', 'awaiting_parts', 'completed'] as const;
 
 /** A status's heading, or one order under it. */
 export type BoardEntry = { id: string; title: string; count: number } | WorkOrder;

@@ -9,10 +9,12 @@ import { styles } from '../styles';
 const vehicleRow = ({ plate, invoices, amount }: Statement['vehicles'][number]) => (
   <View accessible style={styles.row}>
     <View style={layout.row}>
-      {plate ? <Plate plate={plate} size={14} /> : <Txt weight="semibold">Counter sales</Txt>}
-      <Txt size={14} tone="muted" numberOfLines={1} style={layout.fill}>
-        {countOf(invoices, 'invoice')}
-      </Txt>
+      <View style={[layout.wrap, layout.fill]}>
+        {plate ? <Plate plate={plate} size={14} /> : <Txt weight="semibold">Counter sales</Txt>}
+        <Txt size={14} tone="muted">
+          {countOf(invoices, 'invoice')}
+        </Txt>
+      </View>
       <Money amount={amount} />
     </View>
   </View>

@@ -2,7 +2,6 @@ import { formatNearTime, isOpenOrder, lateness } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Icon, type IconName, Row, RowGroup, SectionTitle } from '../../../components';
 import { customerRow } from '../../../components/customers/customerRow';
-import { DuesPill } from '../../../components/dues/DuesPill';
 import { useNow, useRecord, useShop } from '../../../redux/hooks';
 import type { OrderProps, Sheet } from '../types';
 import { Fact } from './Fact';
@@ -32,12 +31,7 @@ export function JobDetails({ view: { order, customer }, show }: OrderProps) {
         {customer && (
           <Row
             {...customerRow(customer)}
-            trailing={
-              <>
-                <DuesPill customerId={customer.id} />
-                <Icon name="chevron-forward" tone="muted" />
-              </>
-            }
+            trailing={<Icon name="chevron-forward" tone="muted" />}
             onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
           />
         )}
