@@ -4,7 +4,8 @@ import { type IndexEntry, putRow, type ReceiptRow } from './tables';
 
 const listed = (day: string, row: ReceiptRow): IndexEntry[] => [
   putRow('days', '', day, true),
-  putRow('receipts', day, row.id, row),
+  // Every sale rewrites its day's list, which needs the customer's id only to find a name.
+  putRow('receipts', day, row.id, row.customerName ? { ...row, customerId: undefined } : row),
   ...(row.customerId ? [putRow('customerReceipts', row.customerId, row.id, row)] : []),
 ];
 

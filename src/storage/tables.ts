@@ -15,10 +15,11 @@ export const BRANCHES = ['0', '1', '2', '3'];
 /** In characters. Tables that are read whole get large buckets; those that each line of a sale writes get small ones. */
 const BUCKET_SIZES: [prefix: string, size: number][] = [
   [RESIDENT_PREFIX, 96_000],
-  [indexTable('receipts'), 12_000],
+  [indexTable('receipts'), 10_000],
   [indexTable('balances'), 6_000],
-  [indexTable('stock'), 2_000],
   [LEVELS_TABLE, 2_500],
+  [indexTable('dayItems'), 2_200],
+  [indexTable('stock'), 1_000],
 ];
 
 export const bucketSize = (table: string) => BUCKET_SIZES.find(([prefix]) => table.startsWith(prefix))?.[1] ?? 3_000;
