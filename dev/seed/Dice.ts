@@ -2,9 +2,10 @@ const MODULUS = 2 ** 31 - 1;
 
 /** Random choices that come out the same for the same seed (Park and Miller's generator). */
 export class Dice {
-  constructor(private state: number) {}
+  constructor(protected state: number) {}
 
-  private next(): number {
+  /** From 0 up to 1. */
+  next(): number {
     this.state = (this.state * 48_271) % MODULUS;
     return this.state / MODULUS;
   }

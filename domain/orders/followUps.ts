@@ -4,7 +4,7 @@ import { addMonths } from '../time';
 import { sortOrderLines } from './job';
 
 /** A warranty given on an invoice. It ends at whichever limit comes first. */
-export interface Warranty {
+export interface GivenWarranty {
   /** The line's id. */
   id: string;
   name: string;
@@ -15,7 +15,7 @@ export interface Warranty {
 }
 
 /** Those of an invoice's lines, but for lines that were refunded whole. */
-export function warrantiesOf(sale: Sale, refunds: readonly Refund[]): Warranty[] {
+export function warrantiesOf(sale: Sale, refunds: readonly Refund[]): GivenWarranty[] {
   return refundableLines({ sale, refunds }).flatMap(({ line: { id, name, warranty }, left }) => {
     const untilDay = warranty?.months ? addMonths(sale.day, warranty.months) : null;
     const untilOdometer = warranty?.distance && sale.odometer != null ? sale.odometer + warranty.distance : null;
@@ -25,7 +25,7 @@ export function warrantiesOf(sale: Sale, refunds: readonly Refund[]): Warranty[]
   });
 }
 
-export const warrantyLasts = ({ untilDay, untilOdometer }: Warranty, day: string, odometer?: number | null) =>
+export const warrantyLasts = ({ untilDay, untilOdometer }: GivenWarranty, day: string, odometer?: number | null) =>
   (untilDay === null || day <= untilDay) && (untilOdometer === null || (odometer ?? 0) <= untilOdometer);
 
 /** What was declined on a vehicle's orders and has not been taken up since. Cancelling an order gives its share back. */

@@ -3,7 +3,7 @@ import { countOf } from '../phrases';
 import type { BillLine, Customer, Shop, Vehicle } from '../records';
 import { formatDay } from '../time';
 import { type DistanceStyle, formatOdometer } from '../vehicles/describe';
-import type { Warranty } from './followUps';
+import type { GivenWarranty } from './followUps';
 
 export const COMMON_COMPLAINTS = [
   'Service',
@@ -32,7 +32,7 @@ export const warrantyTerm = ({ months, distance }: NonNullable<BillLine['warrant
   [months && countOf(months, 'month'), distance && formatOdometer(distance, style)].filter(Boolean).join(' or ');
 
 /** "8 Jan 2028 or 104,210 km". */
-export const warrantyEnd = ({ untilDay, untilOdometer }: Warranty, style: DistanceStyle) =>
+export const warrantyEnd = ({ untilDay, untilOdometer }: GivenWarranty, style: DistanceStyle) =>
   [untilDay && formatDay(untilDay, style), untilOdometer && formatOdometer(untilOdometer, style)]
     .filter(Boolean)
     .join(' or ');

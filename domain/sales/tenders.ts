@@ -13,7 +13,7 @@ export type Payable =
 /** A payment in progress, before the sale that it pays exists. */
 export type Tender = Pick<Payment, 'tender' | 'amount' | 'tendered' | 'reference' | 'fromDeposit'>;
 
-export interface Offer {
+export interface TenderOffer {
   tender: TenderKind;
   /** What the customer hands over. */
   offered: number;
@@ -27,7 +27,7 @@ export const changeDue = (tenders: readonly Tender[]) =>
   sumOf(tenders, ({ amount, tendered }) => (tendered ?? amount) - amount);
 
 /** Applies an offer to a balance. Only cash may exceed it, and the rest is change. */
-export function takeTender(balance: number, { tender, offered, reference }: Offer, hasCustomer: boolean): Tender {
+export function takeTender(balance: number, { tender, offered, reference }: TenderOffer, hasCustomer: boolean): Tender {
   if (!Number.isInteger(offered) || offered <= 0) {
     throw new RuleError('Enter an amount above zero.', 'amount');
   }

@@ -1,20 +1,16 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { askForMail, type Mail, recordsOf } from '@baytill/domain';
 import getPort from 'get-port';
 import { sql } from 'kysely';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { sampleLine, sampleSale, sampleScript, sampleShift } from '../../test/support/samples';
 import { clientOf, newTestShop, quickClient, withBackend } from '../../test/support/testBackend';
+import { until } from '../../test/support/until';
 import { afterRestore } from '../admin/afterRestore';
 import { findRecords } from '../sync/recordStore';
 
 const backend = withBackend({ LOG_LEVEL: 'error' });
-
-async function until<T>(look: () => Promise<T>, signal = AbortSignal.timeout(30_000)): Promise<T> {
-  return (await look()) || sleep(50, null, { signal }).then(() => until(look, signal));
-}
 
 async function newCustomer(name = 'Test Garage') {
   const { shop, staff, seed } = await newTestShop(backend, { name });

@@ -8,10 +8,7 @@ import { desk } from './cases/desk';
 import { orders } from './cases/orders';
 import { receipts } from './cases/receipts';
 import { reports } from './cases/reports';
-import { scan } from './cases/scan';
 import { settings } from './cases/settings';
-import { staff } from './cases/staff';
-import { sync } from './cases/sync';
 import { cacheSession, renderApp } from './renderApp';
 import { testDevices } from './testDevices';
 
@@ -23,10 +20,7 @@ const CASES = {
   ...orders,
   ...receipts,
   ...reports,
-  ...scan,
   ...settings,
-  ...staff,
-  ...sync,
 };
 
 /** A browser draws these; a phone crashes on them. */

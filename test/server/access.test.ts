@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Change, type Entity, opsFor, ROLES } from '@baytill/domain';
+import { type Change, type Entity, opsFor, recordsOf, ROLES } from '@baytill/domain';
 import { publish } from '../../server/bus/publish';
 import { displayTopic } from '../../server/display/pairings';
 import { beginImport } from '../../server/import/progress';
@@ -9,6 +9,7 @@ import { sampleShift } from '../support/samples';
 import { type ApiClient, clientOf, newTestShop, quickClient, request, withBackend } from '../support/testBackend';
 import { PASSKEY_DOMAIN, PASSKEY_SETTINGS, TestPasskey } from '../support/TestPasskey';
 import { openSocket } from '../support/testSocket';
+import { until } from '../support/until';
 import { listRoutes } from './listRoutes';
 
 const backend = withBackend(PASSKEY_SETTINGS);
@@ -227,6 +228,8 @@ test("another shop's records can be neither read nor overwritten by naming their
   for (const action of actions) {
     await owner.push(marked(action, { note: 'ours alone' }));
   }
+  // The server itself marks the mail once it has tried to send it.
+  await until(async () => recordsOf((await owner.pullAll()).changes, 'Mail').every(mail => mail.delivery));
   const before = await owner.pullAll();
   for (const action of actions) {
     // A losing or rejected op makes the server send back what stands.

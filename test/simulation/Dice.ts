@@ -1,15 +1,14 @@
+import { Dice as SeededDice } from '../../dev/seed/Dice';
 import { newId } from '../../src/devices/newId';
 
 /** All the chance in one history. The same seed gives the same history. */
-export class Dice {
-  private state: number;
-
+export class Dice extends SeededDice {
   constructor(seed: number) {
-    this.state = Math.imul(seed, 0x9e3779b1);
+    super(Math.imul(seed, 0x9e3779b1));
   }
 
-  /** From 0 up to 1, by SplitMix32. */
-  next(): number {
+  /** SplitMix32, so that seeds 1, 2, 3 start far apart. */
+  override next(): number {
     /* eslint-disable no-bitwise */
     this.state = (this.state + 0x9e3779b9) | 0;
     let mixed = Math.imul(this.state ^ (this.state >>> 16), 0x21f0aaad);
@@ -18,9 +17,6 @@ export class Dice {
     /* eslint-enable no-bitwise */
   }
 
-  between = (least: number, most: number) => least + Math.floor(this.next() * (most - least + 1));
-  chance = (odds: number) => this.next() < odds;
-  pick = <T>(choices: readonly T[]): T => choices[this.between(0, choices.length - 1)];
   randomBytes = (count: number) => new Uint8Array(count).map(() => this.next() * 256);
   id = () => newId(this);
 

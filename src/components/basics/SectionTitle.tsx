@@ -7,8 +7,14 @@ import { Txt } from './Txt';
 
 const BAR = [palette.brand, palette.brandLight] as const;
 
-/** Its children stand at the right: a count, or a link button. */
-export function SectionTitle({ title, children }: { title: string; children?: ReactNode }) {
+interface SectionTitleProps {
+  title: string;
+  count?: number | string;
+  /** At the right, such as a link button. */
+  children?: ReactNode;
+}
+
+export function SectionTitle({ title, count, children }: SectionTitleProps) {
   const { Gradient } = useDevices();
   return (
     <View style={styles.row}>
@@ -16,6 +22,11 @@ export function SectionTitle({ title, children }: { title: string; children?: Re
       <Txt role="heading" size={18} weight="bold" style={layout.fill}>
         {title}
       </Txt>
+      {count !== undefined && (
+        <Txt size={14} tone="muted">
+          {count}
+        </Txt>
+      )}
       {children}
     </View>
   );

@@ -3,7 +3,7 @@ import {
   lineRate,
   repeatLine,
   shopDay,
-  type Warranty,
+  type GivenWarranty,
   warrantyEnd,
   warrantyLasts,
   type WorkOrderLine,
@@ -23,7 +23,7 @@ export function LiveWarranties({
   warranties,
   odometer,
 }: {
-  warranties: readonly Warranty[];
+  warranties: readonly GivenWarranty[];
   odometer?: number | null;
 }) {
   const navigation = useNavigation<StackNavigation>();

@@ -1,5 +1,5 @@
 import type { ShopDevice } from '@baytill/domain';
-import { Screen, SectionTitle, Txt } from '../../components';
+import { Screen, SectionTitle } from '../../components';
 import { FromServer } from '../../components/states/FromServer';
 import { useListDevicesQuery } from '../../services/devicesService';
 import { DeviceCard } from './components/DeviceCard';
@@ -9,9 +9,7 @@ const REFRESH_MS = 15_000;
 const Section = ({ title, devices }: { title: string; devices: ShopDevice[] }) =>
   devices.length > 0 && (
     <>
-      <SectionTitle title={title}>
-        <Txt tone="muted">{devices.length}</Txt>
-      </SectionTitle>
+      <SectionTitle title={title} count={devices.length} />
       {devices.map(device => (
         <DeviceCard key={device.id} device={device} />
       ))}

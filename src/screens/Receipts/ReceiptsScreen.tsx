@@ -1,7 +1,7 @@
 import { countOf, formatDay, formatNearDay } from '@baytill/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, DateDialog, EmptyState, IconButton, ListScreen, Notice, SectionTitle, Txt } from '../../components';
+import { Button, DateDialog, EmptyState, IconButton, ListScreen, Notice, SectionTitle } from '../../components';
 import { ReceiptListRow } from '../../components/receipts/ReceiptListRow';
 import { WaitingScreen } from '../../components/states/WaitingScreen';
 import { useCan, useShop, useToday } from '../../redux/hooks';
@@ -12,11 +12,7 @@ import { styles } from './styles';
 function Day({ id, count }: DayHeading) {
   return (
     <View style={styles.day}>
-      <SectionTitle title={formatNearDay(id, useToday(), useShop())}>
-        <Txt size={14} tone="muted">
-          {countOf(count, 'receipt')}
-        </Txt>
-      </SectionTitle>
+      <SectionTitle title={formatNearDay(id, useToday(), useShop())} count={countOf(count, 'receipt')} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { isLastOwner, type Role, ROLES, type StaffMember } from '@baytill/domain';
 import { Fragment, useState } from 'react';
-import { Button, EmptyState, RowGroup, Screen, SectionTitle, Txt } from '../../components';
+import { Button, EmptyState, RowGroup, Screen, SectionTitle } from '../../components';
 import { FromServer } from '../../components/states/FromServer';
 import { useListStaffQuery } from '../../services/staffService';
 import { layout } from '../../styles/layout';
@@ -22,9 +22,7 @@ export function StaffScreen() {
               .filter(({ members }) => members.length > 0)
               .map(({ role, members }) => (
                 <Fragment key={role}>
-                  <SectionTitle title={HEADINGS[role]}>
-                    <Txt tone="muted">{members.length}</Txt>
-                  </SectionTitle>
+                  <SectionTitle title={HEADINGS[role]} count={members.length} />
                   <RowGroup>
                     {members.map(member => (
                       <MemberRow

@@ -1,5 +1,5 @@
 import { countOf } from '@baytill/domain';
-import { Button, EmptyState, ListScreen, Notice, SectionTitle, Txt } from '../../components';
+import { Button, EmptyState, ListScreen, Notice, SectionTitle } from '../../components';
 import { useAppSelector } from '../../redux/hooks';
 import { layout } from '../../styles/layout';
 import { ChangeRow } from './components/ChangeRow';
@@ -26,11 +26,7 @@ export function SyncScreen() {
               message={`${countOf(photos, 'photo has', 'photos have')} not uploaded yet.`}
             />
           )}
-          {entries.length > 0 && (
-            <SectionTitle title="Not sent yet">
-              <Txt tone="muted">{entries.length}</Txt>
-            </SectionTitle>
-          )}
+          {entries.length > 0 && <SectionTitle title="Not sent yet" count={entries.length} />}
         </>
       }
       empty={

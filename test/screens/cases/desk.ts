@@ -24,4 +24,5 @@ export const desk: ScreenCases = {
     sampleVehicle(script, { nextService: { day: '2026-01-01' } });
     return { shows: 'Overdue' };
   },
+  PlateScan: () => ({ shows: 'Hold the plate inside the frame' }),
 };

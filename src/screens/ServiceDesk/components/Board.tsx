@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { FlatList, View } from 'react-native';
-import { Chips, EmptyState, Skeleton } from '../../../components';
+import { Chips, EmptyState, SectionTitle, Skeleton } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
 import { LIST_WINDOW } from '../../../constants/metrics';
 import { useAppSelector, useCan, useShop } from '../../../redux/hooks';
@@ -12,7 +12,6 @@ import type { Opener } from '../hooks/useDetailOpener';
 import type { TechnicianFilter } from '../hooks/useTechnicianFilter';
 import { styles } from '../styles';
 import { Checklist } from './Checklist';
-import { CountedTitle } from './CountedTitle';
 import { Shortcuts } from './Shortcuts';
 
 function NoOrders() {
@@ -46,7 +45,7 @@ export const Board = memo(({ filter, open, openId }: { filter: TechnicianFilter;
     renderItem={({ item }) => (
       <View style={styles.entry}>
         {'title' in item ? (
-          <CountedTitle title={item.title} count={item.count} />
+          <SectionTitle title={item.title} count={item.count} />
         ) : (
           <OrderCard orderId={item.id} onPress={open.order} selected={item.id === openId} />
         )}

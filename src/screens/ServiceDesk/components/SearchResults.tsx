@@ -12,7 +12,6 @@ import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 import { layout } from '../../../styles/layout';
 import type { Opener } from '../hooks/useDetailOpener';
 import { AddWhatWasTyped, isLikeAPlate } from './AddWhatWasTyped';
-import { CountedTitle } from './CountedTitle';
 
 export const SearchResults = memo(({ query, open, openId }: { query: string; open: Opener; openId?: string }) => {
   const { customers, vehicles, orders } = useAppSelector(state => selectDeskMatches(state, query));
@@ -23,7 +22,7 @@ export const SearchResults = memo(({ query, open, openId }: { query: string; ope
   const sections = [
     vehicles.length > 0 && (
       <Fragment key="vehicles">
-        <CountedTitle title="Vehicles" count={vehicles.length} />
+        <SectionTitle title="Vehicles" count={vehicles.length} />
         <FirstFew
           entries={vehicles}
           renderRow={vehicle => (
@@ -34,7 +33,7 @@ export const SearchResults = memo(({ query, open, openId }: { query: string; ope
     ),
     customers.length > 0 && (
       <Fragment key="customers">
-        <CountedTitle title="Customers" count={customers.length} />
+        <SectionTitle title="Customers" count={customers.length} />
         <FirstFew
           entries={customers}
           renderRow={customer => <Row {...customerRow(customer)} onPress={() => open.customer(customer.id)} />}
@@ -49,7 +48,7 @@ export const SearchResults = memo(({ query, open, openId }: { query: string; ope
       contentContainerStyle={[layout.padded, layout.stack]}
     >
       {isLikeAPlate(query) || vehicles[0]?.plateNorm.startsWith(plateNorm) ? sections : sections.reverse()}
-      {orders.length > 0 && <CountedTitle title="Open work orders" count={orders.length} />}
+      {orders.length > 0 && <SectionTitle title="Open work orders" count={orders.length} />}
       {orders.map(({ id }) => (
         <OrderCard key={id} orderId={id} onPress={open.order} selected={id === openId} />
       ))}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card, IconDisc, Notice, Pill, Row, RowGroup, Txt, useSyncSummary } from '../../../components';
+import { ProgressBar } from '../../../components/states/ProgressBar';
 import { useFailingDevices } from '../../../components/sync/useFailingDevices';
 import { useAppSelector, useCan } from '../../../redux/hooks';
 import { awaitingOwner } from '../../../storage/meta';
@@ -16,16 +17,7 @@ function Progress({ percent }: { percent: number }) {
   }[stage];
   return (
     <>
-      <View
-        role="progressbar"
-        aria-label="Sync progress"
-        aria-valuenow={percent}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        style={styles.track}
-      >
-        <View style={[styles.done, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label="Sync progress" done={percent} total={100} />
       <Txt size={14} tone="slate">
         {doing}
       </Txt>
