@@ -4,9 +4,8 @@ import { showNumber } from '../numbering';
 import { isOpenOrder } from '../orders';
 import { known } from '../phrases';
 import { type Sale, TENDER_NAMES, type WorkOrder } from '../records';
-import type { DayRange } from '../reports';
 import { compareText } from '../search';
-import { addDays, shopDay } from '../time';
+import { addDays, type DayRange, shopDay } from '../time';
 import { normalisePlate } from '../vehicles';
 
 /** As much of a finished sale or a refund as a statement shows. */

@@ -1,4 +1,4 @@
-import type { DayRange } from '../reports';
+import type { DayRange } from '../time';
 
 export const EXPORT_SHEETS = ['sales', 'payments', 'tax', 'dues', 'items', 'customers'] as const;
 export type ExportSheet = (typeof EXPORT_SHEETS)[number];

@@ -1,6 +1,5 @@
 import moment from 'moment-timezone';
-import { formatDay, formatTime, type TimeStyle } from '../time';
-import { type DayRange, daysIn } from './periods';
+import { type DayRange, daysIn, formatDay, formatTime, type TimeStyle } from '../time';
 import type { Report } from './report';
 import type { Figure } from './takings';
 

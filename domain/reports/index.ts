@@ -1,5 +1,5 @@
 export * from './chart';
-export * from './periods';
+export * from './form';
 export * from './report';
 export * from './soldLines';
 export * from './takings';

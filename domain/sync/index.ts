@@ -1,6 +1,5 @@
 export { PAYMENTS_DO_NOT_ADD_UP } from './actionProblem';
 export * from './attention';
-export { withMergedVehicles } from './conflicts/plates';
 export * from './describe';
 export * from './judgePush';
 export { type Links, linksOf } from './links';

@@ -1,2 +1,3 @@
 export * from './days';
 export * from './format';
+export * from './periods';

@@ -5,3 +5,4 @@ export * from './makes';
 export * from './plates';
 export * from './reminders';
 export * from './service';
+export * from './withMergedVehicles';

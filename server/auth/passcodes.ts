@@ -1,6 +1,7 @@
 import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
+import { inSeconds, NOW } from '../db/clock';
 import type { Db } from '../db/tables';
 import type { Mailer } from '../mail/mailer';
 
@@ -21,8 +22,6 @@ const hashOf = async (passcode: string, salt: string) =>
 export const userWith = (db: Db, email: string) =>
   db.selectFrom('users').where('email', '=', email).where('removed_at', 'is', null);
 
-const NOW = sql<Date>`now()`;
-
 /**
  * Mails a new passcode, and does nothing for an unknown address. It belongs to
  * the installation that asked, or else to the network address, so that nobody
@@ -39,7 +38,7 @@ export async function mailPasscode(db: Db, mailer: Mailer, { email, address, ins
     salt,
     hash: await hashOf(passcode, salt),
     tries: 0,
-    expires_at: sql<Date>`now() + make_interval(mins => ${LIFE_MINUTES})`,
+    expires_at: inSeconds(60 * LIFE_MINUTES),
   };
   await db.deleteFrom('passcodes').where('expires_at', '<', NOW).execute();
   await db

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { type PairedDisplay, PAIRING_MINUTES, type PairingCode } from '@baytill/domain';
-import { sql } from 'kysely';
 import { hashToken, newToken, type Session } from '../auth/sessions';
+import { inSeconds, NOW } from '../db/clock';
 import type { Db } from '../db/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/feature';
@@ -44,10 +44,7 @@ export async function unpair({ db, bus }: Services, which: WhichDisplay): Promis
 export async function offerCode(services: Services, { deviceId, shopId }: Session): Promise<PairingCode> {
   const { db } = services;
   await unpair(services, { device_id: deviceId });
-  await db
-    .deleteFrom('displays')
-    .where('code_expires_at', '<', sql<Date>`now()`)
-    .execute();
+  await db.deleteFrom('displays').where('code_expires_at', '<', NOW).execute();
   const offer = { pairId: randomUUID(), code: String(randomInt(100_000_000)).padStart(8, '0') };
   await db
     .insertInto('displays')
@@ -56,7 +53,7 @@ export async function offerCode(services: Services, { deviceId, shopId }: Sessio
       device_id: deviceId,
       shop_id: shopId,
       code_hash: hashToken(offer.code),
-      code_expires_at: sql<Date>`now() + make_interval(mins => ${PAIRING_MINUTES})`,
+      code_expires_at: inSeconds(60 * PAIRING_MINUTES),
     })
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
@@ -71,7 +68,7 @@ export async function redeemCode(db: Db, code: string): Promise<PairedDisplay> {
     .updateTable('displays')
     .set({ code_hash: null, code_expires_at: null, token_hash: hashToken(token) })
     .where('code_hash', '=', hashToken(code))
-    .where('code_expires_at', '>', sql<Date>`now()`)
+    .where('code_expires_at', '>', NOW)
     .returning(['id', 'shop_id'])
     .executeTakeFirstOrThrow(() => new HttpError(401, 'That code is wrong or has expired.'));
   return { pairId: id, token, shopName: (await readShop(db, shop_id)).name };

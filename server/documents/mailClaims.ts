@@ -1,5 +1,6 @@
 import type { Mail } from '@baytill/domain';
 import { type Generated, sql } from 'kysely';
+import { inSeconds } from '../db/clock';
 import type { Db } from '../db/tables';
 import { withShopLock, writeRecords } from '../sync/recordStore';
 
@@ -31,8 +32,6 @@ export interface Claim {
 }
 
 const CLAIM_SECONDS = 300;
-
-const inSeconds = (seconds: number) => sql<Date>`now() + make_interval(secs => ${seconds})`;
 
 /** Claims the unsent mail that has been tried least. Of two instances that pick the same, one gets nothing. */
 export async function claimMail(db: Db): Promise<Claim | undefined> {

@@ -17,7 +17,7 @@ import {
 import type { Db } from '../db/tables';
 import { modifierHeading } from '../import/read/ticks';
 import { bare, type CsvRow, figuresFor } from '../sheets/writeCsv';
-import { allRecords, scanRecords } from '../sync/scanRecords';
+import { allRecords, liveRecords, scanRecords } from '../sync/scanRecords';
 import { inTurns } from '../inTurns';
 import { readSettlements } from './accounts';
 import type { SheetWriter } from './SheetWriter';
@@ -30,14 +30,8 @@ const importable = <Kind extends ImportKind>(
 
 const yesOrNo = (value: unknown) => (value ? 'Yes' : 'No');
 
-async function liveById<E extends 'Category' | 'Tax' | 'ModifierGroup' | 'Item' | 'Customer' | 'Vehicle'>(
-  db: Db,
-  shop: Shop,
-  entity: E,
-) {
-  const records = await allRecords(db, shop.id, entity);
-  return new Map(records.filter(record => !record.deleted).map(record => [record.id, record]));
-}
+const liveById = async <E extends 'Category' | 'Tax'>(db: Db, shop: Shop, entity: E) =>
+  new Map((await liveRecords(db, shop.id, entity)).map(record => [record.id, record]));
 
 async function readStockMoves(db: Db, shop: Shop): Promise<Map<string, StockMove[]>> {
   const moves = new Map<string, StockMove[]>();
@@ -50,7 +44,7 @@ async function readStockMoves(db: Db, shop: Shop): Promise<Map<string, StockMove
 export const itemsSheet: SheetWriter = async function* (db, shop) {
   const { money, number, rate } = figuresFor(shop);
   const fields = Object.keys(IMPORT_FIELDS.items) as ImportField<'items'>[];
-  const groups = sortByName([...(await liveById(db, shop, 'ModifierGroup')).values()]);
+  const groups = sortByName(await liveRecords(db, shop.id, 'ModifierGroup'));
   yield [
     [
       ...importable<'items'>(fields, IMPORT_FIELDS.items),
@@ -61,7 +55,7 @@ export const itemsSheet: SheetWriter = async function* (db, shop) {
   const categories = await liveById(db, shop, 'Category');
   const taxes = await liveById(db, shop, 'Tax');
   const moves = await readStockMoves(db, shop);
-  for await (const items of inTurns(sortByName([...(await liveById(db, shop, 'Item')).values()]))) {
+  for await (const items of inTurns(sortByName(await liveRecords(db, shop.id, 'Item')))) {
     yield items.map(item => {
       const tax = taxes.get(item.taxId ?? '');
       const cells = importable<'items'>(fields, {
@@ -93,10 +87,10 @@ export const customersSheet: SheetWriter = async function* (db, shop) {
 
   const accounts = await readSettlements(db, shop);
   const owned = new Map<string, Partial<Vehicle>[]>();
-  (await liveById(db, shop, 'Vehicle')).forEach(
+  (await liveRecords(db, shop.id, 'Vehicle')).forEach(
     vehicle => vehicle.mergedInto || listAt(owned, vehicle.customerId).push(vehicle),
   );
-  for await (const customers of inTurns(sortByName([...(await liveById(db, shop, 'Customer')).values()]))) {
+  for await (const customers of inTurns(sortByName(await liveRecords(db, shop.id, 'Customer')))) {
     yield customers.flatMap(customer =>
       (owned.get(customer.id) ?? [{}]).map(({ nextService, ...vehicle }, index) =>
         importable<'customers'>(fields, {

@@ -1,6 +1,6 @@
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
-import { sql } from 'kysely';
 import { hashToken } from '../auth/sessions';
+import { inSeconds, NOW } from '../db/clock';
 import type { Db } from '../db/tables';
 
 declare module '../db/tables' {
@@ -12,8 +12,6 @@ declare module '../db/tables' {
 
 export const CHALLENGE_MS = 5 * 60_000;
 
-const NOW = sql<Date>`now()`;
-
 export async function keepChallenge(db: Db, challenge: string, userId: string | null): Promise<void> {
   await db.deleteFrom('passkey_challenges').where('expires_at', '<', NOW).execute();
   await db
@@ -21,7 +19,7 @@ export async function keepChallenge(db: Db, challenge: string, userId: string | 
     .values({
       hash: hashToken(challenge),
       user_id: userId,
-      expires_at: sql`now() + make_interval(secs => ${CHALLENGE_MS / 1000})`,
+      expires_at: inSeconds(CHALLENGE_MS / 1000),
     })
     .execute();
 }

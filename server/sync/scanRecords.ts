@@ -1,4 +1,4 @@
-import type { Change, Entity, Records } from '@baytill/domain';
+import { type Change, type Entity, isDeleted, type Records } from '@baytill/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../db/tables';
 
@@ -45,3 +45,6 @@ export async function allRecords<E extends Entity>(db: Db, shopId: string, entit
   }
   return records;
 }
+
+export const liveRecords = async <E extends Entity>(db: Db, shopId: string, entity: E) =>
+  (await allRecords(db, shopId, entity)).filter(record => !isDeleted(record));

@@ -7,12 +7,11 @@ import { useAppSelector, useShop } from '../redux/hooks';
 import { selectTakesOverCounter } from '../redux/selectors/people';
 import { selectAuthor } from '../redux/selectors/session';
 import type { TabRoutes } from '../types/routes';
-import { TABS } from './areas';
 import { PillTabBar } from './PillTabBar';
-import { TAB_DETAILS } from './tabs';
+import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
-const NAMES = Object.keys(TAB_DETAILS) as (keyof TabRoutes)[];
+const NAMES = Object.keys(TABS) as (keyof TabRoutes)[];
 const drawTabBar = (props: BottomTabBarProps) => <PillTabBar {...props} />;
 
 export function HomeTabs() {
@@ -29,13 +28,9 @@ export function HomeTabs() {
     <>
       <DisplayFeed />
       <Tabs.Navigator initialRouteName={first} tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
-        {NAMES.map(name => {
-          const component = TABS[name];
-          return (
-            component &&
-            can(role, TAB_DETAILS[name].needs, shop) && <Tabs.Screen key={name} name={name} component={component} />
-          );
-        })}
+        {NAMES.filter(name => can(role, TABS[name].needs, shop)).map(name => (
+          <Tabs.Screen key={name} name={name} component={TABS[name].component} />
+        ))}
       </Tabs.Navigator>
     </>
   );

@@ -7,7 +7,7 @@ import { shadows } from '../constants/metrics';
 import { BRAND_GRADIENT, palette } from '../constants/palette';
 import { useDevices } from '../devices/useDevices';
 import type { TabRoutes } from '../types/routes';
-import { TAB_DETAILS } from './tabs';
+import { TABS } from './tabs';
 
 // Four labels must fit side by side on the narrowest phone.
 const MOST_TEXT_SCALE = 1.15;
@@ -19,7 +19,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
       <UnfinishedPayments />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
-          const { label, icon } = TAB_DETAILS[route.name as keyof TabRoutes];
+          const { label, icon } = TABS[route.name as keyof TabRoutes];
           const active = index === state.index;
           return (
             <Tap

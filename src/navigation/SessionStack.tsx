@@ -4,19 +4,19 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../redux/hooks';
 import { selectCan } from '../redux/selectors/session';
 import type { RootState } from '../redux/types';
-import type { StackRoutes } from '../types/routes';
-import { SCREENS } from './areas';
+import type { InnerRoutes, StackRoutes } from '../types/routes';
 import { HomeTabs } from './HomeTabs';
+import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-const NAMES = Object.keys(SCREENS) as (keyof StackRoutes)[];
+const NAMES = Object.keys(SCREENS) as (keyof InnerRoutes)[];
 
 const selectFirst = ({ session: { phase } }: RootState) =>
   phase === 'open' ? 'Home' : phase === 'locked' ? 'Lock' : 'SignIn';
 
 const selectAllowed = (state: RootState) =>
   NAMES.filter(name => {
-    const { needs } = SCREENS[name]!;
+    const { needs } = SCREENS[name];
     const { phase } = state.session;
     return needs === 'signed_out' || needs === 'locked' ? phase === needs : phase === 'open' && selectCan(state, needs);
   });
@@ -29,7 +29,7 @@ export function SessionStack() {
     <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
       {first === 'Home' && <Stack.Screen name="Home" component={HomeTabs} />}
       {allowed.map(name => (
-        <Stack.Screen key={name} name={name} component={SCREENS[name]!.component as ComponentType} />
+        <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />
       ))}
     </Stack.Navigator>
   );

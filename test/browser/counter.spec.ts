@@ -2,7 +2,6 @@ import { parkTicket } from '@baytill/domain';
 import { sampleLine } from '../support/samples';
 import { counterShop } from './support/counterShop';
 import { expect, test } from './support/fixtures';
-import { openShiftWhenAsked } from './support/orderSteps';
 
 test.beforeEach(({ garage }) => garage.seed(counterShop));
 
@@ -11,8 +10,7 @@ test('acceptance 6: Charge with no shift prompts Open Shift, then carries on', a
   await till.tap(/^Screenwash/);
   await till.tap('Charge $7.20');
   await expect(till.heading('Open Shift')).toBeVisible();
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
+  await till.openShift();
 
   await till.seesRow('Amount due', '$7.20');
   await till.tap('$10');
@@ -27,8 +25,7 @@ test('acceptance 8: a sale made offline in two taps reaches a second device', as
   const till = await device(garage.staff.cashier);
   await till.connection('offline');
   await till.tap(/^Charge/);
-  await till.fill({ 'Opening float': '0' });
-  await till.tap('Open Shift');
+  await till.openShift('0');
 
   await till.tap(/^Screenwash/);
   await till.button('Exact cash').dblclick();
@@ -155,7 +152,7 @@ test('a newer copy of the ticket in the cart is offered, and a total of zero fin
   await till.tap('Use it');
   await till.look('long-cart');
   await till.tap('Charge');
-  await openShiftWhenAsked(till);
+  await till.openShift();
   await till.seesRow('Amount due', '$998,999,999,990.01');
   await till.look('long-payment');
   await till.tap('Back');

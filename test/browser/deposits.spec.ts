@@ -2,7 +2,7 @@ import { sampleDebt, sampleVehicle } from '../support/deskSamples';
 import { sampleJob } from '../support/sampleJobs';
 import { sampleLine, sampleShift } from '../support/samples';
 import { test } from './support/fixtures';
-import { openShiftWhenAsked, seesStatus } from './support/orderSteps';
+import { seesStatus } from './support/orderSteps';
 import type { Till } from './support/Till';
 
 async function startDeposit(till: Till) {
@@ -32,7 +32,7 @@ test('an order takes several deposits, and a deposit or a part of the dues gives
   const till = await device(garage.staff.advisor);
   await till.tap(/AB12 CD/);
   await startDeposit(till);
-  await openShiftWhenAsked(till);
+  await till.openShift();
   await payFromNote(till, '30', '$50', '$20.00');
   await startDeposit(till);
   await payFromNote(till, '12.50', '$20', '$7.50');

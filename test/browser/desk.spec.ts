@@ -2,15 +2,8 @@ import { addDays, collectDues } from '@baytill/domain';
 import { sampleCustomer, sampleDebt, sampleVehicle, sampleVisit } from '../support/deskSamples';
 import { sampleShift } from '../support/samples';
 import { expect, test } from './support/fixtures';
-import type { Till } from './support/Till';
 
 const SEARCH = 'Plate, name or phone';
-
-async function lookUp(till: Till, query: string) {
-  await till.home();
-  await till.fill({ [SEARCH]: query });
-  await till.field(SEARCH).press('Enter');
-}
 
 test('acceptance 1: a typed plate opens the vehicle, however it is written', async ({ device, garage }) => {
   const till = await device(garage.staff.advisor);
@@ -26,12 +19,12 @@ test('acceptance 1: a typed plate opens the vehicle, however it is written', asy
   await till.tap('Save');
   await expect(till.button('Check In')).toBeVisible();
 
-  await lookUp(till, 'AB12CD');
+  await till.lookUp('AB12CD');
   await expect(till.heading('Vehicle')).toBeVisible();
   await till.sees('AB-12 CD');
   await till.sees('2019 Maruti Swift');
   for (const query of ['jose muller', '+1 415 555 0132']) {
-    await lookUp(till, query);
+    await till.lookUp(query);
     await expect(till.heading('Customer')).toBeVisible();
   }
 });
@@ -89,11 +82,10 @@ test('acceptance 5: cash against dues clears them, and frees the customer for de
   await till.sees(/^Elm Farm owes \$40\.00/);
 
   await till.tap('Take Payment');
-  await till.fill({ 'Opening float': '0' });
-  await till.tap('Open Shift');
+  await till.openShift('0');
   await till.tap(/^Take cash/);
   await expect(till.heading(/^Receipt/)).toBeVisible();
-  await lookUp(till, 'elm farm');
+  await till.lookUp('elm farm');
   await till.seesRow('Dues', '$0.00');
   await expect(till.button('Take Payment')).toHaveCount(0);
 
@@ -151,7 +143,7 @@ test('a vehicle keeps its whole history through a merge, a change of owner and a
     sampleDebt(script, shift, vehicle, 1500, { complaint: 'Oil service', odometerIn: 71_000 });
   });
   const till = await device(garage.staff.advisor);
-  await lookUp(till, 'ab12cd');
+  await till.lookUp('ab12cd');
   await expect(till.button(/Invoiced$/)).toHaveText([
     /\$25\.00Wipers smear.*84,210 km/,
     /\$15\.00Oil service.*71,000 km/,
@@ -171,12 +163,12 @@ test('a vehicle keeps its whole history through a merge, a change of owner and a
   await till.seesRow('Dues', '$0.00');
   await till.sees('No work orders yet.');
 
-  await lookUp(till, 'ab12cd');
+  await till.lookUp('ab12cd');
   await till.tap('More');
   await till.tap('Delete vehicle');
   await till.tap('Delete');
   await till.sees('Nothing found');
-  await lookUp(till, 'elm');
+  await till.lookUp('elm');
   await till.seesRow('Dues', '$40.00');
   await till.tap(/Oil service/);
   await till.tap(/^AB12 CD/);
@@ -222,7 +214,7 @@ test('a vehicle that is due for service gets a ready message', async ({ device, 
     });
   });
   const till = await device(garage.staff.advisor);
-  await lookUp(till, 'ab12cd');
+  await till.lookUp('ab12cd');
   await till.tap(/^Next service/);
   await till.tap('12 months');
   await till.tap('+10,000 km');

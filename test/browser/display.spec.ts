@@ -43,8 +43,7 @@ test('customer display mirrors a sale through a server restart, until it is unpa
   try {
     await idle();
     await till.tap('Exact cash');
-    await till.fill({ 'Opening float': '50' });
-    await till.tap('Open Shift');
+    await till.openShift();
     await till.tap('New sale');
     await till.tap(/^Screenwash/);
   } finally {
@@ -65,6 +64,6 @@ test('customer display mirrors a sale through a server restart, until it is unpa
   await till.tab('Settings');
   await till.tap(/^Customer display/);
   await till.tap('Unpair');
-  await till.page.getByRole('dialog').getByRole('button', { name: 'Unpair' }).click();
+  await till.confirm('Unpair');
   await expect(display.field('Pairing code')).toBeVisible();
 });

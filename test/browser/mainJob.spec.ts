@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { addLine, openShiftWhenAsked, seesStatus } from './support/orderSteps';
+import { addLine, seesStatus } from './support/orderSteps';
 import type { Till } from './support/Till';
 
 const ITEMS = [
@@ -51,7 +51,7 @@ async function billAndTakePayment(till: Till) {
   await till.tap('Mark completed');
   await till.tap('Invoice $286.20');
 
-  await openShiftWhenAsked(till);
+  await till.openShift();
   await till.tap('Card');
   await till.fill({ Amount: '200', Reference: '4471' });
   await till.tap(/^Take card/);

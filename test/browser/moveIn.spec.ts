@@ -37,8 +37,7 @@ test('move in: a new shop imports 3,000 items, sells one by barcode, and its sto
   await expect(till.button(/^Part 1\b.*10 left/)).toBeVisible();
   await scan(till, generatedBarcode(1));
   await till.tap(/^Charge/);
-  await till.fill({ 'Opening float': '0' });
-  await till.tap('Open Shift');
+  await till.openShift('0');
   await till.tap(/^Take cash/);
   await till.tap('New sale');
   await expect(till.button(/^Part 1\b.*\b9 left/)).toBeVisible();

@@ -4,17 +4,10 @@ import { sampleCustomer, sampleDebt, sampleVehicle } from '../support/deskSample
 import { sampleInvoice, sampleJob } from '../support/sampleJobs';
 import { sampleLine, sampleShift } from '../support/samples';
 import { expect, test } from './support/fixtures';
-import { addLine, fromMenu, openShiftWhenAsked, seesStatus, takeDeposit } from './support/orderSteps';
-import type { Till } from './support/Till';
+import { addLine, fromMenu, seesStatus, takeDeposit } from './support/orderSteps';
 
 const addPart = (script: ShopScript, name: string, price: number) =>
   script.add('Item', { name, price, type: 'part', modifierGroupIds: [] });
-
-async function openVehicle(till: Till) {
-  await till.home();
-  await till.fill({ 'Plate, name or phone': 'AB12CD' });
-  await till.field('Plate, name or phone').press('Enter');
-}
 
 test('acceptance 3: an invoiced order is read-only, and in its vehicle’s history', async ({ device, garage }) => {
   await garage.seed(script => sampleJob(script, { vehicle: sampleVehicle(script), complaint: 'Exhaust rattles' }));
@@ -39,11 +32,11 @@ test('acceptance 3: an invoiced order is read-only, and in its vehicle’s histo
   await till.look('work-order-waiting');
   await till.tap('Mark completed');
   await till.tap('Invoice $90.00');
-  await openShiftWhenAsked(till);
+  await till.openShift();
   await till.tap(/^Take cash/);
   await till.tap('Done');
 
-  await openVehicle(till);
+  await till.lookUp('AB12CD');
   await till.tap(/\$90\.00 Exhaust rattles.*Invoiced$/);
   await seesStatus(till, 'Invoiced');
   await till.sees('Weld bracket');
@@ -173,7 +166,7 @@ test('a past order gives a warranty, a repeat at today’s prices, and a new bil
     script.add('Vehicle', { ...vehicle, customerId: buyer.id });
   });
   const till = await device(garage.staff.advisor);
-  await openVehicle(till);
+  await till.lookUp('AB12CD');
   await till.tap(/Brakes squeal.*Invoiced$/);
   await expect(till.heading('Not billed')).toBeVisible();
   await till.seesRow('Total', '$75.50');
@@ -213,6 +206,6 @@ test('a past order gives a warranty, a repeat at today’s prices, and a new bil
   await till.look('order-repeat');
   await till.tap(/K7Q-1 /);
   await till.tap('Invoice now');
-  await openShiftWhenAsked(till);
+  await till.openShift();
   await till.sees('$60.80');
 });

@@ -28,7 +28,7 @@ async function openPasskeys(till: Till) {
 async function signOut(till: Till) {
   await till.home();
   await till.tap('Sign out');
-  await till.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await till.confirm('Sign out');
 }
 
 const REFUSED = /^That passkey was not accepted/;

@@ -15,15 +15,10 @@ function finishedJob(script: ShopScript) {
   return orderIn(ctx => stepOrder(ctx, order, 'completed'));
 }
 
-async function openShift(till: Till) {
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
-}
-
 async function invoice(till: Till) {
   await till.tap(/AB12 CD/);
   await till.tap(/^Invoice/);
-  await openShift(till);
+  await till.openShift();
 }
 
 async function takeCard(till: Till, amount: string) {
@@ -61,7 +56,7 @@ test('an invoice uses its deposit first, and the rest can be paid later and in p
   await till.tap(/AB12 CD/);
   await till.tap('More');
   await till.tap(/^Take (a )?deposit/i);
-  await openShift(till);
+  await till.openShift();
   await till.tap('Take cash');
   await till.sees('Enter an amount above zero.');
   await till.tap('50%');
@@ -136,7 +131,7 @@ test('a half-tendered sale survives a restart and a changed bill, and is charged
   await till.tap(/^Screenwash/);
   await till.tap(/^Engine oil/);
   await till.tap('Charge $21.60');
-  await openShift(till);
+  await till.openShift();
   await takeCard(till, '20');
   await expect.poll(() => deviceState(till)).toContain('4471');
 

@@ -131,8 +131,7 @@ test('the owner refunds a sale piece by piece, dues first', async ({ device, gar
   await till.tap('Faulty');
   await till.look('refund');
   await till.tap('Refund $36.00');
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
+  await till.openShift();
   await till.tap('Refund');
   await till.sees('Refunded on account');
   await till.seesRow('On account', '$36.00');
@@ -219,8 +218,7 @@ test('the owner writes off dues, enters opening credit and pays it back', async 
   await till.tap('Add to dues');
 
   await fromMenu('Pay back credit');
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
+  await till.openShift();
   await expect(till.field('Amount')).toHaveValue('15.00');
   await till.look('pay-back');
   await till.tap('Pay back');

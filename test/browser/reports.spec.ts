@@ -57,8 +57,7 @@ test('trading day: a whole day offline, then the same report on a second device'
       await till.tap(/^Coolant/);
     }
     await till.tap(/^Charge/);
-    await till.fill({ 'Opening float': '50' });
-    await till.tap('Open Shift');
+    await till.openShift('50');
     await till.tap('Card');
     await till.fill({ Amount: '20', Reference: '4471' });
     await till.tap(/^Take card/);

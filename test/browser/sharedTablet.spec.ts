@@ -68,8 +68,7 @@ test('shared tablet: people switch by PIN offline, and their work travels under 
   await expect(till.page.getByRole('tab', { name: 'Reports' })).toHaveCount(0);
   await till.look('counter-shared');
   await till.tap('Exact cash');
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
+  await till.openShift();
   await till.tap('Refund');
   await till.tap('Faulty');
   await till.tap('Refund $7.20');

@@ -12,8 +12,7 @@ test('acceptance 7: a float of 50 and a cash sale of 20 paid with 30 close at 70
   await till.tap('Shifts');
   await till.look('shifts-none');
   await till.tap('Open Shift');
-  await till.fill({ 'Opening float': '50.00' });
-  await till.tap('Open Shift');
+  await till.openShift('50.00');
   await till.seesRow('Expected cash', '$50.00');
   await till.home();
 
@@ -46,8 +45,7 @@ test('a shift left open overnight is continued, or counted before a new one open
   };
   await till.connection('offline');
   await sell(0);
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
+  await till.openShift('50');
   await till.tap('New sale');
 
   await sell(1);
@@ -61,8 +59,7 @@ test('a shift left open overnight is continued, or counted before a new one open
   await till.fill({ 'Counted cash': '105' });
   await till.seesRow('Expected cash', '$110.00');
   await till.tap('Close Shift');
-  await till.fill({ 'Opening float': '40' });
-  await till.tap('Open Shift');
+  await till.openShift('40');
   await till.tap('New sale');
   await till.tap('Shifts');
   await till.seesRow('Expected cash', '$60.00');

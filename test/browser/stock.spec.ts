@@ -2,7 +2,6 @@ import { checkIn, countStock, type Item, lineFromItem } from '@baytill/domain';
 import type { ShopScript } from '../../dev/seed/ShopScript';
 import { sampleVehicle } from '../support/deskSamples';
 import { expect, test } from './support/fixtures';
-import { openShiftWhenAsked } from './support/orderSteps';
 import { scan } from './support/scanner';
 import type { Till } from './support/Till';
 
@@ -54,7 +53,7 @@ test('a scanner sells at the Counter, below zero with a warning, and a refund re
   await till.look('counter-stock');
 
   await till.tap('Exact cash');
-  await openShiftWhenAsked(till);
+  await till.openShift();
   await till.tap('New sale');
   await seesButton(till, /^Headlamp bulb -1 left/);
   await till.synced();
@@ -70,7 +69,7 @@ test('a scanner sells at the Counter, below zero with a warning, and a refund re
   await expect(owner.page.getByRole('switch', { name: 'Put back in stock' })).toBeChecked();
   await owner.tap('Faulty');
   await owner.tap('Refund $54.00');
-  await openShiftWhenAsked(owner);
+  await owner.openShift();
   await owner.tap('Refund');
   await owner.tap('Done');
   await seesButton(till, /^Headlamp bulb 1 left/);

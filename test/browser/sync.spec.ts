@@ -16,9 +16,6 @@ async function otherDevice(stack: Stack, { email }: { email: string }) {
   return clerk;
 }
 
-const confirm = (till: Till, name: string | RegExp) =>
-  till.page.getByRole('dialog').getByRole('button', { name }).click();
-
 async function addCustomer(till: Till, name: string) {
   await till.tap('New Customer');
   await till.fill({ Name: name });
@@ -72,7 +69,7 @@ test("a queue waits through another shop's session, and goes to its own shop onl
   const signOut = async () => {
     await till.tab('Settings');
     await till.tap(/^Sign out/);
-    await confirm(till, /^Sign out/);
+    await till.confirm(/^Sign out/);
   };
   const customersOf = async ({ email }: { email: string }) =>
     domain.recordsOf((await (await apiClient(stack, email)).pullAll()).changes, 'Customer');
@@ -151,14 +148,13 @@ test('the owner settles what two devices did twice while apart', async ({ garage
   await expect(till.heading('One plate has two owners')).toBeHidden();
 
   await till.tap('Got $45.50 back');
-  await till.fill({ 'Opening float': '200' });
-  await till.tap('Open Shift');
+  await till.openShift('200');
   await expect(till.heading(/refunded twice/)).toBeHidden();
 
   await till.tap('Refund $10.00');
   await till.fill({ Reason: 'Charged twice' });
   await till.tap(/^Refund/);
-  await confirm(till, /^Refund/);
+  await till.confirm(/^Refund/);
   await till.sees(/^Print/);
   await till.tap('Back');
   await till.sees(/No money is left over/);
@@ -168,7 +164,7 @@ test('the owner settles what two devices did twice while apart', async ({ garage
   await till.look('attention-account');
 
   await till.tap('Pay back');
-  await confirm(till, 'Pay back');
+  await till.confirm('Pay back');
   await till.sees(/^Print/);
   await till.tap('Back');
   await till.seesRow('Owes now', '$0.00');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { SCREENS, TABS } from '../../src/navigation/areas';
+import { SCREENS } from '../../src/navigation/screens';
+import { TABS } from '../../src/navigation/tabs';
 import { sampleScript } from '../support/samples';
 import { access } from './cases/access';
 import { catalogue } from './cases/catalogue';

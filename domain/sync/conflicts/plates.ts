@@ -1,4 +1,4 @@
-import type { Change, Vehicle } from '../../records';
+import type { Vehicle } from '../../records';
 import type { ShopView } from '../ShopView';
 import type { Written } from './Written';
 
@@ -23,28 +23,4 @@ export async function mergePlates(
     const [first] = holders.sort((a, b) => rank(a) - rank(b));
     holders.forEach(({ id }) => view.amend('Vehicle', id, { mergedInto: id === first!.id ? undefined : first!.id }));
   }
-}
-
-/**
- * Carries a vehicle's new plate, new owner or deletion to those known to be merged into it.
- * The server would otherwise take the edit for a sign that they are different cars.
- */
-export function withMergedVehicles(changes: readonly Change[], vehicles: Readonly<Record<string, Vehicle>>): Change[] {
-  const followers = changes.flatMap(({ entity, record }): Change[] => {
-    const was = vehicles[record.id];
-    if (entity !== 'Vehicle' || !was) {
-      return [];
-    }
-    const edits = {
-      ...(record.plateNorm !== was.plateNorm && { plate: record.plate, plateNorm: record.plateNorm }),
-      ...(record.customerId !== was.customerId && { customerId: record.customerId }),
-      ...(record.deleted && { deleted: true }),
-    };
-    return Object.keys(edits).length === 0
-      ? []
-      : Object.values(vehicles)
-          .filter(other => other.mergedInto === record.id && !other.deleted)
-          .map(other => ({ entity, record: { ...other, ...edits } }));
-  });
-  return [...changes, ...followers];
 }

@@ -1,6 +1,6 @@
 import { LIMITS, type Records } from '@baytill/domain';
 import type { Db } from '../../db/tables';
-import { allRecords } from '../../sync/scanRecords';
+import { liveRecords } from '../../sync/scanRecords';
 import { matchKey } from '../Namesakes';
 import type { RowTax } from '../read/items';
 import type { NamedGroup } from '../read/ticks';
@@ -15,8 +15,7 @@ const COLOURS = ['#FF9500', '#0A84FF', '#5856D6', '#34C759', '#AF52DE', '#0FA3A3
 /** Finds the categories, taxes and modifier groups that rows name, and plans those that are missing. */
 export async function catalogueLinks(db: Db, plan: Plan) {
   const { shop } = plan.ctx;
-  const live = async <E extends Linked>(entity: E) =>
-    (await allRecords(db, shop.id, entity)).filter(record => !record.deleted);
+  const live = <E extends Linked>(entity: E) => liveRecords(db, shop.id, entity);
   const [categories, taxes, groups] = [await live('Category'), await live('Tax'), await live('ModifierGroup')];
   const liveIds = new Set([...categories, ...taxes, ...groups].map(({ id }) => id));
   const byName = (records: { id: string; name: string }[]) =>

@@ -1,6 +1,7 @@
 import {
   adjustDues,
   type Customer,
+  dotted,
   formatMoney,
   IMPORT_FIELDS,
   normalisePlate,
@@ -127,7 +128,7 @@ export async function planCustomers(db: Db, plan: Plan): Promise<void> {
     }
     const fields = { name, phone, email, address, taxNumber, taxExempt, notes, deleted: false };
     const others = [...vehicles.flatMap(vehicle => planVehicle(vehicle, id)), ...planDues(customer, id)];
-    const detail = [phone, ...vehicles.slice(0, 5).map(({ plate }) => plate)].filter(Boolean).join(' · ');
+    const detail = dotted(phone, ...vehicles.slice(0, 5).map(({ plate }) => plate));
     const edit: Edit<'Customer'> = { entity: 'Customer', id, fields, ifNew: { shopId } };
     plan.take({ row, name, detail, amount: dues }, edit, stored.get(id), others, IMPORT_FIELDS.customers);
   });

@@ -1,4 +1,4 @@
-import { IMPORT_FIELDS, type Item, newAuthored, type StockEntry } from '@baytill/domain';
+import { dotted, IMPORT_FIELDS, type Item, newAuthored, type StockEntry } from '@baytill/domain';
 import type { Db } from '../../db/tables';
 import { allRecords } from '../../sync/scanRecords';
 import { eachInTurns } from '../../inTurns';
@@ -92,7 +92,7 @@ export async function planItems(db: Db, plan: Plan, recount: boolean): Promise<v
         modifierGroupIds: [],
       },
     };
-    const detail = [item.sku, category].filter(Boolean).join(' · ');
+    const detail = dotted(item.sku, category);
     plan.take({ row, name, detail, amount: item.price }, edit, stored, planStock(id, stock, stored), FIELD_NAMES);
   });
 

@@ -4,6 +4,7 @@ import {
   IMPORT_LIMITS,
   type ImportKind,
   type ImportPreview,
+  known,
   type RowProblem,
   RuleError,
 } from '@baytill/domain';
@@ -44,14 +45,14 @@ function unmatchedOf(kind: ImportKind, columns: ColumnMatch): string[] {
 }
 
 const notesOn = (kind: ImportKind, { sheet, headings, headingRow, rows }: Table) =>
-  [
+  known(
     sheet && `This workbook has several sheets. Only “${sheet}” is read.`,
     countHeadings(kind)(headings) === 0 &&
       `Row ${headingRow} is taken as the headings. If it is not, add a row of headings above it.`,
     columnsHeaded(headings, 'archived').some(at => rows.some(({ cells }) => isYes(cells[at]))) &&
       'Archived items come in too. To leave them out, delete their rows from the file.',
     hasSeveralStores(headings) && 'This file has several stores. Check that price and stock come from the right one.',
-  ].filter(note => typeof note === 'string');
+  );
 
 /** A last row that sums the list is no item and no customer. */
 function withoutTotal(rows: TableRow[], problems: RowProblem[]): TableRow[] {

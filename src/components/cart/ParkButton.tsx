@@ -1,7 +1,8 @@
 import { ticketForm } from '@baytill/domain';
 import { useState } from 'react';
 import { useAppDispatch, useAppSelector, useNow } from '../../redux/hooks';
-import { parkCart, suggestedTicketName } from '../../redux/thunks/cart';
+import { suggestedTicketName } from '../../redux/selectors/checkout';
+import { parkCart } from '../../redux/thunks/cart';
 import { Button, FormDialog, TextField, toast, useZodForm } from '..';
 
 function ParkDialog({ onParked, onClose }: { onParked?(): void; onClose(): void }) {

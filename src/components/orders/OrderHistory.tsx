@@ -1,7 +1,7 @@
 import { dotted, formatDate, formatOdometer, type OrderRow, priceBill } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { type Loading, useAppSelector, useShop } from '../../redux/hooks';
+import { type ReadResult, useAppSelector, useShop } from '../../redux/hooks';
 import { selectOrderBill } from '../../redux/selectors/orders';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
 import { selectVehicle } from '../../redux/selectors/vehicles';
@@ -51,7 +51,7 @@ function Visit({ row, showPlate }: { row: OrderRow; showPlate?: boolean }) {
 }
 
 interface OrderHistoryProps {
-  orders: Loading<OrderRow[]>;
+  orders: ReadResult<OrderRow[]>;
   none: string;
   /** For a customer's history, which may cover several vehicles. */
   showPlate?: boolean;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { Loading } from '../../redux/hooks';
+import type { ReadResult } from '../../redux/hooks';
 import { messageOf } from '../basics/toast';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
 interface LoadableProps<T> {
   /** What `useStored` or an RTK Query hook returned. */
-  from: Omit<Loading<T>, 'data'> & { data?: T };
+  from: Omit<ReadResult<T>, 'data'> & { data?: T };
   cards?: number;
   children(data: T): ReactNode;
 }

@@ -1,3 +1,4 @@
+export * from './useHistory';
 export * from './useNow';
 export * from './useRecords';
 export * from './useShop';

@@ -6,7 +6,7 @@ import { readStored } from '../thunks/commit';
 import type { RootState } from '../types';
 import { useAppDispatch } from './useStore';
 
-export interface Loading<T> {
+export interface ReadResult<T> {
   /** Undefined until the first read ends. */
   data: T | undefined;
   error?: { message?: string };
@@ -17,7 +17,7 @@ export interface Loading<T> {
  * Reads history from storage, and again whenever records change while the screen
  * is in view. `load` must be memoised: a new one starts from a skeleton.
  */
-export function useStored<T>(load: (read: Reader) => Promise<T>): Loading<T> {
+export function useStored<T>(load: (read: Reader) => Promise<T>): ReadResult<T> {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const [result, setResult] = useState<{ load?: unknown; data?: T; error?: Error }>({});

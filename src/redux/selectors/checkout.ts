@@ -4,6 +4,7 @@ import {
   type Bill,
   type Customer,
   depositTenders,
+  formatTime,
   type Payable,
   priceBill,
   type PricedBill,
@@ -87,3 +88,9 @@ export const selectCheckout = createSelector(
     return { payable, bill, customer, closed, total, taken, tenders, due: balanceAfter(total, tenders) };
   },
 );
+
+/** What the cart would be parked as. */
+export const suggestedTicketName = (state: RootState, now: number) =>
+  selectById(state, 'Sale', state.cart.ticketId)?.ticketName ??
+  selectCartBill(state).customer?.name ??
+  `Ticket ${formatTime(now, selectShop(state))}`;

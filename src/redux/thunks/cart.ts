@@ -1,15 +1,6 @@
-import {
-  type BillLine,
-  checkBill,
-  formatTime,
-  parkTicket,
-  RuleError,
-  ticketLines,
-  voidTicket,
-  withLine,
-} from '@baytill/domain';
+import { type BillLine, checkBill, parkTicket, RuleError, ticketLines, voidTicket, withLine } from '@baytill/domain';
 import { newId } from '../../devices/newId';
-import { CART, selectCartBill, selectPartPayment } from '../selectors/checkout';
+import { CART, selectCartBill, selectPartPayment, suggestedTicketName } from '../selectors/checkout';
 import { selectById } from '../selectors/records';
 import { selectShop } from '../selectors/session';
 import { selectCartWarning } from '../selectors/stock';
@@ -62,12 +53,6 @@ export const clearCart = (): AppThunk<void> => (dispatch, getState) => {
   assertNothingTaken(getState());
   dispatch(cartEmptied());
 };
-
-/** What the cart would be parked as. */
-export const suggestedTicketName = (state: RootState, now: number) =>
-  selectById(state, 'Sale', state.cart.ticketId)?.ticketName ??
-  selectCartBill(state).customer?.name ??
-  `Ticket ${formatTime(now, selectShop(state))}`;
 
 export const parkCart =
   (name: string): AppThunk =>

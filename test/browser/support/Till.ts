@@ -54,6 +54,22 @@ export class Till {
     await this.tap(option);
   }
 
+  /** Taps in the dialog in front, where the screen behind has a button of the same name. */
+  confirm = (name: Name) => this.page.getByRole('dialog').getByRole('button', { name }).click();
+
+  /** Answers the Open Shift dialog. */
+  async openShift(openingFloat = '50') {
+    await this.fill({ 'Opening float': openingFloat });
+    await this.tap('Open Shift');
+  }
+
+  /** Opens a plate, or the only match, from the Service Desk's search. */
+  async lookUp(query: string) {
+    await this.home();
+    await this.fill({ 'Plate, name or phone': query });
+    await this.field('Plate, name or phone').press('Enter');
+  }
+
   /** Goes back until the tabs show. */
   async home() {
     const tabs = this.page.getByRole('tablist');

@@ -17,11 +17,6 @@ export async function addLine(till: Till, name: string, quantity?: string) {
   }
 }
 
-export async function openShiftWhenAsked(till: Till) {
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
-}
-
 export async function fromMenu(till: Till, action: string) {
   await till.tap('More');
   await till.tap(action);
@@ -29,7 +24,7 @@ export async function fromMenu(till: Till, action: string) {
 
 export async function takeDeposit(till: Till, amount: string) {
   await fromMenu(till, 'Take a deposit');
-  await openShiftWhenAsked(till);
+  await till.openShift();
   await till.fill({ 'Cash received': amount });
   await till.tap(/^Take cash/);
   await till.tap('Done');

@@ -1,7 +1,6 @@
 import { findCustomers } from '@baytill/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { useHistory } from '../../../components/reports/useHistory';
-import { useAll, useShop, useToday } from '../../../redux/hooks';
+import { useAll, useHistory, useShop, useToday } from '../../../redux/hooks';
 import { readDuesAsAt, readDuesToday } from '../../../storage/dues';
 
 export function useDuesList(query: string) {

@@ -5,13 +5,13 @@ import { useZodForm } from '../../../components';
 import { useAppSelector, useCommit, useRecord, useShop } from '../../../redux/hooks';
 import { selectCategories, selectSorted } from '../../../redux/selectors/catalogue';
 import { selectAll, selectById } from '../../../redux/selectors/records';
-import type { CatalogueRoutes } from '../../../types/routes/catalogue';
+import type { StackRoutes } from '../../../types/routes';
 
 /** The id, unless its record has been deleted. */
 const ifLive = (id: string | null | undefined, live: readonly { id: string }[]) =>
   live.find(record => record.id === id)?.id ?? null;
 
-export function useItemEdit({ id, ...given }: CatalogueRoutes['ItemEdit']) {
+export function useItemEdit({ id, ...given }: StackRoutes['ItemEdit']) {
   const shop = useShop();
   const commit = useCommit();
   const item = useRecord('Item', id);

@@ -1,3 +1,4 @@
+import { dotted } from '@baytill/domain';
 import { Button } from '../../../components';
 import { useMoney } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
@@ -12,7 +13,7 @@ export function PaymentActions({ checkout: { payable, due }, offer, asked, take,
   const left = payable.kind === 'deposit' || offer.amount === 0 ? 0 : due - offer.amount;
   const change = offer.tender === 'cash' ? offer.amount - (asked ?? offer.amount) : 0;
   const outcome = change > 0 ? `change ${money(change)}` : left > 0 && `${money(left)} left`;
-  const label = [VERBS[offer.tender], outcome].filter(Boolean).join(' · ');
+  const label = dotted(VERBS[offer.tender], outcome);
   return (
     <>
       {payable.kind === 'order' && (

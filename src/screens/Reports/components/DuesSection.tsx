@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button, Loadable, SectionTitle } from '../../../components';
 import { AgedDues } from '../../../components/dues/AgedDues';
-import { useHistory } from '../../../components/reports/useHistory';
-import { useToday } from '../../../redux/hooks';
+import { useHistory, useToday } from '../../../redux/hooks';
 import { readDuesToday } from '../../../storage/dues';
 
 export function DuesSection() {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button, Loadable, Row, RowGroup, SectionTitle } from '../../../components';
 import { ShiftRow } from '../../../components/shifts/ShiftRow';
-import { useHistory } from '../../../components/reports/useHistory';
+import { useHistory } from '../../../redux/hooks';
 import { readShifts } from '../../../storage/shifts';
 
 const SHOWN = 4;

@@ -1,6 +1,6 @@
 import { dotted, lateness, STATUS_NAMES, type WorkOrder } from '@baytill/domain';
 import { View } from 'react-native';
-import { Body, Card, EmptyState, Row, RowGroup, Txt } from '../../../components';
+import { Body, Card, EmptyState, Row, RowGroup, SectionTitle, Txt } from '../../../components';
 import { PaneFrame } from '../../../components/frame/PaneFrame';
 import { vehicleRow } from '../../../components/vehicles/vehicleRow';
 import { useAll, useAppSelector, useNow, useRecord } from '../../../redux/hooks';
@@ -8,7 +8,6 @@ import { selectVehicle } from '../../../redux/selectors/vehicles';
 import { STATUSES } from '../hooks/useBoard';
 import type { Opener } from '../hooks/useDetailOpener';
 import { styles } from '../styles';
-import { CountedTitle } from './CountedTitle';
 
 /** The board beside it has the rest. */
 const SHOWN = 5;
@@ -23,7 +22,7 @@ function OrderRow({ order, open }: { order: WorkOrder; open: Opener }) {
 const Pressing = ({ title, orders, open }: { title: string; orders: WorkOrder[]; open: Opener }) =>
   orders.length > 0 && (
     <>
-      <CountedTitle title={title} count={orders.length} />
+      <SectionTitle title={title} count={orders.length} />
       <RowGroup>
         {orders.slice(0, SHOWN).map(order => (
           <OrderRow key={order.id} order={order} open={open} />

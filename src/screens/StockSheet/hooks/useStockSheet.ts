@@ -15,10 +15,10 @@ import type { z } from 'zod';
 import { toast, useZodForm } from '../../../components';
 import { useAppDispatch, useCommit, useShop } from '../../../redux/hooks';
 import { serverNow } from '../../../redux/thunks/serverNow';
-import type { CatalogueRoutes } from '../../../types/routes/catalogue';
+import type { StackRoutes } from '../../../types/routes';
 import { useKeptDraft } from './useKeptDraft';
 
-export function useStockSheet({ kind, itemId }: CatalogueRoutes['StockSheet']) {
+export function useStockSheet({ kind, itemId }: StackRoutes['StockSheet']) {
   const { id: shopId, locale } = useShop();
   const dispatch = useAppDispatch();
   const commit = useCommit();

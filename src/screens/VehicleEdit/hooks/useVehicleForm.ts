@@ -6,9 +6,9 @@ import { useZodForm } from '../../../components';
 import { useAppSelector, useCommit, useShop } from '../../../redux/hooks';
 import { selectVehicle, selectVehicleByPlate } from '../../../redux/selectors/vehicles';
 import type { RootState } from '../../../redux/types';
-import type { DeskRoutes } from '../../../types/routes/desk';
+import type { StackRoutes } from '../../../types/routes';
 
-export function useVehicleForm(start: DeskRoutes['VehicleEdit']) {
+export function useVehicleForm(start: StackRoutes['VehicleEdit']) {
   const shop = useShop();
   const commit = useCommit();
   const stored = useAppSelector(state => selectVehicle(state, start.vehicleId));

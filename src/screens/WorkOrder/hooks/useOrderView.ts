@@ -1,6 +1,6 @@
 import { orderBill, priceBill, type PricedBill } from '@baytill/domain';
 import { useCallback, useMemo } from 'react';
-import { type Loading, useAppSelector, useShop, useStored } from '../../../redux/hooks';
+import { type ReadResult, useAppSelector, useShop, useStored } from '../../../redux/hooks';
 import { selectOrderDeposit } from '../../../redux/selectors/dues';
 import { selectJob } from '../../../redux/selectors/orders';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
@@ -12,7 +12,7 @@ export interface OrderView extends StoredOrder {
 }
 
 /** An open order comes from memory at once, and a closed one from storage. */
-export function useOrderView(orderId: string): Loading<OrderView | null> {
+export function useOrderView(orderId: string): ReadResult<OrderView | null> {
   const shop = useShop();
   const job = useAppSelector(state => selectJob(state, orderId));
   const deposit = useAppSelector(state => selectOrderDeposit(state, orderId));

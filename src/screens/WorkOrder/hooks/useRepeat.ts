@@ -2,8 +2,7 @@ import { orderBill, refundedLines, repeatLine, showNumber } from '@baytill/domai
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector, useShop } from '../../../redux/hooks';
 import { selectPriceList } from '../../../redux/selectors/orders';
-import type { StackNavigation } from '../../../types/routes';
-import type { Repeat } from '../../../types/routes/orders';
+import type { Repeat, StackNavigation } from '../../../types/routes';
 import type { OrderView } from './useOrderView';
 
 /** Starts a check-in that carries a closed order's lines. */

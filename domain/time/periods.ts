@@ -1,6 +1,5 @@
-import { z } from 'zod';
-import { recordFields } from '../records';
-import { addDays, addMonths, daysBetween, formatDay, type TimeStyle } from '../time';
+import { addDays, addMonths, daysBetween } from './days';
+import { formatDay, type TimeStyle } from './format';
 
 /** Shop days, both included. */
 export interface DayRange {
@@ -41,13 +40,3 @@ export function stepRange(range: DayRange, direction: 1 | -1): DayRange {
   }
   return { from: addDays(range.from, direction * days), to: addDays(range.to, direction * days) };
 }
-
-const LONGEST_YEARS = 20;
-
-export const dayRangeForm = z
-  .object({ from: recordFields.day, to: recordFields.day })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Choose a last day that is not before the first.' })
-  .refine(({ from, to }) => to < addMonths(from, 12 * LONGEST_YEARS), {
-    path: ['to'],
-    error: `A report covers at most ${LONGEST_YEARS} years.`,
-  });

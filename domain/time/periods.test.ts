@@ -1,6 +1,7 @@
-import { chartOf } from './chart';
-import { dayRangeForm, daysIn, REPORT_PERIODS, stepRange } from './periods';
-import { reportOf } from './report';
+import { chartOf } from '../reports/chart';
+import { dayRangeForm } from '../reports/form';
+import { daysIn, REPORT_PERIODS, stepRange } from './periods';
+import { reportOf } from '../reports/report';
 
 const STYLE = { locale: 'en-GB', timeZone: 'Europe/London' };
 

@@ -1,3 +1,0 @@
-export type ScanRoutes = {
-  PlateScan: undefined;
-};

@@ -1,4 +1,0 @@
-export type StaffRoutes = {
-  Staff: undefined;
-  Devices: undefined;
-};

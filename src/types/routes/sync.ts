@@ -1,4 +1,0 @@
-export type SyncRoutes = {
-  Sync: undefined;
-  NeedsAttention: undefined;
-};
