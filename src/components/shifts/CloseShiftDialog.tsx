@@ -39,7 +39,13 @@ export function CloseShiftDialog({ shiftId, onClose, onCounted }: CloseShiftProp
       {partPaid && (
         <Notice message="A payment on this device is only part taken. Its cash is not in these figures until you finish it." />
       )}
-      <AmountField form={form} name="counted" label="Counted cash" hint="All the cash in the drawer, with the float." />
+      <AmountField
+        form={form}
+        name="counted"
+        label="Counted cash"
+        autoFocus
+        hint="All the cash in the drawer, with the float."
+      />
       <Loadable from={details} cards={1}>
         {({ working, expected }) => (
           <>

@@ -79,6 +79,7 @@ export function StrangerFields(checkIn: CheckInState) {
   const shop = useShop();
   const hasVehicles = useAppSelector(state => selectFleet(state).listed.length > 0);
   const [finding, setFinding] = useState(false);
+  const [scanned] = useState(() => form.getValues('plate') !== '');
   const noPlate = () =>
     form.setValue('plate', placeholderPlate(newId(devices)), { shouldDirty: true, shouldValidate: true });
   return (
@@ -95,7 +96,7 @@ export function StrangerFields(checkIn: CheckInState) {
       </RowGroup>
       <Card style={styles.card}>
         <View style={layout.pair}>
-          <TextField form={form} name="plate" label="Plate" kind="code" style={layout.fill} />
+          <TextField form={form} name="plate" label="Plate" kind="code" autoFocus={!scanned} style={layout.fill} />
           <Button kind="secondary" label="No plate" onPress={noPlate} style={styles.besideField} />
         </View>
         <KnownPlates {...checkIn} />
@@ -113,7 +114,7 @@ export function StrangerFields(checkIn: CheckInState) {
           />
         ) : (
           <>
-            <TextField form={form} name="name" label="Name" kind="name" />
+            <TextField form={form} name="name" label="Name" kind="name" autoFocus={scanned} />
             <KnownNames {...checkIn} />
             <PhoneField form={form} name="phone" />
           </>
