@@ -5,4 +5,5 @@ export * from './discountForm';
 export * from './finishSale';
 export * from './lineForm';
 export * from './lineText';
+export * from './receiptList';
 export * from './tenders';

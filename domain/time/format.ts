@@ -33,3 +33,7 @@ export const formatNearDay = (day: string, today: string, style: TimeStyle) =>
 /** "Today 16:30". */
 export const formatNearTime = (instant: string | number, now: number, style: TimeStyle) =>
   `${formatNearDay(shopDay(instant, style.timeZone), shopDay(now, style.timeZone), style)} ${formatTime(instant, style)}`;
+
+/** As `formatNearTime`, but only "16:30" for today. */
+export const formatRecentTime = (instant: string | number, now: number, style: TimeStyle) =>
+  formatNearTime(instant, now, style).replace('Today ', '');

@@ -5,6 +5,7 @@ export * from './basics/Card';
 export * from './basics/Chips';
 export * from './basics/Icon';
 export * from './basics/IconButton';
+export * from './basics/Notice';
 export * from './basics/Pill';
 export * from './basics/Plate';
 export * from './basics/SectionTitle';

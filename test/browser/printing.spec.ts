@@ -26,8 +26,7 @@ async function sellForCash(till: Till) {
   await till.tab('Counter');
   await till.tap(/^Масло моторное/);
   await till.tap('Charge $12.00');
-  await till.fill({ 'Opening float': '50' });
-  await till.tap('Open Shift');
+  await till.openShift();
   await till.tap('$20');
   await till.tap(/^Take cash/);
 }

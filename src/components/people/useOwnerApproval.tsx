@@ -4,7 +4,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectApprovers } from '../../redux/selectors/people';
 import { selectAuthor } from '../../redux/selectors/session';
 import { Chips } from '../basics/Chips';
-import { Notice } from '../basics/Pill';
+import { Notice } from '../basics/Notice';
 import { Txt } from '../basics/Txt';
 import { Dialog } from '../dialog/Dialog';
 import { useConfirm } from '../dialog/DialogHost';

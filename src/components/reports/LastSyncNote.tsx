@@ -1,4 +1,4 @@
-import { formatNearTime } from '@baytill/domain';
+import { formatRecentTime } from '@baytill/domain';
 import { Notice, Txt } from '..';
 import { useAppSelector, useNow, useShop } from '../../redux/hooks';
 
@@ -9,7 +9,7 @@ export function LastSyncNote() {
   const offline = useAppSelector(state => state.sync.worker.offline);
   const lastSyncAt = useAppSelector(state => state.sync.marks.lastSyncAt);
   const message = lastSyncAt
-    ? `Synced ${formatNearTime(lastSyncAt, now, shop).replace('Today ', '')}. Other devices' sales may be missing.`
+    ? `Synced ${formatRecentTime(lastSyncAt, now, shop)}. Other devices' sales may be missing.`
     : "Not synced yet. Other devices' sales may be missing.";
   return offline ? (
     <Notice icon="cloud-offline-outline" message={message} />

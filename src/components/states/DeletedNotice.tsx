@@ -1,7 +1,7 @@
 import { useCommit } from '../../redux/hooks';
 import type { Command } from '../../redux/thunks/commit';
 import { Button } from '../basics/Button';
-import { Notice } from '../basics/Pill';
+import { Notice } from '../basics/Notice';
 
 /** Past orders and receipts still lead to a deleted record. */
 export function DeletedNotice({ what, restore }: { what: string; restore: Command }) {

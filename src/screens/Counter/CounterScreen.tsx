@@ -1,4 +1,4 @@
-import { formatNearTime } from '@baytill/domain';
+import { formatRecentTime } from '@baytill/domain';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, TabScreen, useIsWide } from '../../components';
 import { CartView } from '../../components/cart/CartView';
@@ -20,7 +20,7 @@ function useShiftCaption(wide: boolean) {
   const now = useNow();
   const shift = useAppSelector(selectCurrentShift);
   return shift
-    ? `${wide ? 'Shift open' : 'Open'} since ${formatNearTime(shift.openedAt, now, shop).replace('Today ', '')}`
+    ? `${wide ? 'Shift open' : 'Open'} since ${formatRecentTime(shift.openedAt, now, shop)}`
     : 'No shift open';
 }
 

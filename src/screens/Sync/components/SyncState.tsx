@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card, IconDisc, Notice, Pill, Row, RowGroup, Txt, useSyncSummary } from '../../../components';
+import { Card, IconDisc, Notice, Pill, Row, RowGroup, Txt } from '../../../components';
 import { ProgressBar } from '../../../components/states/ProgressBar';
 import { useFailingDevices } from '../../../components/sync/useFailingDevices';
+import { useSyncSummary } from '../../../components/sync/useSyncSummary';
 import { useAppSelector, useCan } from '../../../redux/hooks';
 import { awaitingOwner } from '../../../storage/meta';
 import { layout } from '../../../styles/layout';
