@@ -1,5 +1,6 @@
 import { sampleLine, sampleScript } from '../../test/support/samples';
-import { estimateSlip, findReceipts, jobCardSlip, paperLines, printerForm, receiptMarks, slipAsText } from '.';
+import { findReceipts, receiptMarks } from '../sales';
+import { estimateSlip, jobCardSlip, paperLines, printerForm, slipAsText } from '.';
 
 const { shop } = sampleScript();
 
