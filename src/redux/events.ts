@@ -6,5 +6,10 @@ export const dbChanged = createAction<DbEvent>('db/changed');
 
 export const dbClosed = createAction('db/closed');
 
-/** Someone from another shop signed in. Slices that hold one shop's unfinished work start afresh. */
-export const shopSwitched = createAction('db/shopSwitched');
+/** The states of the slices that hold one shop's unfinished work. */
+export type ShopWork = Record<'cart' | 'tenders' | 'pairings', unknown>;
+
+/** Someone from another shop signed in. `resumed` is what that shop left here, if anything. */
+export const shopSwitched = createAction<{ resumed?: ShopWork; shelf: Record<string, ShopWork | undefined> }>(
+  'db/shopSwitched',
+);

@@ -1,7 +1,7 @@
 import { cancelOrder, checkIn, recordsOf, stepOrder } from '@baytill/domain';
 import type { ShopScript } from '../../dev/seed/ShopScript';
 import { sampleLine } from '../support/samples';
-import { quickClient } from '../support/testBackend';
+import { quickClient, newTestShop } from '../support/testBackend';
 import { counterShop } from './support/counterShop';
 import { expect, test } from './support/fixtures';
 import type { Till } from './support/Till';
@@ -177,4 +177,29 @@ test('a change of role stops a payment that its taker could no longer finish', a
   await expect(till.button(/^Take cash/)).toHaveCount(0);
   await till.home();
   await till.sees('$60.00 taken from Elm Farm, not finished');
+});
+
+test('a half-tendered sale waits while another shop uses the device', async ({ device, garage, stack }) => {
+  const { cashier } = garage.staff;
+  await garage.seed(counterShop);
+  const till = await device(cashier, { size: 'tablet' });
+  async function handTo({ email }: { email: string }) {
+    await till.tab('Settings');
+    await till.tap('Sign out');
+    await till.tap('Sign out');
+    await till.signIn(email);
+  }
+  await till.tap(/^Engine oil/);
+  await till.tap(/^Charge/);
+  await till.openShift();
+  await takeCard(till, '10');
+  await till.home();
+
+  await handTo((await newTestShop(stack)).staff.cashier);
+  await till.sees('The cart is empty');
+  await expect(till.button('Resume')).toHaveCount(0);
+
+  await handTo(cashier);
+  await till.tap('Resume');
+  await till.sees('Card · ref 4471');
 });

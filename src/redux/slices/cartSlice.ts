@@ -26,7 +26,7 @@ export const cartSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(shopSwitched, () => initialState)
+      .addCase(shopSwitched, (_state, { payload }) => (payload.resumed?.cart ?? initialState) as typeof initialState)
       .addCase(paymentRecorded, (cart, { payload }) => (payload.kind === 'cart' ? initialState : cart)),
 });
 

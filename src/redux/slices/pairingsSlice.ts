@@ -14,7 +14,8 @@ export const pairingsSlice = createSlice({
   reducers: {
     pairingChanged: (state, { payload }: PayloadAction<Pairings>) => ({ ...state, ...payload }),
   },
-  extraReducers: builder => builder.addCase(shopSwitched, () => ({})),
+  extraReducers: builder =>
+    builder.addCase(shopSwitched, (state, { payload }) => (payload.resumed?.pairings ?? {}) as typeof state),
 });
 
 export const { pairingChanged } = pairingsSlice.actions;

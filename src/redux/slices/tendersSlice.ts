@@ -34,7 +34,11 @@ export const tendersSlice = createSlice({
       delete state[payableKey(payload)];
     },
   },
-  extraReducers: builder => builder.addCase(shopSwitched, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(
+      shopSwitched,
+      (_state, { payload }) => (payload.resumed?.tenders ?? initialState) as typeof initialState,
+    ),
 });
 
 export const { tendersChanged, paymentRecorded } = tendersSlice.actions;

@@ -9,12 +9,21 @@ import { receiptDaysSlice } from '../slices/receiptDaysSlice';
 import { recordsReducer } from '../slices/recordsSlice';
 import { servingSlice } from '../slices/servingSlice';
 import { sessionSlice } from '../slices/sessionSlice';
+import { shelfSlice } from '../slices/shelfSlice';
 import { syncReducer } from '../slices/syncSlice';
 import { tendersSlice } from '../slices/tendersSlice';
 import { unsentPhotosSlice } from '../slices/unsentPhotosSlice';
 
 /** The small slices that redux-persist keeps. Records and the queue have their own atomic commit. */
-export const PERSISTED = [profileSlice, drawerSlice, cartSlice, tendersSlice, pairingsSlice, printerSlice] as const;
+export const PERSISTED = [
+  profileSlice,
+  drawerSlice,
+  cartSlice,
+  tendersSlice,
+  pairingsSlice,
+  printerSlice,
+  shelfSlice,
+] as const;
 
 export const rootReducer = combineSlices(
   ...PERSISTED,

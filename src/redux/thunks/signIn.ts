@@ -1,7 +1,6 @@
 import { type Account, RuleError, type SignInReply } from '@baytill/domain';
 import { type Proof, signInService } from '../../services/signInService';
 import { takeSignIn } from '../../sync/syncRound';
-import { shopSwitched } from '../events';
 import { assertUnlocked } from '../selectors/people';
 import { selectAuthor, selectShop } from '../selectors/session';
 import { profileChanged } from '../slices/profileSlice';
@@ -10,6 +9,7 @@ import type { AppThunk } from '../types';
 import { openShop } from './openShop';
 import { endSession, unlockTill } from './people';
 import { INSTALLATION_KEY } from './resumeSession';
+import { switchShop } from './switchShop';
 
 /** The passcode then belongs to this installation, on whichever network it is typed in. */
 export const requestPasscode =
@@ -40,16 +40,14 @@ const revoke =
 
 export const signIn =
   (proof: Proof): AppThunk =>
-  async (dispatch, getState, { devices, tokens, pins, flush }) => {
+  async (dispatch, _getState, { devices, tokens, pins, flush }) => {
     const { name } = await devices.identity();
     const reply = await dispatch(verify(proof));
     const repliedAt = devices.clock.now();
 
     const shop = await dispatch(openShop(reply.shop.id));
     await takeSignIn(shop.db, reply, repliedAt);
-    if (getState().profile.account?.shopId !== reply.shop.id) {
-      dispatch(shopSwitched());
-    }
+    dispatch(switchShop(reply.shop.id));
     dispatch(profileChanged({ account: reply.user, device: { prefix: reply.device.prefix, name } }));
     await flush();
     await pins.forget(reply.user.id);

@@ -1,0 +1,13 @@
+import { shopSwitched } from '../events';
+import type { AppThunk } from '../types';
+
+/** Puts the last shop's cart and half-taken payments aside, and brings back this shop's own. */
+export const switchShop =
+  (shopId: string): AppThunk<void> =>
+  (dispatch, getState) => {
+    const { profile, shelf, cart, tenders, pairings } = getState();
+    if (profile.account && profile.account.shopId !== shopId) {
+      const { [shopId]: resumed, ...others } = shelf;
+      dispatch(shopSwitched({ resumed, shelf: { ...others, [profile.account.shopId]: { cart, tenders, pairings } } }));
+    }
+  };
