@@ -1,6 +1,7 @@
 import {
   advanceCounters,
   type AnyRecord,
+  batchesOf,
   type Change,
   changeKey,
   type Counters,
@@ -13,7 +14,7 @@ import {
 import pLimit from 'p-limit';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { checkSize, stamped } from './checkAction';
-import { batchesOf, KEYS_PER_CALL, removeKeys } from './inBatches';
+import { KEYS_PER_CALL, removeKeys } from './inBatches';
 import { META_KEY, queueKey } from './keys';
 import { type Meta, openMeta, type SyncMarks } from './meta';
 import { type Plan, planWrite, type Stored } from './planWrite';
@@ -120,7 +121,10 @@ export class ShopDb {
       const accepted = new Set(acceptedSeqs);
       const kept = this.queue.filter(({ seq }) => !accepted.has(seq));
       const queue = kept.map(revise);
-      const [last = [], ...rest] = batchesOf(queue.filter((action, index) => action !== kept[index]));
+      const [last = [], ...rest] = batchesOf(
+        queue.filter((action, index) => action !== kept[index]),
+        KEYS_PER_CALL,
+      );
       if (accepted.size + last.length > 0) {
         // Each action is one value, so a crash between these calls leaves each in its old state or its new.
         await removeKeys(this.store, acceptedSeqs.map(queueKey));

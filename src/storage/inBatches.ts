@@ -1,18 +1,13 @@
+import { batchesOf } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 
 /** SQLite binds at most 999 values in one statement. */
 export const KEYS_PER_CALL = 890;
 
-export function batchesOf<T>(list: readonly T[], size = KEYS_PER_CALL): T[][] {
-  return Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
-    list.slice(index * size, (index + 1) * size),
-  );
-}
-
 /** The stored texts of any number of keys, in their order. */
 export async function readTexts(store: KeyValueStore, keys: readonly string[]): Promise<(string | null)[]> {
   const batches = await Promise.all(
-    batchesOf(keys).map(async batch => {
+    batchesOf(keys, KEYS_PER_CALL).map(async batch => {
       const found = await store.getMany(batch);
       return batch.map(key => found[key] ?? null);
     }),
@@ -21,7 +16,7 @@ export async function readTexts(store: KeyValueStore, keys: readonly string[]): 
 }
 
 export async function removeKeys(store: KeyValueStore, keys: readonly string[]): Promise<void> {
-  for (const batch of batchesOf(keys)) {
+  for (const batch of batchesOf(keys, KEYS_PER_CALL)) {
     await store.removeMany(batch);
   }
 }
@@ -34,7 +29,7 @@ export const removePrefixed = async (store: KeyValueStore, prefix: string) =>
 
 /** Not atomic: for what is started over after a crash. */
 export async function writeTexts(store: KeyValueStore, texts: Record<string, string>): Promise<void> {
-  for (const entries of batchesOf(Object.entries(texts))) {
+  for (const entries of batchesOf(Object.entries(texts), KEYS_PER_CALL)) {
     await store.setMany(Object.fromEntries(entries));
   }
 }

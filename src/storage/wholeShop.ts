@@ -1,5 +1,6 @@
 import {
   type AnyRecord,
+  batchesOf,
   type Change,
   INDEX_VERSION,
   indexEntries,
@@ -9,7 +10,7 @@ import {
 } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes } from './draftIndexes';
-import { batchesOf, removePrefixed, writeTexts } from './inBatches';
+import { removePrefixed, writeTexts } from './inBatches';
 import { HISTORY_PREFIX, INDEX_PREFIX, indexTable, LEVELS_TABLE, META_KEY, residentTable } from './keys';
 import type { Meta } from './meta';
 import type { Stored } from './planWrite';

@@ -1,8 +1,8 @@
-import { can, PHOTO_LIMITS, pictureProblem, recordsOf, RuleError, sortPhotos } from '@baytill/domain';
+import { batchesOf, can, PHOTO_LIMITS, pictureProblem, recordsOf, RuleError, sortPhotos } from '@baytill/domain';
 import pLimit from 'p-limit';
 import type { Folder } from '../devices/Folder';
 import { type Call, type Http, notOurServer, RequestError } from '../services/http';
-import { batchesOf } from '../storage/inBatches';
+import { KEYS_PER_CALL } from '../storage/inBatches';
 import { signedIn, type SyncLink } from './SyncLink';
 
 /** The photos whose picture only this device has, by id. */
@@ -129,7 +129,7 @@ export class PhotoShelf {
   /** A server that was restored from a backup lacks pictures that it once had. */
   private async markLost(): Promise<void> {
     const held = new Set((await this.folder.list()).map(idOf));
-    for (const ids of batchesOf([...held])) {
+    for (const ids of batchesOf([...held], KEYS_PER_CALL)) {
       const asked = { method: 'POST', url: '/photos/missing', data: { ids } };
       for (const id of (await this.call<{ ids: string[] }>(asked, 'ids')).ids) {
         if (!(await this.folder.locate(unsentMark(id)))) {

@@ -10,9 +10,9 @@ import {
   type Shop,
 } from '@baytill/domain';
 import type { ShopScript } from '../../dev/seed/ShopScript';
-import { readAccount, readSaleStanding } from '../../src/storage/accounts';
-import { readReport } from '../../src/storage/reports';
-import { readShift } from '../../src/storage/shifts';
+import { readAccount, readSaleStanding } from '../../src/storage/queries/accounts';
+import { readReport } from '../../src/storage/queries/reports';
+import { readShift } from '../../src/storage/queries/shifts';
 import { ShopDb } from '../../src/storage/ShopDb';
 import { MemoryStore } from '../support/MemoryStore';
 import { sampleSale, sampleScript } from '../support/samples';

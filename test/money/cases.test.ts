@@ -15,9 +15,9 @@ import {
   taxByRate,
   writeOffDues,
 } from '@baytill/domain';
-import { readReceipt } from '../../src/storage/receipts';
-import { readTopItems } from '../../src/storage/reports';
-import { readShifts } from '../../src/storage/shifts';
+import { readReceipt } from '../../src/storage/queries/receipts';
+import { readTopItems } from '../../src/storage/queries/reports';
+import { readShifts } from '../../src/storage/queries/shifts';
 import { sampleLine, sampleScript } from '../support/samples';
 import { Books, byLabel } from './Books';
 

@@ -1,7 +1,7 @@
 import { daysIn, owedOnSale, salesWorking } from '@baytill/domain';
 import fc from 'fast-check';
-import { readStatement } from '../../src/storage/documents';
-import { readDuesAsAt, readDuesToday } from '../../src/storage/dues';
+import { readStatement } from '../../src/storage/queries/documents';
+import { readDuesAsAt, readDuesToday } from '../../src/storage/queries/dues';
 import { Books, byLabel } from './Books';
 import { type Ledger, sum } from './Ledger';
 import { step } from './steps';

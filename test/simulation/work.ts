@@ -6,7 +6,7 @@ import { selectCurrentShift } from '../../src/redux/selectors/shifts';
 import { selectCustomerVehicles, selectInWorkshop } from '../../src/redux/selectors/vehicles';
 import type { HeldEntity } from '../../src/redux/slices/recordsSlice';
 import type { Command } from '../../src/redux/thunks/commit';
-import { readSaleStanding } from '../../src/storage/accounts';
+import { readSaleStanding } from '../../src/storage/queries/accounts';
 import type { Dice } from './Dice';
 import { ITEM, stockLine } from './openingShop';
 

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import * as domain from '@baytill/domain';
 import { selectJob } from '../../src/redux/selectors/orders';
 import { selectCurrentShift } from '../../src/redux/selectors/shifts';
-import { readSaleStanding } from '../../src/storage/accounts';
+import { readSaleStanding } from '../../src/storage/queries/accounts';
 import { HeadlessDevice } from './HeadlessDevice';
 import { MemoryServer } from './MemoryServer';
 import { sampleLine, sampleScript } from './samples';

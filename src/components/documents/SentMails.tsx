@@ -6,7 +6,7 @@ import type { Mood } from '../../constants/palette';
 import { useAppDispatch, useAppSelector, useCommit, useNow, useShop, useStored } from '../../redux/hooks';
 import { selectQueue } from '../../redux/selectors/sync';
 import { retrySync } from '../../redux/thunks/sync';
-import { readMails } from '../../storage/documents';
+import { readMails } from '../../storage/queries/documents';
 import { layout } from '../../styles/layout';
 import { FirstFew } from '../list/FirstFew';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton, type Tone } from '..';
 import { useAppDispatch, useShop } from '../../redux/hooks';
 import { readStored } from '../../redux/thunks/commit';
-import { readReceipt } from '../../storage/receipts';
+import { readReceipt } from '../../storage/queries/receipts';
 import { ShareDialog, type SharedDocument } from './ShareDialog';
 
 /** For the bar of a sale's receipt, or of the order that it invoiced. */

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector, useStored } from '../../redux/hooks';
 import { selectVehicleIds } from '../../redux/selectors/vehicles';
-import { readFollowUps } from '../../storage/orders';
+import { readFollowUps } from '../../storage/queries/orders';
 
 /** What a vehicle's orders leave behind: work that was declined, and warranties, whether or not they still last. */
 export function useFollowUps(vehicleId: string) {

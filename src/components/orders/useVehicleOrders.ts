@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector, useStored } from '../../redux/hooks';
 import { selectVehicleIds } from '../../redux/selectors/vehicles';
-import { readVehicleOrders } from '../../storage/orders';
+import { readVehicleOrders } from '../../storage/queries/orders';
 
 /** A vehicle's orders, newest first, with those of the vehicles merged into it. */
 export function useVehicleOrders(vehicleId: string) {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useHistory } from '../../redux/hooks';
-import { readShifts, type ShiftQuery } from '../../storage/shifts';
+import { readShifts, type ShiftQuery } from '../../storage/queries/shifts';
 
 const PAGE = 30;
 

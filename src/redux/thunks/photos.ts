@@ -1,5 +1,5 @@
 import { addPhotos, deletePhoto, type PhotoStage } from '@baytill/domain';
-import { readAlbum } from '../../storage/orders';
+import { readAlbum } from '../../storage/queries/orders';
 import type { AppThunk } from '../types';
 import { commit } from './commit';
 

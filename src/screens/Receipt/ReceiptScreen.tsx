@@ -11,7 +11,7 @@ import { useDevices } from '../../devices/useDevices';
 import { useAppSelector, useShop, useStored } from '../../redux/hooks';
 import { selectOwnerAtHand } from '../../redux/selectors/people';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
-import { readReceipt } from '../../storage/receipts';
+import { readReceipt } from '../../storage/queries/receipts';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 import { Outcome } from './components/Outcome';

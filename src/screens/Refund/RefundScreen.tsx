@@ -17,7 +17,7 @@ import { TenderFields } from '../../components/payments/TenderFields';
 import { WaitingScreen } from '../../components/states/WaitingScreen';
 import { useAppSelector, useMoney, useStored } from '../../redux/hooks';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
-import { readStanding } from '../../storage/receipts';
+import { readStanding } from '../../storage/queries/receipts';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 import { ReturnedLine } from './components/ReturnedLine';

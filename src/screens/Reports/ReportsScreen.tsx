@@ -8,7 +8,7 @@ import { PeriodBar } from '../../components/reports/PeriodBar';
 import { PERIOD_CHOICES, usePeriod } from '../../components/reports/usePeriod';
 import { BelowTheFold } from '../../components/states/BelowTheFold';
 import { useHistory } from '../../redux/hooks';
-import { readReport } from '../../storage/reports';
+import { readReport } from '../../storage/queries/reports';
 import { layout } from '../../styles/layout';
 import { ApartSection } from './components/ApartSection';
 import { DuesSection } from './components/DuesSection';

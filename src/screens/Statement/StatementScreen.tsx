@@ -7,7 +7,7 @@ import { BookPeriod } from '../../components/reports/BookPeriod';
 import { LastSyncNote } from '../../components/reports/LastSyncNote';
 import { usePeriod } from '../../components/reports/usePeriod';
 import { useHistory, useRecord, useShop } from '../../redux/hooks';
-import { readStatement } from '../../storage/documents';
+import { readStatement } from '../../storage/queries/documents';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 import { EntryRow } from './components/EntryRow';

@@ -1,7 +1,7 @@
 import { findCustomers } from '@baytill/domain';
 import { useCallback, useMemo, useState } from 'react';
 import { useAll, useHistory, useShop, useToday } from '../../../redux/hooks';
-import { readDuesAsAt, readDuesToday } from '../../../storage/dues';
+import { readDuesAsAt, readDuesToday } from '../../../storage/queries/dues';
 
 export function useDuesList(query: string) {
   const { timeZone, locale } = useShop();

@@ -1,28 +1,21 @@
-import {
-  type ConflictOf,
-  moneyMoved,
-  recordsOf,
-  type Refund,
-  type Sale,
-  showNumber,
-  takeBackRefund,
-} from '@baytill/domain';
+import { type ConflictOf, moneyMoved, type Refund, type Sale, showNumber, takeBackRefund } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BillCard, BillRow, Loadable, toast } from '../../../components';
 import { useCommit, useMoney, useStored } from '../../../redux/hooks';
 import { selectCurrentShift } from '../../../redux/selectors/shifts';
-import type { Reader } from '../../../storage/Reader';
+import { readPayments } from '../../../storage/queries/accounts';
 import { Matter } from './Matter';
 import { AccountRow, SettleActions } from './SettleActions';
-
-const paymentsOf = async (read: Reader, id: string) => recordsOf(await read.children([id]), 'Payment');
 
 /** The sale or refund that stands, and the money that its duplicate has moved. */
 const useTwin = (entity: 'Sale' | 'Refund', { id, duplicateOf }: Sale | Refund) =>
   useStored(
     useCallback(
-      async read => ({ first: await read.record(entity, duplicateOf), moved: moneyMoved(await paymentsOf(read, id)) }),
+      async read => ({
+        first: await read.record(entity, duplicateOf),
+        moved: moneyMoved(await readPayments(read, id)),
+      }),
       [entity, id, duplicateOf],
     ),
   );
@@ -78,7 +71,7 @@ export function DuplicateRefund({ refund, at }: ConflictOf<'refund'>) {
 
   async function takeBack() {
     await commit(async (ctx, { read, state }) =>
-      takeBackRefund(ctx, refund, await paymentsOf(read, refund.id), selectCurrentShift(state)),
+      takeBackRefund(ctx, refund, await readPayments(read, refund.id), selectCurrentShift(state)),
     );
     toast.done('Added to this shift');
   }

@@ -5,7 +5,6 @@ import {
   correctPayment,
   isAgainstDues,
   type Payment,
-  recordsOf,
 } from '@baytill/domain';
 import { useState } from 'react';
 import type { z } from 'zod';
@@ -14,6 +13,7 @@ import { CustomerPicker } from '../../../components/customers/CustomerPicker';
 import { AmountField } from '../../../components/money/AmountField';
 import { TenderFields } from '../../../components/payments/TenderFields';
 import { useCommit, useRecord, useShop } from '../../../redux/hooks';
+import { readPayments } from '../../../storage/queries/accounts';
 
 export function CorrectionDialog({ payment, onClose }: { payment: Payment; onClose(): void }) {
   const shop = useShop();
@@ -30,7 +30,7 @@ export function CorrectionDialog({ payment, onClose }: { payment: Payment; onClo
 
   async function save({ amount, ...correction }: z.output<typeof schema>) {
     await commit(async (ctx, { read }) =>
-      correctPayment(ctx, payment, recordsOf(await read.children([payment.id]), 'Payment'), {
+      correctPayment(ctx, payment, await readPayments(read, payment.id), {
         ...correction,
         amount: amount * Math.sign(payment.amount),
       }),

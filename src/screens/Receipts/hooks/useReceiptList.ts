@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import { useAppSelector, useShop, useStored } from '../../../redux/hooks';
 import { selectHistoryLoaded } from '../../../redux/selectors/sync';
 import type { RootState } from '../../../redux/types';
-import { receiptHistory } from '../../../storage/receiptHistory';
+import { receiptHistory } from '../../../storage/queries/receiptHistory';
 
 const DAYS_A_PAGE = 20;
 

@@ -19,7 +19,7 @@ import { useShiftGate } from '../../../components/shifts/useShiftGate';
 import { useCommit, useMoney, useShop } from '../../../redux/hooks';
 import { selectAuthor } from '../../../redux/selectors/session';
 import { selectCurrentShift } from '../../../redux/selectors/shifts';
-import { readStanding } from '../../../storage/receipts';
+import { readStanding } from '../../../storage/queries/receipts';
 import type { StackNavigation } from '../../../types/routes';
 
 /** Money goes back the way that most of it came. */

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { Button, Loadable, SectionTitle } from '../../../components';
 import { AgedDues } from '../../../components/dues/AgedDues';
 import { useHistory, useToday } from '../../../redux/hooks';
-import { readDuesToday } from '../../../storage/dues';
+import { readDuesToday } from '../../../storage/queries/dues';
 
 export function DuesSection() {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { Card, Divider, EmptyState, Money, Txt } from '../../../components';
 import { useMoney, useShop, useStored } from '../../../redux/hooks';
-import { readReport } from '../../../storage/reports';
+import { readReport } from '../../../storage/queries/reports';
 import { styles } from '../styles';
 import { BarChart } from './BarChart';
 

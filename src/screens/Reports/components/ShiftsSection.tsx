@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { Button, Loadable, Row, RowGroup, SectionTitle } from '../../../components';
 import { ShiftRow } from '../../../components/shifts/ShiftRow';
 import { useHistory } from '../../../redux/hooks';
-import { readShifts } from '../../../storage/shifts';
+import { readShifts } from '../../../storage/queries/shifts';
 
 const SHOWN = 4;
 

@@ -4,7 +4,7 @@ import { BillCard, BillRow, Card, Loadable, Pill, SectionTitle, Txt } from '../.
 import { ShareRow } from '../../../components/reports/ShareRow';
 import { palette } from '../../../constants/palette';
 import { useAll, useMoney, useShop, useStored } from '../../../redux/hooks';
-import { readTopItems } from '../../../storage/reports';
+import { readTopItems } from '../../../storage/queries/reports';
 import { ShareSection } from './ShareSection';
 
 const TOP_ITEMS = 10;

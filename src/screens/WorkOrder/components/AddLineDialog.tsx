@@ -20,7 +20,7 @@ import { useVehicleOrders } from '../../../components/orders/useVehicleOrders';
 import { useAppSelector, useShop } from '../../../redux/hooks';
 import { selectSorted } from '../../../redux/selectors/catalogue';
 import { selectPriceList } from '../../../redux/selectors/orders';
-import { readOrder } from '../../../storage/orders';
+import { readOrder } from '../../../storage/queries/orders';
 import { useJobCommit } from '../hooks/useJobCommit';
 import type { SheetProps } from '../types';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ChipsField, Dialog, FormDialog, Loadable, SelectField, TextField, useZodForm } from '../../../components';
 import { useFollowUps } from '../../../components/orders/useFollowUps';
 import { useShop, useToday } from '../../../redux/hooks';
-import type { FollowUps } from '../../../storage/orders';
+import type { FollowUps } from '../../../storage/queries/orders';
 import { layout } from '../../../styles/layout';
 import { CHARGES } from '../choices';
 import { useJobCommit } from '../hooks/useJobCommit';

@@ -4,7 +4,7 @@ import { Loadable, RowGroup, SectionTitle } from '../../../components';
 import { PhotoStrip } from '../../../components/photos/PhotoStrip';
 import { useAppDispatch, useStored, useToday } from '../../../redux/hooks';
 import { attachPhotos, discardPhoto } from '../../../redux/thunks/photos';
-import { readPhotos } from '../../../storage/orders';
+import { readPhotos } from '../../../storage/queries/orders';
 import type { OrderView } from '../hooks/useOrderView';
 
 const STAGES: PhotoStage[] = ['check_in', 'completion'];

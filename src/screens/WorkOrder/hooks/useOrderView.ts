@@ -4,7 +4,7 @@ import { type ReadResult, useAppSelector, useShop, useStored } from '../../../re
 import { selectOrderDeposit } from '../../../redux/selectors/dues';
 import { selectJob } from '../../../redux/selectors/orders';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
-import { readOrder, type StoredOrder } from '../../../storage/orders';
+import { readOrder, type StoredOrder } from '../../../storage/queries/orders';
 
 export interface OrderView extends StoredOrder {
   /** The invoice's own figures, once there is one. */

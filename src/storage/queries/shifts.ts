@@ -1,5 +1,5 @@
 import { compareText, type DayRange, recordsOf, type Shift, type ShiftSummary, summariseShift } from '@baytill/domain';
-import type { Reader } from './Reader';
+import type { Reader } from '../Reader';
 
 /** One shift's summary, with its pay-ins and pay-outs, newest first. */
 export async function readShift(read: Reader, shiftId: string) {

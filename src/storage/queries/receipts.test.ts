@@ -1,9 +1,9 @@
 import { collectDues, correctPayment, receiptSlip, recordsOf, slipAsText } from '@baytill/domain';
-import { MemoryStore } from '../../test/support/MemoryStore';
-import { sampleLine, sampleSale, sampleScript, sampleShift } from '../../test/support/samples';
+import { MemoryStore } from '../../../test/support/MemoryStore';
+import { sampleLine, sampleSale, sampleScript, sampleShift } from '../../../test/support/samples';
 import { receiptHistory } from './receiptHistory';
 import { readReceipt } from './receipts';
-import { ShopDb } from './ShopDb';
+import { ShopDb } from '../ShopDb';
 
 async function openShop() {
   const script = sampleScript();

@@ -12,7 +12,7 @@ import {
   sortPhotos,
   warrantiesOf,
 } from '@baytill/domain';
-import type { Reader } from './Reader';
+import type { Reader } from '../Reader';
 
 export interface StoredOrder extends Job {
   deposit: number;

@@ -2,6 +2,7 @@ import {
   type AccountRow,
   addMonths,
   addTallies,
+  batchesOf,
   daysIn,
   type DuesList,
   listDues,
@@ -11,8 +12,7 @@ import {
   type Settlement,
   type Tallies,
 } from '@baytill/domain';
-import { batchesOf } from './inBatches';
-import type { Reader } from './Reader';
+import type { Reader } from '../Reader';
 
 // Long reads go in steps, between which the screen draws and a sale can be stored.
 const ACCOUNTS_PER_STEP = 500;

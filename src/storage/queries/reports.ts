@@ -1,6 +1,5 @@
-import { addTallies, type DayRange, daysIn, reportOf, type Tallies, topItems } from '@baytill/domain';
-import { batchesOf } from './inBatches';
-import type { Reader } from './Reader';
+import { addTallies, batchesOf, type DayRange, daysIn, reportOf, type Tallies, topItems } from '@baytill/domain';
+import type { Reader } from '../Reader';
 
 // Long reads go in steps, between which the screen draws and a sale can be stored.
 const DAYS_PER_STEP = 60;

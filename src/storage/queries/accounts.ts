@@ -7,7 +7,7 @@ import {
   type Settlement,
   writtenOffOnSale,
 } from '@baytill/domain';
-import type { Reader } from './Reader';
+import type { Reader } from '../Reader';
 
 async function readLedger(read: Reader, customerId: string) {
   const [rows, open] = await Promise.all([read.index('account', customerId), read.index('open')]);
@@ -37,3 +37,6 @@ export async function readSaleStanding(read: Reader, sale: Sale): Promise<SaleSt
     writtenOff: ledger ? writtenOffOnSale(...ledger, sale.id) : 0,
   };
 }
+
+/** Those of a sale or a refund, or those that correct a payment. */
+export const readPayments = async (read: Reader, id: string) => recordsOf(await read.children([id]), 'Payment');

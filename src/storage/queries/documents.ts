@@ -1,7 +1,14 @@
-import { addDays, buildStatement, type DayRange, latestMails, recordsOf, type StatementBill } from '@baytill/domain';
+import {
+  addDays,
+  batchesOf,
+  buildStatement,
+  type DayRange,
+  latestMails,
+  recordsOf,
+  type StatementBill,
+} from '@baytill/domain';
 import { readAccountHistory } from './accounts';
-import { batchesOf } from './inBatches';
-import { type Reader, type RecordRef, refsIn } from './Reader';
+import { type Reader, type RecordRef, refsIn } from '../Reader';
 
 // A long read goes in steps, between which the screen draws and a sale can be stored.
 const BILLS_PER_STEP = 200;

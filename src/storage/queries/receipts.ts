@@ -1,14 +1,16 @@
 import {
   duesAt,
+  newestReceipts,
   type Payment,
   type Receipt,
+  receiptMarks,
   receiptOfSale,
   type ReceiptRow,
   recordsOf,
   standingPayments,
 } from '@baytill/domain';
-import { readAccount, readAccountHistory, readSaleStanding } from './accounts';
-import type { Reader } from './Reader';
+import { readAccount, readAccountHistory, readPayments, readSaleStanding } from './accounts';
+import type { Reader } from '../Reader';
 
 export async function readStanding(read: Reader, saleId: string) {
   return readSaleStanding(read, found(await read.record('Sale', saleId)));
@@ -25,7 +27,7 @@ const saleReceipt = async (read: Reader, id: string) => receiptOfSale(await read
 
 async function refundReceipt(read: Reader, id: string): Promise<Receipt> {
   const record = found(await read.record('Refund', id));
-  return { kind: 'refund', record, payments: standingPayments(recordsOf(await read.children([id]), 'Payment')) };
+  return { kind: 'refund', record, payments: standingPayments(await readPayments(read, id)) };
 }
 
 /** Each tender against dues is a payment of its own. Those taken in one go share a receipt. */
@@ -45,7 +47,7 @@ async function duesAround(read: Reader, customerId: string, paidAt: string) {
 
 async function accountReceipt(read: Reader, id: string): Promise<Receipt> {
   const record = found(await read.record('Payment', id));
-  const followers = recordsOf(await read.children([id]), 'Payment');
+  const followers = await readPayments(read, id);
   const corrected = followers.some(({ reversesId }) => reversesId === id);
   return {
     kind: 'account',
@@ -62,4 +64,10 @@ const READERS = { sale: saleReceipt, refund: refundReceipt, dues: accountReceipt
 export async function readReceipt(read: Reader, kind: ReceiptRow['kind'], id: string): Promise<Receipt> {
   const receipt = await READERS[kind](read, id);
   return { ...receipt, customer: await read.record('Customer', receipt.record.customerId) };
+}
+
+export async function readCustomerReceipts(read: Reader, customerId: string) {
+  const rows = newestReceipts((await read.lists('customerReceipts', [customerId]))[0]!);
+  // Their own page need not repeat their name on each row.
+  return { rows: rows.map(row => ({ ...row, customerName: undefined })), markOf: receiptMarks([{ rows }]) };
 }

@@ -1,5 +1,5 @@
 import { newestReceipts, readyForSearch, type ReceiptDay } from '@baytill/domain';
-import type { Reader } from './Reader';
+import type { Reader } from '../Reader';
 
 /** Few enough that the screen draws between reads. */
 const DAYS_A_READ = 60;
