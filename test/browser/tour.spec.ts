@@ -19,27 +19,37 @@ const OUTSIZE: Record<string, Stop[][]> = {
     [[/^WWW 8888/], ['Check In', 'check-in'], BACK, BACK, BACK],
     [['New Work Order'], [/^Find a known/, 'vehicle-picker'], CLOSE, BACK],
     [[/^Due for service/, 'service-due'], BACK],
-    [['Customers', 'customers'], [/^Northumberland/, 'customer'], [/^Statement/, 'statement'], BACK],
+    [
+      ['Customers', 'customers'],
+      [/^Northumberland/, 'customer'],
+      [/^Statement/, 'statement'],
+    ],
+    [['Share statement', 'share'], CLOSE, BACK],
     [['Take Payment', 'dues-payment'], BACK, [/^2019.*MMM 8888 MMM$/, 'vehicle'], ['Edit vehicle', 'vehicle-edit']],
   ],
   Counter: [
     [[/^Reconditioned/, 'modifiers'], CLOSE, [/^Open Tickets/, 'open-tickets'], [/^White articulated/, 'cart']],
     [['Discount', 'discount'], CLOSE, [/^Charge/], [/^Join/, 'payment'], ['On account', 'on-account']],
     [[/^Put on account/, 'receipt'], ['New sale'], ['Shifts', 'shifts'], ['Close Shift', 'close-shift'], CLOSE],
+    [['Pay in', 'pay-in'], CLOSE],
     [['Summary', 'shift-summary'], BACK, BACK, ['Receipts', 'receipts'], [/^Sale K7Q-1/, 'invoice']],
     [['More', 'receipt-menu'], CLOSE, ['Refund', 'refund']],
   ],
   Reports: [[['Dues', 'dues']]],
   Settings: [
     [[/^Stock/, 'stock'], [/^Reconditioned/, 'item-stock'], ['Count stock', 'count'], BACK, BACK, BACK],
-    [[/^Catalogue/], [/^Items/, 'items'], [/^Reconditioned/, 'item-edit'], BACK, BACK],
+    [[/^Catalogue/], [/^Items/, 'items'], [/^Reconditioned/, 'item-edit']],
+    [[/^Category: /, 'category-picker'], CLOSE, BACK, BACK],
     [[/^Categories/, 'categories'], BACK, [/^Service packages/, 'packages'], BACK, [/^Discounts/, 'discounts'], BACK],
     [[/^Taxes/, 'taxes'], BACK, [/^Modifier groups/, 'modifier-groups'], [/^Fitting/, 'modifier-group-edit']],
   ],
 };
 
 const EMPTY: Record<string, Stop[][]> = {
-  'Service Desk': [[['Customers', 'customers'], BACK, ['Due for service', 'service-due']]],
+  'Service Desk': [
+    [[/^Miles or/, 'odometer-question'], CLOSE],
+    [['Customers', 'customers'], BACK, ['Due for service', 'service-due']],
+  ],
   Counter: [[[/^Cart/, 'cart'], BACK, ['Open Tickets', 'open-tickets'], BACK, ['Receipts', 'receipts']]],
   Reports: [[['Dues', 'dues']]],
   Settings: [

@@ -2,6 +2,7 @@ import { type Bill, type BillLine, lineDetail, priceBill, warrantyTerm } from '@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShop } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
 import { Card, Money, Row } from '..';
 import { LINE_ICONS } from '../lines';
 
@@ -24,7 +25,13 @@ export function LineList({ lines, unbilled, onPress }: LineListProps) {
           icon={LINE_ICONS[line.type]}
           title={line.name}
           detail={lineDetail(line, shop) + (line.warranty ? `\nWarranty for ${warrantyTerm(line.warranty, shop)}` : '')}
-          aside={<Money amount={line.lineTotal} {...(unbilled && { tone: 'muted', weight: 'medium' })} />}
+          aside={
+            <Money
+              style={layout.atEnd}
+              amount={line.lineTotal}
+              {...(unbilled && { tone: 'muted', weight: 'medium' })}
+            />
+          }
           trailing={null}
           onPress={onPress && (() => onPress(line.id))}
         />

@@ -1,6 +1,7 @@
 import { type CashMovement, formatNearTime, MOVEMENT_NAMES } from '@baytill/domain';
 import { Money, Row, RowGroup, SectionTitle } from '..';
 import { useNow, useShop } from '../../redux/hooks';
+import { layout } from '../../styles/layout';
 
 export const MOVEMENT_ICONS = { pay_in: 'arrow-down-outline', pay_out: 'arrow-up-outline' } as const;
 
@@ -17,7 +18,7 @@ export function CashMovements({ movements }: { movements: readonly CashMovement[
             icon={MOVEMENT_ICONS[type]}
             title={reason}
             detail={`${MOVEMENT_NAMES[type]} by ${authorName}\n${formatNearTime(createdAt, now, shop)}`}
-            aside={<Money amount={type === 'pay_in' ? amount : -amount} />}
+            aside={<Money style={layout.atEnd} amount={type === 'pay_in' ? amount : -amount} />}
           />
         ))}
       </RowGroup>

@@ -26,7 +26,7 @@ export function TicketRow({ ticket, onOpen, onVoid }: TicketRowProps) {
           title={name}
           detail={`${when}\n${ticket.lines.map(line => line.name).join(', ')}`}
           trailing={null}
-          aside={<Money amount={priceBill(shop, { ...ticket, customer }).total} />}
+          aside={<Money style={layout.atEnd} amount={priceBill(shop, { ...ticket, customer }).total} />}
           onPress={() => onOpen(ticket)}
         />
       </View>
