@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { type Attachment, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface CaughtMail {
+interface CaughtMail {
   to: string;
   subject: string;
   text: string;

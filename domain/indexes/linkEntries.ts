@@ -10,7 +10,7 @@ export const isOpenRecord = ({ entity, record }: Change) =>
   (entity === 'Shift' && isOpenShift(record));
 
 /** The ids of the records that this one belongs to. */
-export function parentIds({ entity, record }: Change): string[] {
+function parentIds({ entity, record }: Change): string[] {
   switch (entity) {
     case 'WorkOrderLine':
     case 'Photo':
@@ -35,7 +35,7 @@ export const needsAttention = ({ entity, record }: Change) =>
     ? Boolean(record.duplicateOf)
     : entity === 'WorkOrderLine' && record.notBilled === true;
 
-export const orderRow = (order: WorkOrder): OrderRow => ({
+const orderRow = (order: WorkOrder): OrderRow => ({
   id: order.id,
   number: showNumber(order),
   status: order.status,

@@ -11,7 +11,7 @@ interface LineToPrice {
   taxRateBp: number;
 }
 
-export interface SaleToPrice {
+interface SaleToPrice {
   taxInclusive: boolean;
   discount?: AppliedDiscount | null;
   lines: readonly LineToPrice[];

@@ -65,4 +65,3 @@ export const adjustmentSchema = z.object({
   /** The refunded sale whose write-off this takes back. */
   restoresSaleId: f.id.nullish(),
 });
-export type Adjustment = z.infer<typeof adjustmentSchema>;

@@ -40,4 +40,3 @@ export type User = z.infer<typeof userSchema>;
 
 /** The owner has dealt with the conflict on the record of the same id. */
 export const resolutionSchema = z.object({ ...f.authored, note: f.label.nullish() });
-export type Resolution = z.infer<typeof resolutionSchema>;

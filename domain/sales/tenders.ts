@@ -13,7 +13,7 @@ export type Payable =
 /** A payment in progress, before the sale that it pays exists. */
 export type Tender = Pick<Payment, 'tender' | 'amount' | 'tendered' | 'reference' | 'fromDeposit'>;
 
-export interface TenderOffer {
+interface TenderOffer {
   tender: TenderKind;
   /** What the customer hands over. */
   offered: number;

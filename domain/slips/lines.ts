@@ -1,7 +1,7 @@
 import type { Slip, SlipBlock } from './slip';
 
 /** One line of fixed-width text. */
-export interface PaperLine {
+interface PaperLine {
   text: string;
   bold?: boolean;
   /** Twice the height, at the same width. */

@@ -38,7 +38,7 @@ interface Sender {
   refusal(change: Change, stored?: AnyRecord): string | null;
 }
 
-export interface Action extends Sender {
+interface Action extends Sender {
   now: string;
   /** Runs while no other write can, so what it reads still holds when its records are stored. */
   decide(read: Reader, counters: Counters): Change[] | Promise<Change[]>;

@@ -18,7 +18,7 @@ export interface Plan {
 }
 
 /** Decides what is stored for a record, given the stored version. Null leaves that as it is. */
-export type Prepare = (change: Change, stored: AnyRecord | undefined) => Change | null;
+type Prepare = (change: Change, stored: AnyRecord | undefined) => Change | null;
 
 const refOf = ({ entity, record }: Change) => ({ entity, id: record.id });
 

@@ -3,7 +3,7 @@
 export const sum = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0);
 
 /** Running totals by name. One that comes to zero is struck out. */
-export type Column = Record<string, number>;
+type Column = Record<string, number>;
 
 export function post(column: Column, name: string, amount: number): void {
   column[name] = (column[name] ?? 0) + amount;
@@ -12,7 +12,7 @@ export function post(column: Column, name: string, amount: number): void {
   }
 }
 
-export class PaperAccount {
+class PaperAccount {
   /** Oldest first, each less what was set against it alone. */
   readonly charges: { saleId?: string; day: string; amount: number }[] = [];
   /** Payments, write-offs and leftover deposits. */
@@ -63,7 +63,7 @@ export class PaperAccount {
 }
 
 /** Where some money was taken. */
-export interface Place {
+interface Place {
   day: string;
   shiftId: string;
 }

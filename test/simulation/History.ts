@@ -15,7 +15,7 @@ const CRASH = new Error('The device crashed.');
 const UNREACHABLE = new RequestError('No connection.');
 
 /** One installation of the app, and what is wrong with it at present. */
-export interface Phone {
+interface Phone {
   app: HeadlessDevice;
   prefix: string;
   cutOff: boolean;

@@ -9,7 +9,7 @@ export const MODIFIER_GROUPS = {
   'Tyre extras': { required: false, multi: true, options: { 'New valve': 3.5, 'Old tyre disposal': 2.5, Nitrogen: 4 } },
 };
 
-export interface Listing {
+interface Listing {
   price: number | null;
   sku?: string;
   unit?: string;

@@ -4,7 +4,7 @@ import { toast } from './toast';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** While a promise that it returns is pending, more taps are ignored. A failure shows as a toast. */
   onPress(): unknown;
   style?: StyleProp<ViewStyle>;

@@ -18,7 +18,7 @@ const linesByOrder = weakMapMemoize((lines: readonly WorkOrderLine[]) =>
 );
 
 /** All of an open order's lines, in the order that they were added. */
-export const selectOrderLines = (state: RootState, orderId: string): readonly WorkOrderLine[] =>
+const selectOrderLines = (state: RootState, orderId: string): readonly WorkOrderLine[] =>
   linesByOrder(selectAll(state, 'WorkOrderLine')).get(orderId) ?? NO_LINES;
 
 const jobOf = weakMapMemoize((order: Job['order'], lines: Job['lines'], customer: Job['customer']): Job => ({

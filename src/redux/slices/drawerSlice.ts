@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** The shift that this device last joined or continued, and the day on which it chose to. */
-export interface DrawerState {
+interface DrawerState {
   shiftId?: string;
   day?: string;
 }

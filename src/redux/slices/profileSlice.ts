@@ -2,7 +2,7 @@ import type { Account } from '@baytill/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** Who signed in last, and as which device. They are still signed in while the keychain holds their token. */
-export interface ProfileState {
+interface ProfileState {
   account: Account | null;
   device: { prefix: string; name: string };
 }

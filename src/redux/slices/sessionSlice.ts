@@ -1,7 +1,7 @@
 import type { Account } from '@baytill/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface SessionState {
+interface SessionState {
   /** While it is `locked`, people are signed in and sync goes on, but nobody is at the till. */
   phase: 'starting' | 'signed_out' | 'locked' | 'open' | 'failed';
   /** Why the session ended, or why storage did not open. */

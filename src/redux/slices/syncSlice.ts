@@ -4,7 +4,7 @@ import type { QueuedAction } from '../../storage/queue';
 import type { WorkerStatus } from '../../sync/SyncWorker';
 import { dbChanged, dbClosed } from '../events';
 
-export interface SyncState {
+interface SyncState {
   queue: readonly QueuedAction[];
   marks: SyncMarks;
   worker: WorkerStatus;

@@ -47,5 +47,3 @@ export function useOffer(whenBlank: number) {
     reset: () => setEntry(BLANK),
   };
 }
-
-export type OfferEntry = ReturnType<typeof useOffer>;

@@ -5,7 +5,7 @@ import { useAll } from '../../../redux/hooks';
 export const STATUSES = ['checked_in', 'in_progress', 'awaiting_parts', 'completed'] as const;
 
 /** A status's heading, or one order under it. */
-export type BoardEntry = { id: string; title: string; count: number } | WorkOrder;
+type BoardEntry = { id: string; title: string; count: number } | WorkOrder;
 
 /** What is promised soonest comes first, then what came in first. */
 const byUrgency = (a: WorkOrder, b: WorkOrder) =>
