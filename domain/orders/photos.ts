@@ -16,6 +16,8 @@ export const PHOTO_LIMITS = {
   bytes: 6_000_000,
   /** How much a device keeps of the pictures that the server also has. */
   keptBytes: 200_000_000,
+  /** How many photos a device may ask the server about at once. */
+  idsPerRequest: 1000,
 } as const;
 
 /** How a JPEG and a PNG begin, in base64. */

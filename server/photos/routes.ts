@@ -8,7 +8,7 @@ import { missingAmong, readPicture, storePicture } from './pictures';
 
 const photo = z.object({ id: f.id });
 const contents = z.object({ picture: z.base64().describe('A JPEG or PNG') });
-const photos = z.object({ ids: z.array(f.id).max(1000) });
+const photos = z.object({ ids: z.array(f.id).max(PHOTO_LIMITS.idsPerRequest) });
 
 const upload = {
   bodyLimit: PHOTO_LIMITS.bytes * 1.5,

@@ -2,7 +2,6 @@ import { batchesOf, can, PHOTO_LIMITS, pictureProblem, recordsOf, RuleError, sor
 import pLimit from 'p-limit';
 import type { Folder } from '../devices/Folder';
 import { type Call, type Http, notOurServer, RequestError } from '../services/http';
-import { KEYS_PER_CALL } from '../storage/inBatches';
 import { signedIn, type SyncLink } from './SyncLink';
 
 /** The photos whose picture only this device has, by id. */
@@ -129,7 +128,7 @@ export class PhotoShelf {
   /** A server that was restored from a backup lacks pictures that it once had. */
   private async markLost(): Promise<void> {
     const held = new Set((await this.folder.list()).map(idOf));
-    for (const ids of batchesOf([...held], KEYS_PER_CALL)) {
+    for (const ids of batchesOf([...held], PHOTO_LIMITS.idsPerRequest)) {
       const asked = { method: 'POST', url: '/photos/missing', data: { ids } };
       for (const id of (await this.call<{ ids: string[] }>(asked, 'ids')).ids) {
         if (!(await this.folder.locate(unsentMark(id)))) {

@@ -58,7 +58,7 @@ test('a first pull shows its progress, and goes on from where it was cut off', a
       throw new RequestError('No connection.');
     }
   };
-  await expect(first.sync()).rejects.toThrow();
+  await expect(first.sync()).rejects.toThrow('No connection.');
   await first.restart();
   expect(first.db.sync.firstPull?.done).toBeGreaterThan(0.3);
 
@@ -137,7 +137,7 @@ test('an op whose reply was lost is replayed and changes nothing', async () => {
   device.clock.error = YEAR_MS;
   const { id } = await device.save('Customer', { name: 'First' });
   const mend = failPushes('after');
-  await expect(device.sync()).rejects.toThrow();
+  await expect(device.sync()).rejects.toThrow('Refused.');
   expect(device.db.queue).toMatchObject([{ attempts: 1, failure: undefined }]);
   mend();
   await other.sync();
