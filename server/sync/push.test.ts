@@ -53,20 +53,22 @@ describe.each(ENTITIES.filter(entity => entity !== 'User'))('a %s', entity => {
 });
 
 test('a replayed or stale op changes nothing, and its sender pulls what stands', async () => {
-  const [customer] = sampleAction('Customer', owner);
+  // In the shared shop, the server is still marking the Mail sent above.
+  const sender = await newOwner(backend);
+  const [customer] = sampleAction('Customer', sender);
   const version = (name: string, day: number) =>
     edited(customer!, { name, updatedAt: `2026-01-0${day}T00:00:00.000Z` });
   const first = opsOf([version('First', 2)]);
-  await owner.pushOps(first);
-  await other.push([version('Latest', 3)]);
+  await sender.pushOps(first);
+  await sender.push([version('Latest', 3)]);
   for (const ops of [
     first,
     [{ ...first[0]!, payload: version('Altered replay', 4).record }],
     opsOf([version('Stale', 1)]),
   ]) {
-    const { cursor } = await owner.pullAll();
-    expect(await owner.pushOps(ops)).toEqual(all(ops, 'accepted'));
-    expect((await owner.pullAll(cursor)).changes).toEqual([version('Latest', 3)]);
+    const { cursor } = await sender.pullAll();
+    expect(await sender.pushOps(ops)).toEqual(all(ops, 'accepted'));
+    expect((await sender.pullAll(cursor)).changes).toEqual([version('Latest', 3)]);
   }
 });
 
