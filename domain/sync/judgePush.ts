@@ -20,7 +20,7 @@ export interface Push {
   groups: readonly ReadOp[][];
 }
 
-export interface Judgement {
+interface Judgement {
   /** For each push. */
   results: OpResult[][];
   /** Each gets a new sequence number, changed or not, so that the pusher pulls what stands. */

@@ -5,7 +5,7 @@ import type { Wanted } from './ShopView';
 
 type Maybe = string | null | undefined;
 
-export const originEntity = ({ source }: Pick<Sale, 'source'>) => (source === 'work_order' ? 'WorkOrder' : 'Sale');
+const originEntity = ({ source }: Pick<Sale, 'source'>) => (source === 'work_order' ? 'WorkOrder' : 'Sale');
 
 /** All that judging these ops reads, unless they meet a conflict. It follows from the ops alone, and may repeat itself. */
 export function wantedBy(groups: readonly ReadOp[][], shopId: string): Required<Wanted> {
