@@ -10,6 +10,6 @@ export const dbClosed = createAction('db/closed');
 export type ShopWork = Record<'cart' | 'tenders' | 'pairings', unknown>;
 
 /** Someone from another shop signed in. `resumed` is what that shop left here, if anything. */
-export const shopSwitched = createAction<{ resumed?: ShopWork; shelf: Record<string, ShopWork | undefined> }>(
+export const shopSwitched = createAction<{ resumed?: ShopWork; otherShops: Record<string, ShopWork | undefined> }>(
   'db/shopSwitched',
 );

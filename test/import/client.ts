@@ -3,7 +3,7 @@ import type { ImportKind, ImportPreview, ImportProgress } from '@baytill/domain'
 import Papa from 'papaparse';
 
 /** Imports and exports over HTTP, as the app does. */
-export function movingClient(serverUrl: string, token: string) {
+export function importExportClient(serverUrl: string, token: string) {
   const headers = { authorization: `Bearer ${token}` };
 
   async function send(path: string, file?: string | Buffer): Promise<Response> {

@@ -8,14 +8,14 @@ import { httpTransport } from '../../src/sync/transport';
 import { HeadlessDevice } from '../support/HeadlessDevice';
 import { sampleLine, sampleSale, sampleShift } from '../support/samples';
 import { newTestShop, quickClient, withBackend } from '../support/testBackend';
-import { movingClient } from './client';
+import { importExportClient } from './client';
 
 const backend = withBackend();
 
 async function newGarage(details: Partial<Shop>) {
   const garage = await newTestShop(backend, details);
   const owner = await quickClient(backend, garage.staff.owner);
-  return { ...garage, ...movingClient(backend.serverUrl, owner.token), owner };
+  return { ...garage, ...importExportClient(backend.serverUrl, owner.token), owner };
 }
 
 type Rows = Record<string, string>[];

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { runEntry } from '../support/runEntry';
 import { sampleLine, sampleSale, sampleShift } from '../support/samples';
 import { newTestShop, quickClient, withBackend } from '../support/testBackend';
-import { movingClient } from './client';
+import { importExportClient } from './client';
 import { generatedCustomers, generatedItems, sample, samplePath, workbookOf } from './sheets';
 
 const backend = withBackend({ LOG_LEVEL: 'fatal' });
@@ -12,7 +12,7 @@ async function newGarage(details?: Partial<Shop>) {
   const garage = await newTestShop(backend, details);
   const owner = await quickClient(backend, garage.staff.owner);
   const all = async <E extends Entity>(entity: E) => recordsOf((await owner.pullAll()).changes, entity);
-  return { ...garage, ...movingClient(backend.serverUrl, owner.token), owner, all };
+  return { ...garage, ...importExportClient(backend.serverUrl, owner.token), owner, all };
 }
 
 test('a preview stores nothing, and Confirm stores what it showed', async () => {

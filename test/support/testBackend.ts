@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { type Change, opsFor, type PullReply, type Shop, type SignInReply } from '@baytill/domain';
 import { provisionShop, storeRecords } from '../../dev/seed/provision';
 import { ShopScript } from '../../dev/seed/ShopScript';
 import { devDatabaseUrl, dropDatabase, runSql, siblingUrl } from '../../dev/stack/database';
 import { type Backend, startBackend } from '../../dev/stack/startBackend';
 import { startSession } from '../../server/auth/sessions';
+import { until } from './until';
 
 export const newDatabaseUrl = () => siblingUrl(devDatabaseUrl(), `baytill_test_${randomUUID().slice(0, 8)}`);
 
@@ -26,10 +26,7 @@ export function withBackend(settings?: Record<string, string>): Backend {
 /** Resolves once the server is waiting for a shop's lock that the test holds. */
 export async function untilPushWaits({ databaseUrl }: Backend): Promise<void> {
   const waiting = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  const signal = AbortSignal.timeout(30_000);
-  while ((await runSql(databaseUrl, waiting)).length === 0) {
-    await sleep(20, undefined, { signal });
-  }
+  await until(async () => (await runSql(databaseUrl, waiting)).length > 0);
 }
 
 /** An empty shop with its three logins. `seed` stores what a script makes. */

@@ -9,7 +9,7 @@ import { receiptDaysSlice } from '../slices/receiptDaysSlice';
 import { recordsReducer } from '../slices/recordsSlice';
 import { servingSlice } from '../slices/servingSlice';
 import { sessionSlice } from '../slices/sessionSlice';
-import { shelfSlice } from '../slices/shelfSlice';
+import { otherShopsSlice } from '../slices/otherShopsSlice';
 import { syncReducer } from '../slices/syncSlice';
 import { tendersSlice } from '../slices/tendersSlice';
 import { unsentPhotosSlice } from '../slices/unsentPhotosSlice';
@@ -22,7 +22,7 @@ export const PERSISTED = [
   tendersSlice,
   pairingsSlice,
   printerSlice,
-  shelfSlice,
+  otherShopsSlice,
 ] as const;
 
 export const rootReducer = combineSlices(

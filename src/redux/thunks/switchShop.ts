@@ -5,9 +5,11 @@ import type { AppThunk } from '../types';
 export const switchShop =
   (shopId: string): AppThunk<void> =>
   (dispatch, getState) => {
-    const { profile, shelf, cart, tenders, pairings } = getState();
+    const { profile, otherShops, cart, tenders, pairings } = getState();
     if (profile.account && profile.account.shopId !== shopId) {
-      const { [shopId]: resumed, ...others } = shelf;
-      dispatch(shopSwitched({ resumed, shelf: { ...others, [profile.account.shopId]: { cart, tenders, pairings } } }));
+      const { [shopId]: resumed, ...rest } = otherShops;
+      dispatch(
+        shopSwitched({ resumed, otherShops: { ...rest, [profile.account.shopId]: { cart, tenders, pairings } } }),
+      );
     }
   };
