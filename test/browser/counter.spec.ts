@@ -70,6 +70,7 @@ test('acceptance 9: a modifier, a discount and tax add up, and bad input keeps t
   await till.fill({ Quantity: '4,5' });
   await till.tap('Save');
   await till.tap('Quick services');
+  await expect(till.page.getByRole('button', { pressed: true })).toHaveText('Quick services');
   await till.tap(/^Puncture repair/);
   await till.fill({ Price: '25.20' });
   await till.tap('Add');

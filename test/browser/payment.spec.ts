@@ -142,6 +142,7 @@ test('a half-tendered sale survives a restart and a changed bill, and is charged
   await till.tap('Remove Screenwash');
   await till.tap('Resume');
   await till.seesRow('Taken too much', '$5.60');
+  await expect(till.button('Undo')).toHaveCount(0, { timeout: 2000 });
   await till.tap('Remove Card · ref 4471');
   await till.tap('Remove');
   await takeCard(till, '10');

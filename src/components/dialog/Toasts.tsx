@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { GUTTER, radius, shadows, TARGET } from '../../constants/metrics';
@@ -9,14 +9,21 @@ import { Tap } from '../basics/Tap';
 import type { ToastAction } from '../basics/toast';
 import { Txt } from '../basics/Txt';
 
-function drawToast({ type, text1, props: { action }, isVisible, hide }: ToastConfigParams<{ action?: ToastAction }>) {
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+const WIDEST = 480;
+/** The bar's buttons, at either end. A short toast fills the gap, so that no half of a title shows. */
+const BAR_BUTTONS = 120;
+
+function Bubble({ type, text1, props: { action }, isVisible, hide }: ToastParams) {
+  const minWidth = Math.min(WIDEST, useWindowDimensions().width - BAR_BUTTONS);
   const act = () => {
     hide();
     return action?.onPress();
   };
   return (
     isVisible && (
-      <View role="alert" style={[layout.row, styles.toast, !action && styles.untouchable]}>
+      <View role="alert" style={[layout.row, styles.toast, { minWidth }, !action && styles.untouchable]}>
         <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} tone="onBrand" />
         <Txt size={14} weight="medium" tone="onBrand" style={styles.message}>
           {text1}
@@ -33,6 +40,7 @@ function drawToast({ type, text1, props: { action }, isVisible, hide }: ToastCon
   );
 }
 
+const drawToast = (params: ToastParams) => <Bubble {...params} />;
 const LOOKS = { success: drawToast, error: drawToast };
 
 /** At the top it covers only the title. At the bottom it floats above the pinned actions and the tabs. */
@@ -43,7 +51,7 @@ export function Toasts() {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: 480,
+    maxWidth: WIDEST,
     marginHorizontal: GUTTER,
     paddingHorizontal: 16,
     borderRadius: radius.button,
@@ -51,7 +59,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   untouchable: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: 12 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
   action: { minHeight: TARGET, paddingLeft: 8, justifyContent: 'center' },
   actionLabel: { color: palette.accent },
 });
