@@ -12,7 +12,9 @@ async function pickDay(till: Till, opener: string | RegExp, day: string) {
 
 async function wholeReport(till: Till) {
   await till.tab('Reports');
-  await till.sees('Net sales');
+  // These parts are drawn after the top of the page.
+  await till.sees('Top items');
+  await till.sees('Dues today');
   await expect(till.page.getByRole('progressbar')).toHaveCount(0);
   return till.page.getByTestId('report').ariaSnapshot();
 }
