@@ -90,7 +90,7 @@ interface Named {
 /** By name, ignoring case and accents. A collator is too slow on Hermes for a whole catalogue. */
 export function sortByName<T extends Named>(entries: readonly T[]): T[] {
   const keys = foldEach(entries.map(({ name }) => name));
-  return keys
+  return entries
     .map((_, index) => index)
     .sort((a, b) => compareText(keys[a]!, keys[b]!))
     .map(index => entries[index]!);
