@@ -3,7 +3,7 @@ import { createSearch } from '../search';
 import { normalisePlate } from './plates';
 
 /** A shop's vehicles. Look-ups scan them: every check-in changes one, and a scan costs far less than a new index. */
-export interface Fleet {
+interface Fleet {
   /** Neither deleted nor merged into another. */
   listed: readonly Vehicle[];
   /** By a survivor's id: the ids of those merged into it. */

@@ -2,7 +2,7 @@ import type { KeyValueStore } from '../devices/KeyValueStore';
 import { readTexts } from './inBatches';
 import { BRANCHES, bucketKey, bucketSize, bucketText, DEEPEST, EMPTY_BUCKET, pathOf, rowsIn, splitsIn } from './tables';
 
-export interface RowRef {
+interface RowRef {
   table: string;
   key: string;
 }

@@ -20,7 +20,7 @@ const ORDER_PARTS = ['WorkOrderLine', 'Photo', 'Payment'] as const;
 const HELD = [...RESIDENT_ENTITIES, ...OPEN_ENTITIES, ...ORDER_PARTS];
 
 export type HeldEntity = (typeof HELD)[number];
-export type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Record<keyof Figures, Shards> & {
+type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Record<keyof Figures, Shards> & {
     /** The sales, refunds and lines that the server has marked for the owner. */
     marked: Record<string, Change>;
   };
