@@ -28,13 +28,15 @@ export async function startServerProcess(
   [child.stdout, child.stderr].forEach(stream => stream?.on('data', chunk => onOutput?.(String(chunk))));
   const exited = once(child, 'close');
   const url = `http://127.0.0.1:${port}`;
+  const patience = AbortSignal.timeout(60_000);
   while (
     !(await fetch(`${url}/health`).then(
       response => response.ok,
       () => false,
     ))
   ) {
-    if (child.exitCode !== null) {
+    if (child.exitCode !== null || patience.aborted) {
+      child.kill();
       throw new Error('The server did not start.');
     }
     await sleep(50);

@@ -46,13 +46,16 @@ const progress = {
 };
 
 async function uploadedFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    return await (await request.file())!.toBuffer();
-  } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? new HttpError(413, FILE_TOO_LARGE)
-      : new HttpError(400, 'The file did not arrive. Send it as multipart form data.');
+  const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  // The library's own check misses a file that is cut off exactly between two chunks.
+  if (part?.file.truncated) {
+    throw new HttpError(413, FILE_TOO_LARGE);
   }
+  if (!bytes) {
+    throw new HttpError(400, 'The file did not arrive. Send it as multipart form data.');
+  }
+  return bytes;
 }
 
 export const importRoutes: Feature = async (app, { db, rateLimit, inBackground }) => {
