@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 
 export const CHANNEL = 'baytill';
+
+/** A lone message goes at once. A stream of them goes in batches, this far apart. */
+const GATHER_MS = 15;
 
 /** Messages that wait behind the send in flight. */
 const outboxes = new WeakMap<Db, { waiting: Set<string>; drained: Promise<void> }>();
@@ -12,6 +16,7 @@ async function drain(db: Db, waiting: Set<string>): Promise<void> {
     waiting.clear();
     // A message is only a hint, so losing one must not fail the work that it announces.
     await sql`select pg_notify(${CHANNEL}, unnest(${batch}::text[]))`.execute(db).catch(() => {});
+    await sleep(GATHER_MS);
   }
   outboxes.delete(db);
 }

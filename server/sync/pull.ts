@@ -44,6 +44,7 @@ async function readPage(
   db: Db,
   shopId: string,
   cursor: Cursor,
+  latestSeq: number,
 ): Promise<{ rows: Row[]; next: Cursor; hasMore: boolean }> {
   if (cursor.stage === 'working_set') {
     const { rows, stoppedAt } = await walkWorkingSet(db, shopId, cursor.at);
@@ -57,7 +58,8 @@ async function readPage(
     return { rows: [...rows, ...ofOrders.rows], next, hasMore: true };
   }
 
-  const live = await walkChanges(db, shopId, cursor.live);
+  const live =
+    cursor.live < latestSeq ? await walkChanges(db, shopId, cursor.live) : { rows: [], stoppedAt: undefined };
   const next = { ...cursor, live: live.rows.at(-1)?.seq ?? cursor.live };
   if (cursor.stage === 'live' || live.stoppedAt) {
     return { rows: live.rows, next, hasMore: Boolean(live.stoppedAt) };
@@ -77,7 +79,7 @@ export async function pullPage(db: Db, shopId: string, since: string | undefined
   // A cursor from before a restore, or past the end, would skip changes.
   const holds = given?.epoch === epoch && given.live <= seq;
   const cursor: Cursor = holds ? given : { epoch, live: seq, stage: 'working_set', at: 0, head: seq };
-  const { rows, next, hasMore } = await readPage(db, shopId, cursor);
+  const { rows, next, hasMore } = await readPage(db, shopId, cursor, seq);
   const rest: Omit<PullReply, 'changes'> = {
     cursor: encodeCursor(next),
     hasMore,

@@ -26,9 +26,12 @@ export const syncRoutes: Feature = async (app, services) => {
 
   app.get('/sync/pull', { onRequest, schema: pullSchema }, async (request, reply) => {
     const { since, ...counts } = request.query;
-    const page = await pullPage(db, request.session.shopId, since);
-    await noteSync(db, request.session.deviceId, { ...counts, address: addressOf(request) });
-    return reply.type('application/json').send(page);
+    const [page] = await Promise.all([
+      pullPage(db, request.session.shopId, since),
+      noteSync(db, request.session.deviceId, { ...counts, address: addressOf(request) }),
+    ]);
+    // A string would be walked once to measure it and again to send it.
+    return reply.type('application/json; charset=utf-8').send(Buffer.from(page));
   });
 
   app.get('/sync/live', { websocket: true, schema: liveSchema }, async socket => {
