@@ -3,7 +3,7 @@ import { radius, shadows, TARGET } from '../../constants/metrics';
 import { BRAND_GRADIENT, palette } from '../../constants/palette';
 import { useDevices } from '../../devices/useDevices';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
+import { SpringTap } from './Tap';
 import { type Tone, Txt } from './Txt';
 import { useRest } from './useRest';
 
@@ -37,7 +37,7 @@ export function Button({
   const tone = disabled ? 'slate' : TONE_OF[kind];
   const look = disabled && kind !== 'link' ? styles.disabled : styles[kind];
   return (
-    <Tap onPress={press} disabled={disabled || locked} aria-label={name} style={[styles.button, look, style]}>
+    <SpringTap onPress={press} disabled={disabled || locked} aria-label={name} style={[styles.button, look, style]}>
       {look === styles.primary && <Gradient colours={BRAND_GRADIENT} style={styles.gradient} />}
       {slow ? (
         <ActivityIndicator aria-label="Working" color={kind === 'primary' ? palette.onBrand : palette.brand} />
@@ -49,7 +49,7 @@ export function Button({
           {label}
         </Txt>
       </View>
-    </Tap>
+    </SpringTap>
   );
 }
 

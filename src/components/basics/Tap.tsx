@@ -1,8 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { toast } from './toast';
-
-const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
 interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** While a promise that it returns is pending, more taps are ignored. A failure shows as a toast. */
@@ -11,28 +9,9 @@ interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'
   children?: ReactNode;
 }
 
-function newSpring() {
-  const scale = new Animated.Value(1);
-  const to = (toValue: number) => () =>
-    Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
-  const opacity = scale.interpolate({ inputRange: [0.97, 1], outputRange: [0.8, 1], extrapolate: 'clamp' });
-  return { look: { opacity, transform: [{ scale }] }, down: to(0.97), up: to(1) };
-}
-
-/** Everything that can be tapped is built on this. */
-export function Tap({ onPress, style, ...pressable }: TapProps) {
-  // Most are never pressed, and a screen holds dozens.
-  const [spring, setSpring] = useState<ReturnType<typeof newSpring>>();
-  const made = useRef(spring);
+function useOneAtATime(onPress: TapProps['onPress']) {
   const pending = useRef(false);
-
-  function pressIn() {
-    made.current ??= newSpring();
-    made.current.down();
-    setSpring(made.current);
-  }
-
-  async function press() {
+  return async () => {
     if (pending.current) {
       return;
     }
@@ -43,16 +22,46 @@ export function Tap({ onPress, style, ...pressable }: TapProps) {
       toast.problem(error);
     }
     pending.current = false;
-  }
+  };
+}
 
+/** Rows, tiles, keys and chips. A screen holds dozens, so it dims when pressed and is not animated. */
+export function Tap({ onPress, style, ...pressable }: TapProps) {
+  return (
+    <Pressable
+      role="button"
+      {...pressable}
+      onPress={useOneAtATime(onPress)}
+      style={({ pressed }) => (pressed ? [style, styles.pressed] : style)}
+    />
+  );
+}
+
+const SpringPressable = Animated.createAnimatedComponent(Pressable);
+
+function newSpring() {
+  const scale = new Animated.Value(1);
+  const to = (toValue: number) => () =>
+    Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
+  const opacity = scale.interpolate({ inputRange: [0.97, 1], outputRange: [0.8, 1], extrapolate: 'clamp' });
+  return { look: { opacity, transform: [{ scale }] }, down: to(0.97), up: to(1) };
+}
+
+/** A Tap with a small spring, for buttons. */
+export function SpringTap({ onPress, style, ...pressable }: TapProps) {
+  const [spring] = useState(newSpring);
   return (
     <SpringPressable
       role="button"
       {...pressable}
-      onPress={press}
-      onPressIn={pressIn}
-      onPressOut={() => made.current?.up()}
-      style={[style, spring?.look]}
+      onPress={useOneAtATime(onPress)}
+      onPressIn={spring.down}
+      onPressOut={spring.up}
+      style={[style, spring.look]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65, transform: [{ scale: 0.985 }] },
+});

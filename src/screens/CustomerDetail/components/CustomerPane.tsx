@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Body, Button, Loadable, Row, RowGroup, SectionTitle, Skeleton } from '../../../components';
 import { FirstFew } from '../../../components/list/FirstFew';
 import { ReceiptListRow } from '../../../components/receipts/ReceiptListRow';
+import { BelowTheFold } from '../../../components/states/BelowTheFold';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
 import { OrderHistory } from '../../../components/orders/OrderHistory';
 import { vehicleRow } from '../../../components/vehicles/vehicleRow';
@@ -73,22 +74,24 @@ export function CustomerPane({ customerId }: { customerId: string }) {
           />
         </>
       )}
-      {atDesk && (
-        <>
-          <SectionTitle title="Work orders" />
-          <OrderHistory orders={orders} showPlate none="No work orders yet." />
-        </>
-      )}
-      <SectionTitle title="Receipts" />
-      <Loadable from={dues === null ? { ...receipts, data: undefined } : receipts} cards={1}>
-        {({ rows, markOf }) => (
-          <FirstFew
-            entries={rows}
-            none="No receipts yet."
-            renderRow={row => <ReceiptListRow row={row} mark={markOf(row)} showDay />}
-          />
+      <BelowTheFold>
+        {atDesk && (
+          <>
+            <SectionTitle title="Work orders" />
+            <OrderHistory orders={orders} showPlate none="No work orders yet." />
+          </>
         )}
-      </Loadable>
+        <SectionTitle title="Receipts" />
+        <Loadable from={dues === null ? { ...receipts, data: undefined } : receipts} cards={1}>
+          {({ rows, markOf }) => (
+            <FirstFew
+              entries={rows}
+              none="No receipts yet."
+              renderRow={row => <ReceiptListRow row={row} mark={markOf(row)} showDay />}
+            />
+          )}
+        </Loadable>
+      </BelowTheFold>
     </Body>
   );
 }
