@@ -26,6 +26,8 @@ const phone = platform => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Each may run a server: enough to fill two cores, and few enough for PostgreSQL's connections.
+  maxWorkers: 3,
   projects: [
     {
       displayName: 'node',

@@ -6,7 +6,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/buildOnce.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  // Journeys mostly wait, so four suit two cores. Many more would use up PostgreSQL's connections.
+  workers: 4,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 15_000 },
