@@ -1,0 +1,44 @@
+import { counterShop } from './support/counterShop';
+import { expect, test } from './support/fixtures';
+
+test('a failed read shows an error, never an empty shop, and a full disk fails the sale visibly', async ({
+  device,
+  garage,
+}) => {
+  await garage.seed(counterShop);
+  const till = await device(garage.staff.cashier);
+  const breakStorage = (method: string) => till.page.evaluate(name => sessionStorage.setItem('broken', name), method);
+  await till.page.addInitScript(() => {
+    for (const method of ['get', 'put']) {
+      IDBObjectStore.prototype[method] = new Proxy(IDBObjectStore.prototype[method], {
+        apply(call, store, args) {
+          if (sessionStorage.getItem('broken') === method && store.transaction.db.name.includes('shop')) {
+            throw new Error('The disk failed.');
+          }
+          return call.apply(store, args);
+        },
+      });
+    }
+  });
+  await till.connection('offline');
+
+  await breakStorage('get');
+  await till.restart();
+  await till.sees('Your data could not be read');
+  await till.look('storage-unreadable');
+  await breakStorage('');
+  await till.tap('Try again');
+
+  await till.tap(/^Screenwash/);
+  await till.tap(/^Charge/);
+  await till.openShift();
+  await expect(till.button(/^Take cash/)).toBeVisible();
+  await breakStorage('put');
+  await till.tap(/^Take cash/);
+  await till.sees(/^This device could not save that/);
+  await till.look('storage-full');
+
+  await breakStorage('');
+  await till.tap(/^Take cash|^Finish/);
+  await expect(till.heading(/^Receipt \w+-1$/)).toBeVisible();
+});
