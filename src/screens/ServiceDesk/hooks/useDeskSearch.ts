@@ -11,11 +11,11 @@ const asQuery = (typed: string) => (normalisePlate(typed) ? typed.trim() : '');
 export function useDeskSearch(open: Opener) {
   const store = useStore<RootState>();
   const [typed, setTyped] = useState('');
-  const [touched, setTouched] = useState(false);
+  const matchesOf = (query: string) => selectDeskMatches(store.getState(), query);
 
   /** The keyboard's search key opens a whole plate, or the only match. */
   function openSureMatch(query: string) {
-    const { vehicles, customers, orders } = selectDeskMatches(store.getState(), query);
+    const { vehicles, customers, orders } = matchesOf(query);
     const [[vehicle], [customer], [order]] = [vehicles, customers, orders];
     if (vehicle && (vehicle.plateNorm === normalisePlate(query) || (vehicles.length === 1 && !customer))) {
       open.vehicle(vehicle.id);
@@ -28,11 +28,11 @@ export function useDeskSearch(open: Opener) {
 
   return {
     query: useDeferredValue(asQuery(typed)),
-    touched,
     box: {
       value: typed,
       onChange: setTyped,
-      onFocus: () => setTouched(true),
+      // A first search prepares every name and plate, so one runs while the keyboard rises.
+      onFocus: () => matchesOf(asQuery(typed) || 'z'),
       onSubmitEditing: () => asQuery(typed) && openSureMatch(asQuery(typed)),
     },
   };
