@@ -1,6 +1,6 @@
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import type { Result } from 'axe-core';
 import type { Stack } from '../../../dev/stack/startStack';
 
 /** The preview's tool bar stands below the app. */
@@ -101,11 +101,12 @@ export class Till {
   async look(name: string) {
     // Lets fades and springs end, as half-faded text has the wrong contrast.
     await this.page.waitForTimeout(300);
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .setLegacyMode()
-      .include('#app')
-      .options({ resultTypes: ['violations'] })
-      .analyze();
+    if (!(await this.page.evaluate("'axe' in window"))) {
+      await this.page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+    }
+    const violations = await this.page.evaluate<Result[]>(
+      "axe.run('#app', { resultTypes: ['violations'] }).then(results => results.violations)",
+    );
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect
       .soft(
