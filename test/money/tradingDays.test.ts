@@ -78,6 +78,9 @@ test.each(SHOPS)('random trading days match a plain ledger: $currency, inclusive
   fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), async steps => {
       const books = await Books.open(5000, { ...shop, timeZone: 'America/Chicago' });
+      // Ids count down, so that a run repeats exactly and nothing can lean on their order.
+      let idsLeft = 999_999_999_999;
+      books.script.newId = () => `00000000-0000-4000-8000-${idsLeft--}`;
       const trader = new Trader(books);
       const duesByDay = new Map<string, ReturnType<typeof duesOnPaper>>();
       for (const next of steps) {
@@ -98,7 +101,9 @@ test.each(SHOPS)('random trading days match a plain ledger: $currency, inclusive
 
       for (const sold of trader.sales) {
         for (const index of sold.returned.keys()) {
+          trader.wait(1000);
           await trader.refundLine(sold, index, 37, 'cash');
+          trader.wait(1000);
           await trader.refundLine(sold, index, 100, 'card');
         }
         expect(sold.refunded).toBe(sold.sale.total);
@@ -106,6 +111,6 @@ test.each(SHOPS)('random trading days match a plain ledger: $currency, inclusive
       await checkBooks(books, trader);
       expect(await books.report('2026-03-10', books.script.ctx.day)).toMatchObject({ net: 0, tax: 0, byCategory: [] });
     }),
-    { seed: SHOPS.indexOf(shop), numRuns: Number(process.env.TRADING_RUNS ?? 15) },
+    { seed: SHOPS.indexOf(shop), numRuns: Number(process.env.TRADING_RUNS ?? 15), endOnFailure: true },
   ),
 );
