@@ -84,7 +84,7 @@ test('acceptance 5: cash against dues clears them, and frees the customer for de
   await till.tap('Take Payment');
   await till.openShift('0');
   await till.tap(/^Take cash/);
-  await expect(till.heading(/^Receipt/)).toBeVisible();
+  await expect(till.heading('Dues payment')).toBeVisible();
   await till.lookUp('elm farm');
   await till.seesRow('Dues', '$0.00');
   await expect(till.button('Take Payment')).toHaveCount(0);
