@@ -1,7 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import { View } from 'react-native';
 import type { Devices } from '../../src/devices/Devices';
-import { MemoryStore } from '../support/MemoryStore';
+import { memoryDevices } from '../support/memoryDevices';
 
 const Picture = () => <View />;
 const camera = {
@@ -11,47 +10,9 @@ const camera = {
   BarcodeReader: Picture,
 };
 
-/** A phone with no connection, held in memory. */
-export function testDevices(): Devices {
-  const stores: Record<string, MemoryStore> = {};
-  let secret: string | null = null;
-  return {
-    openStorage: name => (stores[name] ??= new MemoryStore()),
-    network: {
-      // No client can send to this scheme, so every request fails without touching a socket.
-      serverAddress: () => 'offline://server',
-      onChange: () => () => {},
-      openSocket: () =>
-        Object.assign(new EventTarget(), { readyState: 0, send() {}, close() {} }) as unknown as WebSocket,
-    },
-    clock: { now: () => Date.now() },
-    keychain: {
-      read: async () => secret,
-      async write(next) {
-        secret = next;
-      },
-    },
-    identity: async () => ({ id: 'test', name: 'Test phone' }),
-    randomBytes,
-    links: { open: async () => {}, openSettings: async () => {} },
-    crashes: { identify() {}, report() {} },
-    printer: () => ({ print: async () => {} }),
-    camera,
-    shareSheet: { shareText: async () => {}, download: () => Promise.reject(new Error('Offline')) },
-    passkeys: { create: async () => null, sign: async () => null },
-    openFolder: () => ({
-      list: async () => [],
-      adopt: async () => {},
-      write: async () => {},
-      read: async () => '',
-      remove: async () => {},
-      locate: async name => 'file:///' + name,
-    }),
-    photoPicker: { take: async () => [], choose: async () => [] },
-    isTyping: () => false,
-    keepAwake: () => () => {},
-    filePicker: { pickSpreadsheet: async () => null },
-    Gradient: ({ style, children }) => <View style={style}>{children}</View>,
-    DatePicker: () => <View />,
-  };
-}
+export const testDevices = (): Devices => ({
+  ...memoryDevices(),
+  camera,
+  Gradient: ({ style, children }) => <View style={style}>{children}</View>,
+  DatePicker: () => <View />,
+});
