@@ -6,6 +6,9 @@ import { openShop } from './openShop';
 
 export const INSTALLATION_KEY = 'installation';
 
+const SESSIONS_UNREADABLE =
+  'This device could not read who was signed in. Your work is still here. Close and reopen the app, or sign in again.';
+
 /** Opens on the cached session, with or without a connection. */
 export const resumeSession =
   (): AppThunk =>
@@ -16,11 +19,15 @@ export const resumeSession =
         await devices.keychain.write('{}');
         await deviceStore.setItem(INSTALLATION_KEY, newId(devices));
       }
-      await tokens.load();
+      // A key that Android has lost never comes back, and only a new sign-in can then send the queue.
+      const message = await tokens.load().then(
+        () => undefined,
+        () => SESSIONS_UNREADABLE,
+      );
       const people = pins.people();
       const account = [getState().profile.account, ...people].find(person => tokens.get(person?.id));
       if (!account) {
-        dispatch(phaseChanged({ phase: 'signed_out' }));
+        dispatch(phaseChanged({ phase: 'signed_out', message }));
         return;
       }
       dispatch(profileChanged({ account }));
