@@ -1,13 +1,19 @@
+import { Platform } from 'react-native';
 import { Passkey, type PasskeyError } from 'react-native-passkey';
 import { PASSKEY_ALREADY_HERE, type Passkeys } from '../devices/Passkeys';
+
+const DEVICE_NOT_READY = 'Set a screen lock and turn on a password manager in the device’s settings, then try again.';
+const NOT_LINKED = 'That did not work. This app may not be linked to the server’s passkey domain. Use a passcode.';
 
 /** By the library's error codes. Its own messages are written for developers. */
 const PROBLEMS: Record<string, string> = {
   CredentialAlreadyExists: PASSKEY_ALREADY_HERE,
   NoCredentials: 'This device has no Baytill passkey. Sign in with a passcode, then add one in Settings.',
-  NoCreateOption: 'Set a screen lock and turn on a password manager in the device’s settings, then try again.',
+  NoCreateOption: DEVICE_NOT_READY,
   NotSupported: 'This device cannot use passkeys. Sign in with a passcode.',
-  BadConfiguration: 'This app is not linked to the server’s passkey domain. Sign in with a passcode.',
+  // On Android this is WebAuthn's ConstraintError: the device cannot verify its user or keep a passkey.
+  BadConfiguration: Platform.OS === 'android' ? DEVICE_NOT_READY : NOT_LINKED,
+  RequestFailed: NOT_LINKED,
 };
 
 function closedOrFailed({ error }: PasskeyError): null {

@@ -21,6 +21,10 @@ function addresses({ errorCode, assets = [] }: ImagePickerResponse): string[] {
   if (errorCode) {
     throw new Error(PROBLEMS[errorCode]);
   }
+  // iOS ignores a failed load, and gives the address of a file that it never wrote.
+  if (assets.some(({ fileSize }) => fileSize === undefined)) {
+    throw new Error('A photo could not be read. Check the free space, and the connection if it is kept in iCloud.');
+  }
   return assets.flatMap(asset => asset.uri ?? []);
 }
 
