@@ -1,95 +1,63 @@
 import type { PullReply } from '@baytill/domain';
-import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
+import type { Services } from '../http/feature';
 import { type Cursor, decodeCursor, encodeCursor } from './cursor';
-
-export const PAGE_RECORDS = 1000;
-const PAGE_BYTES = 2_000_000;
-
-interface Row {
-  id: string;
-  entity: string;
-  seq: number;
-  json: string;
-}
-
-const COLUMNS = 'id, entity, seq, body::text as json';
-
-/** Reads records in sequence order from `$2`, up to the one that fills a page. `stoppedAt` is set if there may be more. */
-function walker(name: string, which: string, order = 'seq') {
-  // Values that the planner cannot see keep it on the index. With stale statistics it would sort the whole shop.
-  const read = prepared<Row & { total: number }>(
-    `walk ${name}`,
-    `select ${COLUMNS}, total from (
-      select *, sum(bytes) over (order by ${order} rows unbounded preceding) as total
-      from records where shop_id = $1 and ${which} order by ${order} limit (select ${PAGE_RECORDS})
-    ) page where total - bytes < ${PAGE_BYTES} order by ${order}`,
-  );
-  return async (db: Db, shopId: string, from: number) => {
-    const rows = await read(db, [shopId, from]);
-    const last = rows.at(-1);
-    const isFull = last && (rows.length === PAGE_RECORDS || last.total >= PAGE_BYTES);
-    return { rows, stoppedAt: isFull ? last.seq : undefined };
-  };
-}
-
-const walkWorkingSet = walker('working set', 'working and seq > $2');
-const walkChanges = walker('changes', 'seq > $2');
-const walkHistory = walker('history', 'working = (select false) and seq < $2', 'seq desc');
+import { readPage } from './readPage';
 
 const readHead = prepared<{ epoch: string; seq: number }>('read head', 'select epoch, seq from shops where id = $1');
 
-async function readPage(
-  db: Db,
-  shopId: string,
-  cursor: Cursor,
-  latestSeq: number,
-): Promise<{ rows: Row[]; next: Cursor; hasMore: boolean }> {
-  if (cursor.stage === 'working_set') {
-    const { rows, stoppedAt } = await walkWorkingSet(db, shopId, cursor.at);
-    const orderIds = rows.filter(row => row.entity === 'WorkOrder').map(row => row.id);
-    const ofOrders = await sql<Row>`
-      select ${sql.raw(COLUMNS)} from records where shop_id = ${shopId} and link = any(${orderIds}::text[])
-    `.execute(db);
-    const next: Cursor = stoppedAt
-      ? { ...cursor, at: stoppedAt }
-      : { ...cursor, stage: 'history', at: cursor.head + 1 };
-    return { rows: [...rows, ...ofOrders.rows], next, hasMore: true };
-  }
-
-  const live =
-    cursor.live < latestSeq ? await walkChanges(db, shopId, cursor.live) : { rows: [], stoppedAt: undefined };
-  const next = { ...cursor, live: live.rows.at(-1)?.seq ?? cursor.live };
-  if (cursor.stage === 'live' || live.stoppedAt) {
-    return { rows: live.rows, next, hasMore: Boolean(live.stoppedAt) };
-  }
-  const { rows, stoppedAt } = await walkHistory(db, shopId, cursor.at);
-  return {
-    rows: [...live.rows, ...rows],
-    next: stoppedAt ? { ...next, at: stoppedAt } : { ...next, stage: 'live', at: 0, head: 0 },
-    hasMore: Boolean(stoppedAt),
-  };
+interface Page {
+  /** The start of the reply's JSON. Stored bodies go out without being parsed. */
+  opening: Buffer;
+  next: Cursor;
+  hasMore: boolean;
 }
 
-/** One page of changes, as the JSON of a PullReply. Stored bodies go out without being parsed. */
-export async function pullPage(db: Db, shopId: string, since: string | undefined): Promise<string> {
-  const given = since ? decodeCursor(since) : undefined;
-  const { epoch, seq } = (await readHead(db, [shopId]))[0]!;
-  // A cursor from before a restore, or past the end, would skip changes.
-  const holds = given?.epoch === epoch && given.live <= seq;
-  const cursor: Cursor = holds ? given : { epoch, live: seq, stage: 'working_set', at: 0, head: seq };
-  const { rows, next, hasMore } = await readPage(db, shopId, cursor, seq);
+async function encodePage(db: Db, shopId: string, cursor: Cursor, seq: number): Promise<Page> {
+  const { rows, ...rest } = await readPage(db, shopId, cursor, seq);
+  const changes = rows.map(row => `{"entity":"${row.entity}","record":${row.json}}`).join(',');
+  return { ...rest, opening: Buffer.from(`{"changes":[${changes}],`) };
+}
+
+function replyWith({ opening, next, hasMore }: Page): Buffer {
   const rest: Omit<PullReply, 'changes'> = {
     cursor: encodeCursor(next),
     hasMore,
-    epoch,
+    epoch: next.epoch,
     serverTime: new Date().toISOString(),
     firstPull:
       next.stage === 'live'
         ? undefined
         : { stage: next.stage, done: next.stage === 'history' ? 1 - next.at / (next.head + 1) : 0 },
   };
-  const changes = rows.map(row => `{"entity":"${row.entity}","record":${row.json}}`).join(',');
-  return `{"changes":[${changes}],${JSON.stringify(rest).slice(1)}`;
+  return Buffer.concat([opening, Buffer.from(JSON.stringify(rest).slice(1))]);
+}
+
+/** Every write moves `seq`, so a page that was read ahead is never sent once it could be out of date. */
+const pageKey = (shopId: string, cursor: Cursor, seq: number) => `${shopId} ${encodeCursor(cursor)} ${seq}`;
+
+/** Answers pulls with the JSON of a PullReply. While a device takes one page of many, its next is being read. */
+export function createPulls({ db, inBackground }: Pick<Services, 'db' | 'inBackground'>) {
+  const readAhead = new LRUCache<string, Promise<Page>>({ max: 20, ttl: 30_000, ttlAutopurge: true });
+
+  return async (shopId: string, since: string | undefined): Promise<Buffer> => {
+    const given = since ? decodeCursor(since) : undefined;
+    const { epoch, seq } = (await readHead(db, [shopId]))[0]!;
+    // A cursor from before a restore, or past the end, would skip changes.
+    const holds = given?.epoch === epoch && given.live <= seq;
+    const cursor: Cursor = holds ? given : { epoch, live: seq, stage: 'working_set', at: 0, head: seq };
+
+    const key = pageKey(shopId, cursor, seq);
+    const reading = readAhead.get(key) ?? encodePage(db, shopId, cursor, seq);
+    readAhead.delete(key);
+    const page = await reading;
+    if (page.hasMore) {
+      const following = encodePage(db, shopId, page.next, seq);
+      readAhead.set(pageKey(shopId, page.next, seq), following);
+      inBackground(following);
+    }
+    return replyWith(page);
+  };
 }

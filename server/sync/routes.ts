@@ -6,7 +6,7 @@ import { noteSync } from '../devices/devices';
 import type { Feature } from '../http/feature';
 import { addressOf } from '../http/rateLimit';
 import { whenClosed } from '../http/sockets';
-import { pullPage } from './pull';
+import { createPulls } from './pull';
 import { createPushQueues } from './push';
 import { changesTopic } from './recordStore';
 import { liveSchema, pullSchema, pushSchema } from './schemas';
@@ -19,6 +19,7 @@ export const syncRoutes: Feature = async (app, services) => {
   const { db, bus } = services;
   const onRequest = signedIn(db);
   const push = createPushQueues(services);
+  const pull = createPulls(services);
 
   app.post('/sync/push', { onRequest, bodyLimit: LIMITS.pushBytes, schema: pushSchema }, async ({ session, body }) => ({
     results: await push(session, body.ops.map(answerable)),
@@ -27,11 +28,10 @@ export const syncRoutes: Feature = async (app, services) => {
   app.get('/sync/pull', { onRequest, schema: pullSchema }, async (request, reply) => {
     const { since, ...counts } = request.query;
     const [page] = await Promise.all([
-      pullPage(db, request.session.shopId, since),
+      pull(request.session.shopId, since),
       noteSync(db, request.session.deviceId, { ...counts, address: addressOf(request) }),
     ]);
-    // A string would be walked once to measure it and again to send it.
-    return reply.type('application/json; charset=utf-8').send(Buffer.from(page));
+    return reply.type('application/json; charset=utf-8').send(page);
   });
 
   app.get('/sync/live', { websocket: true, schema: liveSchema }, async socket => {
