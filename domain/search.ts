@@ -51,34 +51,60 @@ function createFolding<T>(textOf: (entry: T) => string) {
 
 type Texts = readonly (string | null | undefined)[];
 
+/** The places in a folded list where these words were found. */
+interface Hits {
+  folded: string[];
+  words: string[];
+  places: number[];
+}
+
+const hasEvery = (text: string, words: string[]) => words.every(word => text.includes(word));
+
+/** Typing on can only narrow what an earlier key found, so only that is looked through again. `words` come longest first. */
+function findHits(folded: string[], words: string[], earlier: readonly Hits[]): Hits {
+  const among = earlier.find(
+    hits => hits.folded === folded && hits.words.every(part => words.some(word => word.includes(part))),
+  )?.places;
+  const [longest, ...others] = words;
+  const places: number[] = [];
+  for (let turn = 0, count = (among ?? folded).length; turn < count; turn++) {
+    const place = among ? among[turn]! : turn;
+    const text = folded[place]!;
+    if (text.includes(longest!) && (others.length === 0 || hasEvery(text, others))) {
+      places.push(place);
+    }
+  }
+  return { folded, words, places };
+}
+
 /**
  * Makes a search over immutable entries. Every word typed must be in one of an
  * entry's texts; entries with a text that starts with the query come first.
  */
 export function createSearch<T extends object>(textsOf: (entry: T) => Texts) {
   const fold = createFolding<T>(entry => BEFORE_TEXT + textsOf(entry).join(BEFORE_TEXT));
+  // Two, as a phone number is sought in two forms.
+  let recent: Hits[] = [];
 
   return (entries: readonly T[], query: string): readonly T[] => {
     const words = query.split(/\s+/).map(foldText).filter(Boolean);
     const start = BEFORE_TEXT + words.join('');
-    const [longest, ...others] = words.sort((a, b) => b.length - a.length);
-    if (!longest) {
+    if (words.length === 0) {
       return entries;
     }
     const folded = fold(entries);
+    const hits = findHits(
+      folded,
+      words.sort((a, b) => b.length - a.length),
+      recent,
+    );
+    recent = [hits, ...recent.slice(0, 1)];
     const first: T[] = [];
     const rest: T[] = [];
-    for (let index = 0; index < folded.length; index++) {
-      const text = folded[index]!;
-      if (text.includes(longest) && hasEvery(text, others)) {
-        (text.includes(start) ? first : rest).push(entries[index]!);
-      }
-    }
+    hits.places.forEach(place => (folded[place]!.includes(start) ? first : rest).push(entries[place]!));
     return first.concat(rest);
   };
 }
-
-const hasEvery = (text: string, words: string[]) => words.every(word => text.includes(word));
 
 /** Orders strings by code unit: right for ids, days and instants. */
 export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);

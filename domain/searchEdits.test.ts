@@ -25,3 +25,19 @@ test('a list that is edited is searched and sorted as a fresh one would be', () 
     { seed: 8 },
   );
 });
+
+test('a search finds the same whatever was sought before it', () => {
+  const key = fc.constantFrom(...'abe 1', 'backspace');
+  fc.assert(
+    fc.property(fc.array(fc.record({ name }), { minLength: 30 }), fc.array(key), (list, pressed) => {
+      const newSearch = () => createSearch<Entry>(entry => [entry.name]);
+      const search = newSearch();
+      let query = '';
+      for (const each of pressed) {
+        query = each === 'backspace' ? query.slice(0, -1) : query + each;
+        expect(search(list, query)).toEqual(newSearch()(list, query));
+      }
+    }),
+    { seed: 8 },
+  );
+});

@@ -1,14 +1,19 @@
+import { groupBy } from '../lists';
 import type { Customer, Vehicle } from '../records';
 import { createSearch } from '../search';
 import { normalisePlate } from './plates';
 
-/** A shop's vehicles. Look-ups scan them: every check-in changes one, and a scan costs far less than a new index. */
+/** A shop's vehicles. */
 interface Fleet {
   /** Neither deleted nor merged into another. */
   listed: readonly Vehicle[];
   /** By a survivor's id: the ids of those merged into it. */
   mergedIds: ReadonlyMap<string, readonly string[]>;
+  /** Every check-in changes a vehicle, so they are not grouped by owner until this is first asked. */
+  ownedBy(customerId: string): readonly Vehicle[];
 }
+
+const NONE: readonly Vehicle[] = [];
 
 /** The vehicle that stands for this id once the server has merged a plate that two devices registered. */
 export function survivingVehicle(byId: Record<string, Vehicle>, id: string): Vehicle | undefined {
@@ -28,7 +33,10 @@ export function arrangeFleet(byId: Record<string, Vehicle>): Fleet {
     const survivorId = survivingVehicle(byId, id)!.id;
     mergedIds.set(survivorId, [...(mergedIds.get(survivorId) ?? []), id]);
   }
-  return { listed: all.filter(vehicle => !vehicle.mergedInto && !vehicle.deleted), mergedIds };
+  const listed = all.filter(vehicle => !vehicle.mergedInto && !vehicle.deleted);
+  let byOwner: Map<string, Vehicle[]> | undefined;
+  const ownedBy = (id: string) => (byOwner ??= groupBy(listed, vehicle => vehicle.customerId)).get(id) ?? NONE;
+  return { listed, mergedIds, ownedBy };
 }
 
 /** The plate may be written in any way. */
@@ -44,18 +52,14 @@ const MOST_OWNERS = 300;
 
 /** The very plate first, then plates that contain the query, then the vehicles of the customers that it found. */
 export function findVehicles(fleet: Fleet, query: string, owners: readonly Customer[]): readonly Vehicle[] {
-  if (!normalisePlate(query)) {
+  const plateNorm = normalisePlate(query);
+  if (!plateNorm) {
     return fleet.listed;
   }
-  const exact = vehicleWithPlate(fleet, query);
-  const containing = byPlateText(fleet.listed, query).filter(vehicle => vehicle !== exact);
-  const byPlate = (exact ? [exact] : []).concat(containing);
-  if (owners.length === 0) {
-    return byPlate;
-  }
-  const places = new Map(owners.slice(0, MOST_OWNERS).map(({ id }, place) => [id, place]));
-  const isOwned = ({ customerId }: Vehicle) => places.has(customerId);
-  const counted = new Set(byPlate.filter(isOwned));
-  const owned = fleet.listed.filter(vehicle => isOwned(vehicle) && !counted.has(vehicle));
-  return byPlate.concat(owned.sort((a, b) => places.get(a.customerId)! - places.get(b.customerId)!));
+  const containing = byPlateText(fleet.listed, query);
+  const exact = containing.find(vehicle => vehicle.plateNorm === plateNorm);
+  const byPlate = exact ? [exact].concat(containing.filter(vehicle => vehicle !== exact)) : containing;
+  const owned = new Set(owners.slice(0, MOST_OWNERS).flatMap(({ id }) => fleet.ownedBy(id)));
+  byPlate.forEach(vehicle => owned.delete(vehicle));
+  return byPlate.concat([...owned]);
 }

@@ -12,11 +12,7 @@ export const selectVehicle = (state: RootState, id: string | null | undefined) =
 /** The plate may be written in any way. */
 export const selectVehicleByPlate = (state: RootState, plate: string) => vehicleWithPlate(selectFleet(state), plate);
 
-export const selectCustomerVehicles = createSelector(
-  selectFleet,
-  (_: RootState, customerId: string) => customerId,
-  ({ listed }, customerId) => listed.filter(vehicle => vehicle.customerId === customerId),
-);
+export const selectCustomerVehicles = (state: RootState, customerId: string) => selectFleet(state).ownedBy(customerId);
 
 /** Every id that a vehicle's orders may name. A new array each time, so compare it with `shallowEqual`. */
 export function selectVehicleIds(state: RootState, vehicleId: string): string[] {

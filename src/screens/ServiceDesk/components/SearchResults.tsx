@@ -1,4 +1,4 @@
-import { normalisePlate } from '@baytill/domain';
+import { type Customer, normalisePlate, type Vehicle } from '@baytill/domain';
 import { Fragment, memo } from 'react';
 import { ScrollView } from 'react-native';
 import { Row, SectionTitle, Skeleton } from '../../../components';
@@ -6,38 +6,44 @@ import { customerRow } from '../../../components/customers/customerRow';
 import { FirstFew } from '../../../components/list/FirstFew';
 import { OrderCard } from '../../../components/orders/OrderCard';
 import { vehicleRow } from '../../../components/vehicles/vehicleRow';
-import { useAppSelector } from '../../../redux/hooks';
+import { useAppSelector, useRecord } from '../../../redux/hooks';
 import { selectDeskMatches } from '../../../redux/selectors/deskSearch';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 import { layout } from '../../../styles/layout';
 import type { Opener } from '../hooks/useDetailOpener';
 import { AddWhatWasTyped, isLikeAPlate } from './AddWhatWasTyped';
 
+// Most keys leave the first rows as they were.
+const FoundVehicle = memo(({ vehicle, open }: { vehicle: Vehicle; open: Opener }) => (
+  <Row
+    {...vehicleRow(vehicle, useRecord('Customer', vehicle.customerId)?.name)}
+    onPress={() => open.vehicle(vehicle.id)}
+  />
+));
+
+const FoundCustomer = memo(({ customer, open }: { customer: Customer; open: Opener }) => (
+  <Row {...customerRow(customer)} onPress={() => open.customer(customer.id)} />
+));
+
+/** With more matches than this, the next thing to do is to type on. */
+const TOO_MANY = 50;
+
 export const SearchResults = memo(({ query, open, openId }: { query: string; open: Opener; openId?: string }) => {
   const { customers, vehicles, orders } = useAppSelector(state => selectDeskMatches(state, query));
-  const owners = useAppSelector(state => state.records.Customer);
   const loaded = useAppSelector(selectWorkingSetLoaded);
-  const anyFound = customers.length + vehicles.length + orders.length > 0;
+  const found = customers.length + vehicles.length + orders.length;
   const plateNorm = normalisePlate(query);
   const sections = [
     vehicles.length > 0 && (
       <Fragment key="vehicles">
         <SectionTitle title="Vehicles" count={vehicles.length} />
-        <FirstFew
-          entries={vehicles}
-          renderRow={vehicle => (
-            <Row {...vehicleRow(vehicle, owners[vehicle.customerId]?.name)} onPress={() => open.vehicle(vehicle.id)} />
-          )}
-        />
+        <FirstFew entries={vehicles} renderRow={vehicle => <FoundVehicle vehicle={vehicle} open={open} />} />
       </Fragment>
     ),
     customers.length > 0 && (
       <Fragment key="customers">
         <SectionTitle title="Customers" count={customers.length} />
-        <FirstFew
-          entries={customers}
-          renderRow={customer => <Row {...customerRow(customer)} onPress={() => open.customer(customer.id)} />}
-        />
+        <FirstFew entries={customers} renderRow={customer => <FoundCustomer customer={customer} open={open} />} />
       </Fragment>
     ),
   ];
@@ -53,9 +59,9 @@ export const SearchResults = memo(({ query, open, openId }: { query: string; ope
         <OrderCard key={id} orderId={id} onPress={open.order} selected={id === openId} />
       ))}
       {!loaded && <Skeleton />}
-      {loaded && vehicles[0]?.plateNorm !== plateNorm && (
+      {loaded && found <= TOO_MANY && vehicles[0]?.plateNorm !== plateNorm && (
         <>
-          <SectionTitle title={anyFound ? 'Not here?' : 'Nothing found'} />
+          <SectionTitle title={found > 0 ? 'Not here?' : 'Nothing found'} />
           <AddWhatWasTyped query={query} />
         </>
       )}
