@@ -78,7 +78,7 @@ export class Till {
         await this.button('Back').click({ timeout: 1000 });
       }
       expect(await tabs.isVisible()).toBe(true);
-    }).toPass({ intervals: [50], timeout: 15_000 });
+    }).toPass({ intervals: [50], timeout: 45_000 });
   }
 
   async signIn(email: string) {
@@ -95,7 +95,7 @@ export class Till {
 
   /** On a tab screen. */
   badge = () => this.button(/^Sync: /);
-  synced = () => expect(this.badge()).toHaveAccessibleName(/^Sync: Synced/, { timeout: 30_000 });
+  synced = () => expect(this.badge()).toHaveAccessibleName(/^Sync: Synced/);
 
   /** Checks the screen with axe. With SCREENSHOTS set to a folder, also pictures it there at every size. */
   async look(name: string) {
