@@ -65,6 +65,9 @@ export function linkEntries(change: Change): IndexEntry[] {
       putRow('vehicleOrders', row.vehicleId, row.id, row),
     );
   }
+  if (entity === 'WorkOrderLine' && (record.state === 'declined' || record.carriedFromId || record.warranty)) {
+    entries.push(putRow('followUps', record.orderId, record.id, entity));
+  }
   if (entity === 'Shift') {
     const month = record.day.slice(0, 7);
     entries.push(putRow('shiftMonths', '', month, true), putRow('shifts', month, record.id, record));

@@ -53,6 +53,8 @@ export interface Indexes {
   attention: Entity;
   /** By a record's id: the lines, photos, payments, refunds, cash movements and mails that belong to it. */
   children: Entity;
+  /** By order: the lines that a later visit needs, as they were declined, carried over or given a warranty. */
+  followUps: Entity;
   /** The days that have any receipt. */
   days: true;
   /** By day. */

@@ -12,7 +12,7 @@ import {
   sortPhotos,
   warrantiesOf,
 } from '@baytill/domain';
-import type { Reader } from '../Reader';
+import { type Reader, refsIn } from '../Reader';
 
 export interface StoredOrder extends Job {
   deposit: number;
@@ -49,7 +49,11 @@ export const readVehicleOrders = async (read: Reader, vehicleIds: readonly strin
 
 export async function readFollowUps(read: Reader, vehicleIds: readonly string[]) {
   const orders = await readVehicleOrders(read, vehicleIds);
-  const lines = recordsOf(await read.children(orders.map(({ id }) => id)), 'WorkOrderLine');
+  const listed = await read.indexes(
+    'followUps',
+    orders.map(({ id }) => id),
+  );
+  const lines = recordsOf(await read.records(listed.flatMap(refsIn)), 'WorkOrderLine');
   const warranted = new Set(lines.flatMap(line => (line.warranty ? line.orderId : [])));
   const saleIds = orders.flatMap(({ id, saleId }) => (saleId && warranted.has(id) ? saleId : []));
   const sales = recordsOf(await read.records(saleIds.map(id => ({ entity: 'Sale', id }))), 'Sale');
