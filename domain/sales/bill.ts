@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { formatPercent, priceSale, taxOn, type Totals } from '../money';
+import { formatPercent, priceSale, sumOf, taxOn, type Totals } from '../money';
 import {
   type AppliedDiscount,
   type BillLine,
@@ -137,9 +137,9 @@ export function taxByRate({ lines, taxInclusive }: Pick<PricedBill, 'lines' | 't
 export const taxLabel = ({ name, rateBp }: Pick<TaxAtRate, 'name' | 'rateBp'>, locale: string) =>
   name.includes('%') ? name : `${name} ${formatPercent(rateBp, locale)}`;
 
-/** The rows that stand above a bill's total, wherever it is shown. */
+/** The rows that stand above a bill's total. A line's own discount is already off its amount, so it is not here again. */
 export const billSums = (bill: PricedBill, locale: string): { label: string; amount: number }[] => [
-  ...(bill.discountTotal > 0 ? [{ label: 'Discounts', amount: -bill.discountTotal }] : []),
+  ...(bill.discount ? [{ label: 'Discount', amount: -sumOf(bill.lines, line => line.saleDiscount) }] : []),
   { label: 'Subtotal', amount: bill.subtotal },
   ...taxByRate(bill).map(rate => ({
     label: `${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, locale)}`,

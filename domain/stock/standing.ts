@@ -43,7 +43,7 @@ export function stockWarning(standing: StockStanding, wanted: number, locale: st
   const { level, reserved } = standing;
   const show = (qty: number) => formatNumber(qty, locale);
   if (wanted > level) {
-    return `${level > 0 ? `Only ${show(level)}` : 'None'} in stock, so this leaves ${show(addQty(level, -wanted))}.`;
+    return `${level > 0 ? `Only ${show(level)}` : 'None'} in stock, so you are ${show(addQty(wanted, -level))} short.`;
   }
   return wanted > freeStock(standing)
     ? `${show(level)} in stock, with ${show(reserved)} reserved for other jobs.`

@@ -65,6 +65,10 @@ export const placeholderPlate = (id: string) => `NO PLATE ${id.slice(0, 6).toUpp
 
 const PLACEHOLDER = /^NOPLATE[0-9A-F]{6}$/;
 
+/** As a screen draws it. A placeholder's digits only keep it unique. */
+export const plateLabel = (plate: string) =>
+  PLACEHOLDER.test(plate.replaceAll(' ', '')) ? 'NO PLATE' : plate.toUpperCase();
+
 interface KnownVehicles {
   /** The vehicle being edited. */
   stored?: Vehicle;

@@ -36,7 +36,7 @@ export function Shell({ onRestart, ref }: ShellProps) {
     return (
       <Breakdown
         title="Your data could not be read"
-        message={`Nothing has been changed or lost. ${message}`}
+        message={`Nothing has been changed or lost.\nDetails: ${message}`}
         onRetry={onRestart}
       />
     );

@@ -104,7 +104,7 @@ test('estimate to invoice: a whole job is done offline, and its invoice is maile
   await scanPlate(till);
   await till.tap('Check In');
   await till.fill({ Odometer: '90000' });
-  await till.sees(/^Service overdue: 89,210/);
+  await till.sees(/^Service was due: 89,210/);
   await till.tap('Add');
   await till.look('check-in-declined');
   await till.tap('Save');

@@ -111,7 +111,7 @@ test('a stranger is checked in on one form, and cancelling leaves the deposit as
   await till.tap('Tomorrow 5:00 PM');
   await till.look('check-in-stranger');
   await till.tap('Save');
-  await till.sees(/^NO PLATE \w{6}$/);
+  await till.sees('NO PLATE');
   await till.sees('Brakes, Noise');
 
   await till.tap('Technician');

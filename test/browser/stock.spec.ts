@@ -41,7 +41,7 @@ test('a scanner sells at the Counter, below zero with a warning, and a refund re
   await till.sees('Headlamp bulb added');
   await till.tap(/^Wheel balance/);
   await scan(till, `0${UPC}`);
-  await till.sees('Only 1 in stock, so this leaves -1.');
+  await till.sees('Only 1 in stock, so you are 1 short.');
 
   await till.fill({ 'Item name or SKU': 'whe' });
   await till.page.keyboard.type(`${EAN}\n`);
@@ -84,7 +84,7 @@ test('the scanner and the camera add parts to a work order, and the owner adds a
   await till.tap(new RegExp(plate));
   await scan(till, EAN);
   await scan(till, EAN);
-  await till.sees('Oil filter: Only 3 in stock, so this leaves -1.');
+  await till.sees('Oil filter: Only 3 in stock, so you are 1 short.');
 
   await till.tap('Scan a barcode');
   await showCamera(till, UPC);

@@ -17,12 +17,14 @@ export function IconButton({
   onPress,
   tone,
   filled,
-}: IconButtonProps & { tone?: Tone; filled?: boolean }) {
+  disabled,
+}: IconButtonProps & { tone?: Tone; filled?: boolean; disabled?: boolean }) {
   return (
     <Tap
       onPress={onPress}
+      disabled={disabled}
       aria-label={label}
-      style={[styles.round, filled && (tone === 'onBrand' ? styles.glass : styles.well)]}
+      style={[styles.round, filled && (tone === 'onBrand' ? styles.glass : styles.well), disabled && styles.disabled]}
     >
       <Icon name={icon} size={22} tone={tone} />
     </Tap>
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
   round: { width: TARGET, height: TARGET, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
   glass: { backgroundColor: palette.lightGlass },
   well: { backgroundColor: palette.well },
+  disabled: { opacity: 0.25 },
   disc: { width: 38, height: 38, backgroundColor: palette.brandTint },
   ring: { width: 56, height: 56, borderWidth: 2, borderColor: palette.brandRing },
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },

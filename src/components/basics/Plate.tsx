@@ -1,3 +1,4 @@
+import { plateLabel } from '@baytill/domain';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { Txt } from './Txt';
@@ -6,7 +7,7 @@ export function Plate({ plate, size = 16 }: { plate: string; size?: 12 | 14 | 16
   return (
     <View style={[styles.plate, { paddingHorizontal: size * 0.6 }]}>
       <Txt size={size} weight="bold" numberOfLines={1} style={{ letterSpacing: size / 10 }}>
-        {plate.toUpperCase()}
+        {plateLabel(plate)}
       </Txt>
     </View>
   );

@@ -27,12 +27,14 @@ export function SectionTitle({ title, count, children }: SectionTitleProps) {
           {count}
         </Txt>
       )}
-      {children}
+      {children ? <View style={[styles.row, styles.links]}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  // A link is taller than a title, and must not push the section down.
+  links: { marginVertical: -6 },
   bar: { width: 4, height: 24, borderRadius: 2 },
 });

@@ -40,7 +40,7 @@ function CartLinks() {
 }
 
 /** The sale in progress: a screen's body on a phone, a pane on a tablet. */
-export function CartView({ narrow }: { narrow: boolean }) {
+export function CartView({ narrow, onFindItems }: { narrow: boolean; onFindItems?(): void }) {
   const cart = useCart();
   const { lines } = useAppSelector(selectCartBill);
   const bill = useAppSelector(selectPricedCart);
@@ -63,7 +63,12 @@ export function CartView({ narrow }: { narrow: boolean }) {
           <CartLine key={line.id} line={line} priced={bill.lines[index]!} narrow={narrow} onEdit={setEditing} />
         ))}
         {lines.length === 0 && (
-          <EmptyState icon="cart-outline" title="The cart is empty" message="Tap or scan an item to start a sale." />
+          <EmptyState
+            icon="cart-outline"
+            title="The cart is empty"
+            message="Tap or scan an item to start a sale."
+            action={onFindItems && { label: 'Find an item', onPress: onFindItems }}
+          />
         )}
       </ScrollView>
       <CartLinks />

@@ -4,21 +4,19 @@ import { StyleSheet } from 'react-native';
 import { useAppSelector, useMoney } from '../../redux/hooks';
 import { CART, selectCheckout } from '../../redux/selectors/checkout';
 import { selectCurrentShift } from '../../redux/selectors/shifts';
-import { layout } from '../../styles/layout';
 import { Button } from '..';
 import { useFinishPayment } from '../payments/useFinishPayment';
-import { useShiftGate } from '../shifts/useShiftGate';
 
 /** Beside a longer amount, Exact cash gives up some of its width. */
 const SHORT_AMOUNT = 10;
 /** A longer amount would be cut short, so Charge leaves it out. */
 const LONGEST_AMOUNT = 15;
 
-export function ChargeButtons() {
+/** Their screen owns the shift prompt, which must outlast these moving when a tablet is turned. */
+export function ChargeButtons({ ensureShift }: { ensureShift(): Promise<boolean> }) {
   const navigation = useNavigation();
   const money = useMoney();
   const finishPayment = useFinishPayment();
-  const { ensureShift, shiftPrompt } = useShiftGate();
   const checkout = useAppSelector(state => selectCheckout(state, CART));
   const inShift = useAppSelector(state => selectCurrentShift(state) !== undefined);
   const empty = checkout.bill?.lines.length === 0;
@@ -42,13 +40,13 @@ export function ChargeButtons() {
         label={money(due).length > LONGEST_AMOUNT ? 'Charge' : `Charge ${money(due)}`}
         disabled={empty && inShift}
         onPress={charge}
-        style={layout.fill}
+        style={styles.charge}
       />
-      {shiftPrompt}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  charge: { flex: 1, paddingHorizontal: 4 },
   twoLines: { width: 74 },
 });

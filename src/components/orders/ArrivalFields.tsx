@@ -3,20 +3,21 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNow, useShop } from '../../redux/hooks';
-import { type BoundProps, Chip, Chips, DateDialog, PressField, TextField } from '..';
+import { type BoundProps, Chip, Chips, DateDialog, PressField, TextField, useIsWide } from '..';
 
 type Bound<Values extends FieldValues> = Pick<BoundProps<Values>, 'form' | 'name'>;
 
 export function ComplaintField<Values extends FieldValues>({ form, name }: Bound<Values>) {
   const { field } = useController({ control: form.control, name });
+  const wide = useIsWide();
   return (
     <View style={styles.withChips}>
       <TextField form={form} name={name} label="Complaint" kind="notes" placeholder="What the customer asks for" />
       <ScrollView
-        horizontal
+        horizontal={!wide}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, wide && styles.wrapped]}
       >
         {COMMON_COMPLAINTS.map(phrase => (
           <Chip
@@ -51,6 +52,7 @@ export function PromisedField<Values extends FieldValues>({ form, name }: Bound<
         onPress={() => setPicking(true)}
       />
       <Chips
+        wrap={useIsWide()}
         choices={chosen ? [...choices, { value: null, label: 'None' }] : choices}
         value={chosen}
         onChange={field.onChange}
@@ -70,5 +72,6 @@ export function PromisedField<Values extends FieldValues>({ form, name }: Bound<
 
 const styles = StyleSheet.create({
   withChips: { gap: 6 },
-  chips: { gap: 8 },
+  chips: { columnGap: 8 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -9,7 +9,7 @@ export function LastSyncNote() {
   const offline = useAppSelector(state => state.sync.worker.offline);
   const lastSyncAt = useAppSelector(state => state.sync.marks.lastSyncAt);
   const message = lastSyncAt
-    ? `Synced ${formatRecentTime(lastSyncAt, now, shop)}. Other devices' sales may be missing.`
+    ? `Last sync ${formatRecentTime(lastSyncAt, now, shop)}. Other devices' sales may be missing.`
     : "Not synced yet. Other devices' sales may be missing.";
   return offline ? (
     <Notice icon="cloud-offline-outline" message={message} />

@@ -2,7 +2,7 @@ import { type DayRange, dayRangeForm, formatDay, formatDayRange, stepRange } fro
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { DateDialog, FormDialog, Icon, IconButton, PressField, Tap, Txt, useZodForm } from '..';
+import { DateDialog, FormDialog, Icon, IconButton, PressField, Tap, Txt, useIsWide, useZodForm } from '..';
 import { radius, TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 import { useShop, useToday } from '../../redux/hooks';
@@ -64,12 +64,13 @@ function DaysDialog({ range, onChange, saveLabel = 'Show report', onClose }: Per
 export function PeriodBar({ range, onChange, saveLabel }: PeriodProps) {
   const shown = formatDayRange(range, useShop());
   const today = useToday();
+  const wide = useIsWide();
   const [choosing, setChoosing] = useState(false);
   return (
     <View style={styles.periodBar}>
       <IconButton icon="chevron-back" label="Earlier" onPress={() => onChange(stepRange(range, -1))} />
       <Tap aria-label={`Days: ${shown}`} onPress={() => setChoosing(true)} style={[layout.row, styles.period]}>
-        {range.from === range.to && <Icon name="calendar-outline" tone="brand" />}
+        {(range.from === range.to || wide) && <Icon name="calendar-outline" tone="brand" />}
         <Txt size={14} weight="semibold" align="center" style={layout.shrink}>
           {shown}
         </Txt>
@@ -89,7 +90,6 @@ export function PeriodBar({ range, onChange, saveLabel }: PeriodProps) {
 const styles = StyleSheet.create({
   periodBar: {
     flex: 1,
-    maxWidth: 480,
     paddingHorizontal: 2,
     flexDirection: 'row',
     alignItems: 'center',

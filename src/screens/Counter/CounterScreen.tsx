@@ -4,6 +4,7 @@ import { Card, TabScreen, useIsWide } from '../../components';
 import { CartView } from '../../components/cart/CartView';
 import { ChargeButtons } from '../../components/cart/ChargeButtons';
 import { ParkButton } from '../../components/cart/ParkButton';
+import { useShiftGate } from '../../components/shifts/useShiftGate';
 import { useAppSelector, useNow, useShop } from '../../redux/hooks';
 import { selectCurrentShift } from '../../redux/selectors/shifts';
 import { layout } from '../../styles/layout';
@@ -27,6 +28,7 @@ function useShiftCaption(wide: boolean) {
 export function CounterScreen() {
   const { width } = useWindowDimensions();
   const wide = useIsWide();
+  const { ensureShift, shiftPrompt } = useShiftGate();
   const roomy = width >= ROOMY;
   const paneWidth = roomy ? 424 : 368;
   const linksRow = (
@@ -37,7 +39,7 @@ export function CounterScreen() {
   const phoneActions = (
     <>
       <CartButton />
-      <ChargeButtons />
+      <ChargeButtons ensureShift={ensureShift} />
     </>
   );
   return (
@@ -56,11 +58,12 @@ export function CounterScreen() {
             <CartView narrow={!roomy} />
             <View style={layout.row}>
               <ParkButton />
-              <ChargeButtons />
+              <ChargeButtons ensureShift={ensureShift} />
             </View>
           </Card>
         )}
       </View>
+      {shiftPrompt}
     </TabScreen>
   );
 }

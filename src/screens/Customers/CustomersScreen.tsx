@@ -32,7 +32,7 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
       empty={
         <EmptyState
           icon="people-outline"
-          title="Add your first customer"
+          title="Add your first customer."
           message="Their vehicles, work orders and dues are kept together here."
           action={canImport ? importFile : undefined}
         />

@@ -45,5 +45,5 @@ export const styles = StyleSheet.create({
   },
   amount: { fontFamily: fonts.bold, fontSize: 24, fontVariant: ['tabular-nums'] },
   longAmount: { fontSize: 16 },
-  mainAction: { flex: 2 },
+  mainAction: { flex: 1, paddingHorizontal: 4 },
 });

@@ -66,6 +66,7 @@ function RefundView({ standing }: { standing: SaleStanding }) {
       <Card style={layout.stack}>
         <TextField form={form} name="reason" label="Reason" />
         <Chips
+          wrap
           choices={USUAL_REASONS}
           value={form.watch('reason')}
           onChange={reason => form.setValue('reason', reason, { shouldValidate: true })}

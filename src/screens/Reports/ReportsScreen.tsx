@@ -16,6 +16,7 @@ import { MoneySections } from './components/MoneySections';
 import { Overview } from './components/Overview';
 import { ShiftsSection } from './components/ShiftsSection';
 import { SoldSections } from './components/SoldSections';
+import { styles } from './styles';
 
 export function ReportsScreen() {
   const navigation = useNavigation();
@@ -27,7 +28,9 @@ export function ReportsScreen() {
       scroll={false}
       below={
         <View style={layout.spread}>
-          <PeriodBar range={range} onChange={chooseDays} />
+          <View style={styles.period}>
+            <PeriodBar range={range} onChange={chooseDays} />
+          </View>
           <HeaderPill icon="wallet-outline" label="Dues" onPress={() => navigation.navigate('Dues')} />
         </View>
       }

@@ -1,8 +1,9 @@
 import { Chips, EmptyState, ListScreen } from '../../components';
+import type { RouteProps } from '../../types/routes';
 import { Reminder } from './components/Reminder';
 import { useServiceDue } from './hooks/useServiceDue';
 
-export function ServiceDueScreen() {
+export function ServiceDueScreen({ navigation }: RouteProps<'ServiceDue'>) {
   const { loading, vehicles, filter } = useServiceDue();
   return (
     <ListScreen
@@ -16,6 +17,7 @@ export function ServiceDueScreen() {
           icon="calendar-outline"
           title="Nobody to remind"
           message="Set the next service when you complete a job, or on the vehicle. It shows here a month ahead."
+          action={{ label: 'Find a vehicle', onPress: navigation.goBack }}
         />
       }
     />

@@ -37,7 +37,7 @@ export function StaffScreen() {
             {staff.length === 1 && (
               <EmptyState
                 icon="people-outline"
-                title="Add your first colleague"
+                title="Add your first colleague."
                 message="Everyone signs in with their own e-mail, so each sale and work order names who made it."
               />
             )}

@@ -10,7 +10,6 @@ export const styles = StyleSheet.create({
   reached: { backgroundColor: palette.brand },
   complaint: { minHeight: TARGET, justifyContent: 'center' },
   /** A link's target is taller than the title that it stands beside. */
-  titleLink: { marginVertical: -6 },
   takeUp: { minHeight: TARGET, paddingHorizontal: 16 },
   contact: { paddingBottom: 14 },
   fact: { paddingVertical: 9, flexDirection: 'row', alignItems: 'center', gap: 12 },

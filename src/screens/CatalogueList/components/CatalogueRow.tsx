@@ -11,7 +11,7 @@ import { type ComponentType, memo } from 'react';
 import { View } from 'react-native';
 import { IconButton, Pill, Row, Txt } from '../../../components';
 import { useAppSelector, useCommit, useMoney, useRecord, useShop } from '../../../redux/hooks';
-import { selectItemCounts } from '../../../redux/selectors/catalogue';
+import { selectCategories, selectItemCounts } from '../../../redux/selectors/catalogue';
 import { selectAll } from '../../../redux/selectors/records';
 import { layout } from '../../../styles/layout';
 import { styles } from '../styles';
@@ -54,14 +54,15 @@ function ItemRow({ record: item, ...row }: KindProps<'Item'>) {
 
 function CategoryRow({ record: { id, name, colour }, ...row }: KindProps<'Category'>) {
   const commit = useCommit();
+  const all = useAppSelector(selectCategories);
   const move = (step: -1 | 1) => () => commit((_, { state }) => moveCategory(selectAll(state, 'Category'), id, step));
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
         <Row {...row} leading={<Stripe colour={colour} />} detail={useItemCount(id)} trailing={null} />
       </View>
-      <IconButton icon="arrow-up" label={`Move ${name} up`} onPress={move(-1)} />
-      <IconButton icon="arrow-down" label={`Move ${name} down`} onPress={move(1)} />
+      <IconButton icon="arrow-up" label={`Move ${name} up`} disabled={id === all[0]?.id} onPress={move(-1)} />
+      <IconButton icon="arrow-down" label={`Move ${name} down`} disabled={id === all.at(-1)?.id} onPress={move(1)} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ export function ArrivalPhotos({ form }: Pick<CheckInState, 'form'>) {
     <RowGroup>
       <PhotoStrip
         stage="check_in"
-        title="Condition on arrival"
+        title="Photos at check-in"
         shots={uris.map(uri => ({ id: uri, uri }))}
         onAdd={added => onChange([...uris, ...added])}
         onDelete={id => onChange(uris.filter(uri => uri !== id))}

@@ -82,9 +82,9 @@ export function KnownVehicle({
       </Card>
       {(service === 'due' || service === 'overdue') && (
         <Notice
-          mood="info"
+          mood={service === 'overdue' ? 'warn' : 'info'}
           icon="calendar-outline"
-          message={`Service ${service}: ${describeNextService(vehicle, shop)}`}
+          message={`Service ${service === 'overdue' ? 'was' : 'is'} due: ${describeNextService(vehicle, shop)}`}
         />
       )}
       <Loadable from={followUps} cards={0}>

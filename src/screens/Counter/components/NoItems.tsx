@@ -27,7 +27,7 @@ export function NoItems({ query, categoryId, onOneOff }: NoItemsProps) {
   return (
     <EmptyState
       icon="pricetags-outline"
-      title={categoryId ? 'Nothing in this category' : manages ? 'Add your first item' : 'No items yet'}
+      title={categoryId ? 'Nothing in this category' : manages ? 'Add your first item.' : 'No items yet'}
       message={
         manages
           ? 'Parts, accessories and quick services show here, one tap from the cart.'

@@ -7,16 +7,21 @@ import { useMoney, useShop } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
 import { styles } from '../styles';
 
-function Figure({ label, qty }: { label: string; qty: number }) {
-  const text = formatNumber(qty, useShop().locale);
+function Figures({ figures }: { figures: Record<string, number> }) {
+  const { locale } = useShop();
+  const size = Object.values(figures).some(qty => formatNumber(qty, locale).length > 5) ? 16 : 28;
   return (
-    <View accessible style={styles.figure}>
-      <Txt size={text.length > 5 ? 16 : 28} weight="bold" tone={qty < 0 ? 'bad' : 'ink'} figures>
-        {text}
-      </Txt>
-      <Txt size={12} weight="medium" tone="slate">
-        {label}
-      </Txt>
+    <View style={styles.figures}>
+      {Object.entries(figures).map(([label, qty]) => (
+        <View key={label} accessible style={styles.figure}>
+          <Txt size={size} weight="bold" tone={qty < 0 ? 'bad' : 'ink'} figures>
+            {formatNumber(qty, locale)}
+          </Txt>
+          <Txt size={12} weight="medium" tone="slate">
+            {label}
+          </Txt>
+        </View>
+      ))}
     </View>
   );
 }
@@ -37,11 +42,9 @@ export function LevelCard({ item }: { item: Item }) {
         )}
       </View>
       {standing && (
-        <View style={styles.figures}>
-          <Figure label="In stock" qty={standing.level} />
-          <Figure label="Reserved" qty={standing.reserved} />
-          <Figure label="Free to sell" qty={freeStock(standing)} />
-        </View>
+        <Figures
+          figures={{ 'In stock': standing.level, Reserved: standing.reserved, 'Free to sell': freeStock(standing) }}
+        />
       )}
       <Facts
         facts={{

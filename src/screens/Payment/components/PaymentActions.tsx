@@ -1,7 +1,6 @@
 import { dotted } from '@baytill/domain';
 import { Button } from '../../../components';
 import { useMoney } from '../../../redux/hooks';
-import { layout } from '../../../styles/layout';
 import type { PaymentFlow } from '../hooks/usePayment';
 import { styles } from '../styles';
 
@@ -16,17 +15,9 @@ export function PaymentActions({ checkout: { payable, due }, offer, asked, take,
   const label = dotted(VERBS[offer.tender], outcome);
   return (
     <>
-      {payable.kind === 'order' && (
-        <Button kind="secondary" label="Pay later" onPress={finish} disabled={left !== 0} style={layout.fill} />
-      )}
+      {payable.kind === 'order' && <Button kind="secondary" label="Pay later" onPress={finish} disabled={left !== 0} />}
       {payable.kind === 'dues' && (
-        <Button
-          kind="secondary"
-          label="Split"
-          onPress={() => take(true)}
-          disabled={left <= 0 || change > 0}
-          style={layout.fill}
-        />
+        <Button kind="secondary" label="Split" onPress={() => take(true)} disabled={left <= 0 || change > 0} />
       )}
       <Button label={label} onPress={() => take()} style={styles.mainAction} />
     </>

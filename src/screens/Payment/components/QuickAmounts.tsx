@@ -17,7 +17,12 @@ export function QuickAmounts({ checkout: { payable, due }, offer, asked, part, a
   const choices =
     asked === undefined
       ? DEPOSIT_PERCENTS.flatMap(percent => (due > 0 ? { value: share(due, percent, 100), label: `${percent}%` } : []))
-      : [{ value: asked, label: 'Exact' }, ...quickCash(asked, shop).map(rounded)];
+      : [
+          { value: asked, label: 'Exact' },
+          ...quickCash(asked, shop)
+            .slice(0, part ? 3 : 4)
+            .map(rounded),
+        ];
   const isPart = offer.amount > 0 && (payable.kind === 'deposit' || (payable.kind === 'dues' && offer.amount < due));
   return (
     <View style={layout.row}>
@@ -25,7 +30,7 @@ export function QuickAmounts({ checkout: { payable, due }, offer, asked, part, a
         <Chips choices={choices} value={offer.amount} onChange={offer.pick} />
       </View>
       {part ? (
-        <Button kind="link" label="Start again" onPress={() => askFor(undefined)} />
+        <Button kind="link" label="Reset" onPress={() => askFor(undefined)} />
       ) : (
         (isPart || payable.kind === 'deposit') && (
           <Button kind="link" label="Give change" disabled={!isPart} onPress={() => askFor(offer.amount)} />

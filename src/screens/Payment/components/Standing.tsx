@@ -54,7 +54,8 @@ function TenderRows({ checkout: { tenders, taken }, remove }: PaymentFlow) {
     return (await confirm({ title: 'Remove this payment?', message, yes: 'Remove' })) && remove(tender);
   }
   return tenders.map((tender, index) => {
-    const label = tenderLabel(tender) + (tender.reference ? ` · ref ${tender.reference}` : '');
+    const name = tender.fromDeposit ? 'Deposit held' : tenderLabel(tender);
+    const label = name + (tender.reference ? ` · ref ${tender.reference}` : '');
     const row = <BillRow label={label} amount={-tender.amount} />;
     return tender.fromDeposit ? (
       <View key={index} style={taken.length > 0 && styles.besideRemove}>

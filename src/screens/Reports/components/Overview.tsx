@@ -15,7 +15,7 @@ function PeriodBefore({ range }: { range: DayRange }) {
   const { data } = useStored(useCallback(read => readReport(read, before), [before]));
   return (
     <Txt size={14} tone="slate">
-      {formatDayRange(before, shop)}: {data ? money(data.net) : '…'}
+      {`Against ${formatDayRange(before, shop)}: ${data ? money(data.net) : '…'}`}
     </Txt>
   );
 }

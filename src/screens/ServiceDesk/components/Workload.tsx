@@ -31,18 +31,23 @@ const Pressing = ({ title, orders, open }: { title: string; orders: WorkOrder[];
     </>
   );
 
+const NothingOpen = () => (
+  <EmptyState
+    icon="clipboard-outline"
+    title="Details show here"
+    message="Choose a work order, or search for a vehicle or a customer."
+  />
+);
+
 /** What a tablet's second pane shows until something is opened in it. */
 export function Workload({ open }: { open: Opener }) {
   const orders = useAll('WorkOrder');
   const now = useNow();
   const inStatus = (wanted: WorkOrder['status']) => orders.filter(({ status }) => status === wanted);
+  const [late, ready] = [orders.filter(order => lateness(order, now)), inStatus('completed')];
   return orders.length === 0 ? (
     <View style={styles.noDetail}>
-      <EmptyState
-        icon="clipboard-outline"
-        title="Details show here"
-        message="Choose a work order, or search for a vehicle or a customer."
-      />
+      <NothingOpen />
     </View>
   ) : (
     <PaneFrame title="In the workshop">
@@ -61,8 +66,9 @@ export function Workload({ open }: { open: Opener }) {
             </Card>
           ))}
         </View>
-        <Pressing title="Running late" orders={orders.filter(order => lateness(order, now))} open={open} />
-        <Pressing title="Ready to collect" orders={inStatus('completed')} open={open} />
+        <Pressing title="Running late" orders={late} open={open} />
+        <Pressing title="Ready to collect" orders={ready} open={open} />
+        {late.length + ready.length === 0 && <NothingOpen />}
       </Body>
     </PaneFrame>
   );

@@ -1,3 +1,4 @@
+import { RuleError } from '@baytill/domain';
 import { useEffect, useState } from 'react';
 import { messageOf } from '../../../components';
 import { useDevices } from '../../../devices/useDevices';
@@ -26,10 +27,16 @@ export function useSignIn({ lastEmail, whyEnded, onProof }: SignInPlan) {
 
   useEffect(() => network.onChange(() => probe()), [network, probe]);
 
-  async function attempt(step: () => Promise<unknown>) {
+  /** With a `field`, a refusal is thrown for its form to show there. */
+  async function attempt(step: () => Promise<unknown>, field?: string) {
     setRefusal(undefined);
     probe();
-    await step().catch(error => setRefusal(isUnreachable(error) ? OFFLINE : messageOf(error)));
+    await step().catch(error => {
+      if (field && !isUnreachable(error)) {
+        throw new RuleError(messageOf(error), field);
+      }
+      setRefusal(isUnreachable(error) ? OFFLINE : messageOf(error));
+    });
   }
 
   return {
@@ -42,7 +49,7 @@ export function useSignIn({ lastEmail, whyEnded, onProof }: SignInPlan) {
         setEmail(to);
         setSent(true);
       }),
-    verify: (passcode: string) => attempt(() => onProof({ email, passcode })),
+    verify: (passcode: string) => attempt(() => onProof({ email, passcode }), 'passcode'),
     signInByPasskey: () =>
       attempt(async () => {
         const assertion = await passkeys.sign(await passkeyChallenge().unwrap());

@@ -35,7 +35,7 @@ function AttentionLink({ conflicts }: { conflicts: number }) {
         icon="flag-outline"
         title="Needs attention"
         detail={count > 0 ? 'Waiting for you to settle' : 'Nothing at present'}
-        trailing={count > 0 ? <Pill mood="warn" label={`${count} to review`} /> : undefined}
+        aside={count > 0 ? <Pill mood="warn" label={`${count} to review`} /> : undefined}
         onPress={() => navigation.navigate('NeedsAttention')}
       />
     </RowGroup>

@@ -40,7 +40,7 @@ export function NextServiceRow({ vehicle }: { vehicle: Vehicle }) {
           icon="calendar-outline"
           title="Next service"
           detail={planned || 'Not set'}
-          trailing={planned ? <ServicePill vehicle={vehicle} /> : undefined}
+          aside={planned ? <ServicePill vehicle={vehicle} /> : undefined}
           onPress={() => setEditing(true)}
         />
       </RowGroup>

@@ -1,5 +1,4 @@
 import { addOrderLines, carryLine, type WorkOrder, type WorkOrderLine } from '@baytill/domain';
-import { View } from 'react-native';
 import { BillRow, Button, Loadable, Row, RowGroup, SectionTitle, TotalsCard } from '../../../components';
 import { CameraScan } from '../../../components/barcodes/CameraScan';
 import { LineList } from '../../../components/orders/LineList';
@@ -45,10 +44,8 @@ export function OpenBill({ view, show }: OrderProps) {
   return (
     <>
       <SectionTitle title="Labour and parts">
-        <View style={styles.titleLink}>
-          <OrderScan orderId={order.id} Reader={CameraScan} />
-        </View>
-        <Button kind="link" label="+ Add" aria-label="Add a line" onPress={add} style={styles.titleLink} />
+        <OrderScan orderId={order.id} Reader={CameraScan} />
+        <Button kind="link" label="+ Add" aria-label="Add a line" onPress={add} />
       </SectionTitle>
       {bill.lines.length > 0 ? (
         <LineList lines={bill.lines} onPress={edit} />
@@ -67,12 +64,7 @@ export function OpenBill({ view, show }: OrderProps) {
         )}
       </TotalsCard>
       <LinesInState state="proposed" lines={lines} customer={customer} onPress={edit}>
-        <Button
-          kind="link"
-          label="Record approval"
-          onPress={() => show({ name: 'approval' })}
-          style={styles.titleLink}
-        />
+        <Button kind="link" label="Record approval" onPress={() => show({ name: 'approval' })} />
       </LinesInState>
       <LinesInState state="declined" lines={lines} customer={customer} onPress={edit} />
       <DeclinedBefore order={order} />

@@ -64,7 +64,7 @@ export function TechnicianPicker({ view: { order }, onClose }: SheetProps) {
         current && (
           <>
             {!current.deleted && (
-              <Button kind="danger" label="Remove" onPress={() => retire(current)} style={layout.fill} />
+              <Button kind="danger" label="Remove from list" onPress={() => retire(current)} style={layout.fill} />
             )}
             <Button kind="secondary" label="Unassign" onPress={() => assign(null)} style={layout.fill} />
           </>
