@@ -7,4 +7,6 @@ module.exports = {
     // Must come last.
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself, and Jest does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -1,37 +1,29 @@
-import { DefaultTheme, NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
-import type { Ref } from 'react';
+import { type ComponentType, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BrandMark, Breakdown, DialogHost, toast } from '../components';
+import { BrandMark } from '../components/basics/BrandMark';
+import { Breakdown } from '../components/states/CrashGuard';
 import { palette } from '../constants/palette';
-import { useAppSelector } from '../redux/hooks';
-import { useIdle } from '../screens/Lock/hooks/useIdle';
-import { IdleCover } from '../screens/Lock/IdleCover';
-import { layout } from '../styles/layout';
-import type { StackRoutes } from '../types/routes';
-import { SessionStack } from './SessionStack';
+import { useAppSelector } from '../redux/hooks/useStore';
+import type { NavigatorProps } from './Navigator';
 
-const THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: palette.brand, background: palette.ground },
-};
-
-export interface ShellProps {
+export interface ShellProps extends NavigatorProps {
   /** Starts the app again from storage. */
   onRestart(): void;
-  ref?: Ref<NavigationContainerRef<StackRoutes>>;
+}
+
+/** The screens' code loads while storage is being read. `lazy` would not ask for it until that had ended. */
+function useScreensCode() {
+  const [code, setCode] = useState<{ Navigator: ComponentType<NavigatorProps> }>();
+  useEffect(() => {
+    import('./Navigator').then(setCode);
+  }, []);
+  return code;
 }
 
 /** Shows nothing of the shop until storage has been read, and never an empty shop in place of a failed read. */
 export function Shell({ onRestart, ref }: ShellProps) {
   const { phase, message } = useAppSelector(state => state.session);
-  const { idle, noteTouch, resume } = useIdle();
-  if (phase === 'starting') {
-    return (
-      <View style={styles.launch}>
-        <BrandMark size={96} tone="onBrand" />
-      </View>
-    );
-  }
+  const code = useScreensCode();
   if (phase === 'failed') {
     return (
       <Breakdown
@@ -41,20 +33,12 @@ export function Shell({ onRestart, ref }: ShellProps) {
       />
     );
   }
-  return (
-    <NavigationContainer
-      ref={ref}
-      theme={THEME}
-      documentTitle={{ enabled: false }}
-      onStateChange={toast.withdrawAction}
-    >
-      <View onStartShouldSetResponderCapture={noteTouch} style={layout.fill}>
-        <DialogHost>
-          <SessionStack />
-          {idle && <IdleCover onProved={resume} />}
-        </DialogHost>
-      </View>
-    </NavigationContainer>
+  return code && phase !== 'starting' ? (
+    <code.Navigator ref={ref} />
+  ) : (
+    <View style={styles.launch}>
+      <BrandMark size={96} tone="onBrand" />
+    </View>
   );
 }
 

@@ -14,6 +14,9 @@ import { styles } from '../styles';
 import { Checklist } from './Checklist';
 import { Shortcuts } from './Shortcuts';
 
+/** A heading and four cards. */
+const SCREENFUL = 5;
+
 function NoOrders() {
   const navigation = useNavigation();
   return useAppSelector(selectWorkingSetLoaded) ? (
@@ -41,6 +44,7 @@ function FirstRun() {
 export const Board = memo(({ filter, open, openId }: { filter: TechnicianFilter; open: Opener; openId?: string }) => (
   <FlatList
     {...LIST_WINDOW}
+    initialNumToRender={SCREENFUL}
     data={useBoard(filter.shows)}
     renderItem={({ item }) => (
       <View style={styles.entry}>
