@@ -5,6 +5,7 @@ import type {
   ImportKind,
   NewOrderLine,
   Payable,
+  Receipt,
   ReceiptRow,
   StockEntry,
 } from '@baytill/domain';
@@ -48,7 +49,7 @@ export type InnerRoutes = {
   Payment: Payable;
   Receipts: undefined;
   /** `fresh` when it was made a moment ago. */
-  Receipt: Pick<ReceiptRow, 'kind' | 'id'> & { fresh?: boolean };
+  Receipt: Pick<ReceiptRow, 'kind' | 'id'> & { fresh?: boolean; asOpened?: Receipt };
   Refund: { saleId: string };
   Shifts: undefined;
   ShiftSummary: { shiftId: string };

@@ -65,7 +65,7 @@ test('an invoice uses its deposit first, and the rest can be paid later and in p
   await till.tap('Done');
   // The second tap lands where Take cash appears.
   await till.button(/^Invoice/).dblclick({ delay: 30 });
-  await till.seesRow('Deposit', '-$30.00');
+  await till.seesRow('Deposit held', '-$30.00');
   await till.tap('Pay later');
   await till.tap('Done');
 

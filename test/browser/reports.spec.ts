@@ -13,6 +13,7 @@ async function pickDay(till: Till, opener: string | RegExp, day: string) {
 async function wholeReport(till: Till) {
   await till.tab('Reports');
   // These parts are drawn after the top of the page.
+  await expect(till.page.getByTestId('report')).toHaveAttribute('aria-busy', 'false');
   await till.sees('Top items');
   await till.sees('Dues today');
   await expect(till.page.getByRole('progressbar')).toHaveCount(0);

@@ -2,7 +2,8 @@ import { accountTitle, formatDateTime, formatTime, type ReceiptMark, type Receip
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShop } from '../../redux/hooks';
+import { useAppDispatch, useShop } from '../../redux/hooks';
+import { withReceipt } from '../../redux/thunks/receipts';
 import { layout } from '../../styles/layout';
 import type { StackNavigation } from '../../types/routes';
 import type { IconName } from '../basics/Icon';
@@ -37,12 +38,14 @@ interface ReceiptListRowProps {
 /** A receipt in a list. It opens when tapped. */
 export const ReceiptListRow = memo(({ row, showDay, mark }: ReceiptListRowProps) => {
   const navigation = useNavigation<StackNavigation>();
+  const dispatch = useAppDispatch();
   const when = (showDay ? formatDateTime : formatTime)(row.at, useShop());
+  async function open() {
+    const params = await dispatch(withReceipt({ kind: row.kind, id: row.id }));
+    return navigation.isFocused() && navigation.push('Receipt', params);
+  }
   return (
-    <Tap
-      onPress={() => navigation.isFocused() && navigation.push('Receipt', { kind: row.kind, id: row.id })}
-      style={styles.row}
-    >
+    <Tap onPress={open} style={styles.row}>
       <IconDisc icon={ICONS[row.kind]} />
       <View style={styles.words}>
         <View style={layout.row}>

@@ -5,7 +5,7 @@ import { layout } from '../../styles/layout';
 import { Card } from '../basics/Card';
 
 /** Most reads end sooner, and cards that came and went in that time would only flicker. */
-const UNNOTICED_MS = 120;
+export const UNNOTICED_MS = 120;
 const CARD_PITCH = 87;
 
 function PulsingCards({ cards }: { cards: number }) {

@@ -80,12 +80,13 @@ function ReceiptView({ receipt, fresh }: { receipt: Receipt; fresh: boolean }) {
 }
 
 export function ReceiptScreen({ route }: RouteProps<'Receipt'>) {
-  const { kind, id, fresh = false } = route.params;
+  const { kind, id, fresh = false, asOpened } = route.params;
   const loading = useStored(useCallback(read => readReceipt(read, kind, id), [kind, id]));
   // Until all history is here, an old sale may lack its payments and refunds.
   const whole = useAppSelector(selectHistoryLoaded) || fresh;
-  return loading.data && whole ? (
-    <ReceiptView key={id} receipt={loading.data} fresh={fresh} />
+  const receipt = loading.error ? undefined : (loading.data ?? asOpened);
+  return receipt && whole ? (
+    <ReceiptView key={id} receipt={receipt} fresh={fresh} />
   ) : (
     <WaitingScreen title="Receipt" from={loading} />
   );

@@ -1,5 +1,5 @@
 import type { Item } from '@baytill/domain';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Chips, IconButton, SearchBox } from '../../../components';
 import { CameraScan } from '../../../components/barcodes/CameraScan';
@@ -26,22 +26,27 @@ interface TilesProps {
 const byPlace = (_item: Item, place: number) => String(place);
 
 // Apart from the search box, so that a keystroke shows before the tiles are drawn again.
-const Tiles = memo(({ items, columns, onPress, empty }: TilesProps) => (
-  <FlatList
-    {...LIST_WINDOW}
-    numColumns={columns}
-    initialNumToRender={7}
-    maxToRenderPerBatch={4}
-    windowSize={3}
-    data={items}
-    keyExtractor={byPlace}
-    renderItem={({ item }) => <ItemTile item={item} columns={columns} onPress={onPress} />}
-    ListEmptyComponent={empty}
-    keyboardShouldPersistTaps="handled"
-    keyboardDismissMode="on-drag"
-    contentContainerStyle={styles.grid}
-  />
-));
+const Tiles = memo(({ items, columns, onPress, empty }: TilesProps) => {
+  // Each key of a search changes the tiles, so those out of sight are drawn only once they may be wanted.
+  const [scrolled, setScrolled] = useState<readonly Item[]>();
+  return (
+    <FlatList
+      {...LIST_WINDOW}
+      numColumns={columns}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={scrolled === items ? LIST_WINDOW.windowSize : 1}
+      onScroll={() => setScrolled(items)}
+      data={items}
+      keyExtractor={byPlace}
+      renderItem={({ item }) => <ItemTile item={item} columns={columns} onPress={onPress} />}
+      ListEmptyComponent={empty}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.grid}
+    />
+  );
+});
 
 export function ItemGrid({ width }: { width: number }) {
   const { items, choices, categoryId, showCategory, query, setQuery, prepareSearch } = useItemFinder();
