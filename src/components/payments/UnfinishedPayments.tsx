@@ -1,14 +1,12 @@
 import { sumOf } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../constants/metrics';
-import { useAppDispatch, useAppSelector, useMoney, useRecord } from '../../redux/hooks';
+import { useAppSelector, useMoney, useRecord } from '../../redux/hooks';
 import { selectPartPayments, selectPaymentRefusal } from '../../redux/selectors/checkout';
 import type { PartPayment } from '../../redux/slices/tendersSlice';
-import { forgetRecorded } from '../../redux/thunks/checkout';
 import { layout } from '../../styles/layout';
-import { Button, Notice, toast } from '..';
+import { Button, Notice } from '..';
 
 function Reminder({ payable, customerId, tenders }: PartPayment) {
   const navigation = useNavigation();
@@ -26,10 +24,6 @@ function Reminder({ payable, customerId, tenders }: PartPayment) {
 
 /** Keeps money that is in no record yet in sight, on every tab. */
 export function UnfinishedPayments() {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    dispatch(forgetRecorded()).catch(toast.problem);
-  }, [dispatch]);
   return useAppSelector(selectPartPayments).map(part => <Reminder key={part.id} {...part} />);
 }
 

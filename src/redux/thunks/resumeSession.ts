@@ -2,6 +2,7 @@ import { newId } from '../../devices/newId';
 import { profileChanged } from '../slices/profileSlice';
 import { peopleChanged, phaseChanged, storageFailed } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
+import { forgetRecorded } from './checkout';
 import { openShop } from './openShop';
 
 export const INSTALLATION_KEY = 'installation';
@@ -33,6 +34,7 @@ export const resumeSession =
       dispatch(profileChanged({ account }));
       dispatch(peopleChanged(people));
       const shop = await dispatch(openShop(account.shopId));
+      await dispatch(forgetRecorded());
       dispatch(phaseChanged({ phase: people.length > 0 ? 'locked' : 'open' }));
       shop.start();
     } catch (error) {

@@ -6,6 +6,7 @@ import { selectAuthor, selectShop } from '../selectors/session';
 import { profileChanged } from '../slices/profileSlice';
 import { peopleChanged, phaseChanged } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
+import { forgetRecorded } from './checkout';
 import { openShop } from './openShop';
 import { endSession, unlockTill } from './people';
 import { INSTALLATION_KEY } from './resumeSession';
@@ -49,6 +50,7 @@ export const signIn =
     await takeSignIn(shop.db, reply, repliedAt);
     dispatch(switchShop(reply.shop.id));
     dispatch(profileChanged({ account: reply.user, device: { prefix: reply.device.prefix, name } }));
+    await dispatch(forgetRecorded());
     await flush();
     await pins.forget(reply.user.id);
     await tokens.set(reply.user.id, reply.token);
