@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 export const CHANNEL = 'baytill';
@@ -10,12 +10,14 @@ const GATHER_MS = 15;
 /** Messages that wait behind the send in flight. */
 const outboxes = new WeakMap<Db, { waiting: Set<string>; drained: Promise<void> }>();
 
+const notify = prepared('notify', `select pg_notify('${CHANNEL}', unnest((select $1::text[])))`);
+
 async function drain(db: Db, waiting: Set<string>): Promise<void> {
   while (waiting.size > 0) {
     const batch = [...waiting];
     waiting.clear();
     // A message is only a hint, so losing one must not fail the work that it announces.
-    await sql`select pg_notify(${CHANNEL}, unnest(${batch}::text[]))`.execute(db).catch(() => {});
+    await notify(db, [batch]).catch(() => {});
     await sleep(GATHER_MS);
   }
   outboxes.delete(db);
