@@ -1,9 +1,9 @@
-import { fork } from 'node:child_process';
-import path from 'node:path';
 import { RuleError } from '@baytill/domain';
 import type { ReaderMessage } from './readerProcess';
+import { borrowReader, returnReader } from './readers';
 import type { Reading, ReadRequest } from './readImport';
 
+const MOST_MS = 60_000;
 const TOO_HEAVY = 'This file takes too long or too much memory to read. Copy its rows into a new sheet, or split it.';
 
 /**
@@ -12,6 +12,8 @@ const TOO_HEAVY = 'This file takes too long or too much memory to read. Copy its
  */
 export const readApart = (request: ReadRequest) =>
   new Promise<Reading>((resolve, reject) => {
+    const reader = borrowReader();
+    const patience = setTimeout(() => reader.kill(), MOST_MS);
     const reading: Partial<Reading> = {};
     const lists: Pick<Reading, 'items' | 'customers' | 'problems' | 'skipped'> = {
       items: [],
@@ -19,34 +21,30 @@ export const readApart = (request: ReadRequest) =>
       problems: [],
       skipped: [],
     };
+    let complaint = '';
+    const hear = (text: Buffer) => (complaint += text);
+
+    function ended(_code: unknown, signal: string | null) {
+      clearTimeout(patience);
+      reject(signal ? new RuleError(TOO_HEAVY) : new Error(`The file reader failed. ${complaint}`));
+    }
 
     function take(message: ReaderMessage) {
-      if ('refusal' in message) {
-        reject(new RuleError(message.refusal));
-      } else if ('done' in message) {
-        resolve({ ...reading, ...lists } as Reading);
-      } else {
+      if ('part' in message) {
         Object.assign(reading, message.part);
-        Object.entries<unknown[]>(lists).forEach(([name, list]) =>
+        return Object.entries<unknown[]>(lists).forEach(([name, list]) =>
           list.push(...(message.part[name as keyof typeof lists] ?? [])),
         );
       }
+      clearTimeout(patience);
+      reader.stderr!.off('data', hear);
+      returnReader(reader.off('message', take).off('error', reject).off('close', ended));
+      return 'refusal' in message
+        ? reject(new RuleError(message.refusal))
+        : resolve({ ...reading, ...lists } as Reading);
     }
 
-    const reader = fork(path.join(__dirname, 'readerProcess.ts'), {
-      cwd: __dirname,
-      execArgv: ['--require', 'tsx/cjs', '--max-old-space-size=768'],
-      serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
-      timeout: 60_000,
-    });
-    let complaint = '';
-    reader.stderr!.on('data', text => (complaint += text));
-    reader
-      .on('message', take)
-      .on('error', reject)
-      .on('close', (_, signal) =>
-        reject(signal ? new RuleError(TOO_HEAVY) : new Error(`The file reader failed. ${complaint}`)),
-      )
-      .send(request);
+    reader.on('message', take).on('error', reject).on('close', ended);
+    reader.stderr!.on('data', hear);
+    reader.send(request);
   });

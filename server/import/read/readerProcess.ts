@@ -19,7 +19,7 @@ async function answer(request: ReadRequest): Promise<void> {
   await send({ done: true });
 }
 
-process.once('message', (request: ReadRequest) =>
+process.on('message', (request: ReadRequest) =>
   answer(request).catch(error =>
     error instanceof RuleError ? send({ refusal: error.message }) : Promise.reject(error),
   ),
