@@ -2,14 +2,20 @@ import { LIMITS } from '@baytill/domain';
 import { z } from 'zod';
 import { signedIn } from '../auth/sessions';
 import type { Feature } from '../http/feature';
-import { MAKES, modelsOf } from './names';
+
+// Megabytes of names that devices ask for once, so an instance starts without them.
+const names = () => import('./names');
 
 const response = { 200: z.array(z.string()) };
 
 export const vehicleCatalogueRoutes: Feature = async (app, { db }) => {
   app.addHook('onRequest', signedIn(db));
 
-  app.get('/catalogue/makes', { schema: { summary: 'List vehicle makes', response } }, async () => MAKES);
+  app.get(
+    '/catalogue/makes',
+    { schema: { summary: 'List vehicle makes', response } },
+    async () => (await names()).MAKES,
+  );
 
   app.get(
     '/catalogue/models',
@@ -20,6 +26,6 @@ export const vehicleCatalogueRoutes: Feature = async (app, { db }) => {
         querystring: z.object({ make: z.string().max(LIMITS.nameLength) }),
       },
     },
-    async ({ query }) => modelsOf(query.make),
+    async ({ query }) => (await names()).modelsOf(query.make),
   );
 };
