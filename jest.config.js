@@ -3,12 +3,19 @@ const preset = require('@react-native/jest-preset');
 // These publish ES modules only, or resolve to them under React Native's conditions.
 const compile = (...names) => [`node_modules/(?!(.*/node_modules/)?(${names.join('|')}))`];
 
+// Babel would take minutes over the libraries on a first run.
+const swc = parser => ['@swc/jest', { jsc: { parser, transform: { react: { runtime: 'automatic' } } } }];
+
 const phone = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { ...preset.haste, defaultPlatform: platform },
   testMatch: ['<rootDir>/**/*.test.tsx'],
-  transform: { '\\.mjs$': 'babel-jest', '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  // Our own code and React Native's go through the preset's Babel, as they do for a phone.
+  transform: {
+    'node_modules/(?!@?react-native/).*\\.m?js$': swc({ syntax: 'ecmascript', jsx: true }),
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: compile(
     '@?react-native',
     '@react-navigation',
@@ -31,16 +38,10 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      // Reaching a global from Jest's sandbox is slow, and the simulations do it millions of times.
+      sandboxInjectedGlobals: ['Array', 'Boolean', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
       testMatch: ['<rootDir>/**/*.test.ts'],
-      transform: {
-        '\\.m?[jt]s$': [
-          'babel-jest',
-          {
-            configFile: false,
-            presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
-          },
-        ],
-      },
+      transform: { '\\.m?[jt]s$': swc({ syntax: 'typescript' }) },
       transformIgnorePatterns: compile('get-port', 'fastify-type-provider-zod'),
     },
     phone('ios'),

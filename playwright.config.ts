@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunch } from './dev/stack/chromium';
 
+const chromium = chromiumLaunch();
+// No page lives long enough to repay the optimising compiler.
+chromium.args.push('--js-flags=--no-turbofan');
+
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/buildOnce.ts',
@@ -12,5 +16,5 @@ export default defineConfig({
   // Only a failure waits this long, and a busy machine must not cause one.
   timeout: 240_000,
   expect: { timeout: 45_000 },
-  use: { actionTimeout: 45_000, screenshot: 'only-on-failure', launchOptions: chromiumLaunch() },
+  use: { actionTimeout: 45_000, screenshot: 'only-on-failure', launchOptions: chromium },
 });

@@ -21,6 +21,11 @@ export async function buildPreview(outDir: string): Promise<void> {
 /** Serves the app, with the real server behind /api and a dead end at /cut. */
 export async function startPreview({ port, serverUrl, pages, builtIn }: PreviewOptions) {
   function addRoutes({ middlewares, httpServer }: ViteDevServer | PreviewServer): void {
+    // Compressing for a browser on the same machine only costs time.
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
     middlewares.use('/cut', request => request.socket.destroy());
     httpServer?.on('upgrade', request => request.url?.startsWith('/cut') && request.socket.destroy());
     Object.entries(pages).forEach(([route, page]) => middlewares.use(route, page));

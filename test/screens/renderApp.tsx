@@ -3,6 +3,8 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import App from '../../App';
 import type { ShopScript } from '../../dev/seed/ShopScript';
 import type { Devices } from '../../src/devices/Devices';
+// The app loads this as it starts. Compiling it then would count against a test's time.
+import '../../src/navigation/Navigator';
 import { PinVault } from '../../src/services/PinVault';
 import { TokenVault } from '../../src/services/TokenVault';
 import { ShopDb } from '../../src/storage/ShopDb';

@@ -105,7 +105,7 @@ export class Till {
       await this.page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
     }
     const violations = await this.page.evaluate<Result[]>(
-      "axe.run('#app', { resultTypes: ['violations'] }).then(results => results.violations)",
+      "axe.run('#app', { resultTypes: ['violations'], selectors: false }).then(results => results.violations)",
     );
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect
