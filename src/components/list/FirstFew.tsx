@@ -4,7 +4,6 @@ import { Icon } from '../basics/Icon';
 import { Txt } from '../basics/Txt';
 import { Row, RowGroup } from './Row';
 
-const AT_FIRST = 5;
 const EACH_TIME = 25;
 
 interface FirstFewProps<Entry> {
@@ -12,14 +11,21 @@ interface FirstFewProps<Entry> {
   renderRow(entry: Entry): ReactNode;
   /** Said when there are none. */
   none?: string;
+  atFirst?: number;
 }
 
 /**
  * One of several lists on a screen: its first rows, and more on request. Rows are keyed
  * by place, so that new search results reuse the views of the old. They must hold no state.
  */
-export function FirstFew<Entry extends { id: string }>({ entries, renderRow, none }: FirstFewProps<Entry>) {
-  const [shown, setShown] = useState(AT_FIRST);
+export function FirstFew<Entry extends { id: string }>({
+  entries,
+  renderRow,
+  none,
+  atFirst = 5,
+}: FirstFewProps<Entry>) {
+  const [more, setMore] = useState(0);
+  const shown = atFirst + more;
   const left = entries.length - shown;
   return entries.length === 0 ? (
     <Card>
@@ -37,7 +43,7 @@ export function FirstFew<Entry extends { id: string }>({ entries, renderRow, non
           title={`Show more (${left})`}
           tone="brand"
           trailing={<Icon name="chevron-down" tone="brand" />}
-          onPress={() => setShown(shown + EACH_TIME)}
+          onPress={() => setMore(more + EACH_TIME)}
         />
       )}
     </RowGroup>

@@ -33,17 +33,27 @@ export const SearchResults = memo(({ query, open, openId }: { query: string; ope
   const loaded = useAppSelector(selectWorkingSetLoaded);
   const found = customers.length + vehicles.length + orders.length;
   const plateNorm = normalisePlate(query);
+  // Both kinds then start above the keyboard.
+  const atFirst = customers.length > 0 && vehicles.length > 0 ? 3 : undefined;
   const sections = [
     vehicles.length > 0 && (
       <Fragment key="vehicles">
         <SectionTitle title="Vehicles" count={vehicles.length} />
-        <FirstFew entries={vehicles} renderRow={vehicle => <FoundVehicle vehicle={vehicle} open={open} />} />
+        <FirstFew
+          entries={vehicles}
+          atFirst={atFirst}
+          renderRow={vehicle => <FoundVehicle vehicle={vehicle} open={open} />}
+        />
       </Fragment>
     ),
     customers.length > 0 && (
       <Fragment key="customers">
         <SectionTitle title="Customers" count={customers.length} />
-        <FirstFew entries={customers} renderRow={customer => <FoundCustomer customer={customer} open={open} />} />
+        <FirstFew
+          entries={customers}
+          atFirst={atFirst}
+          renderRow={customer => <FoundCustomer customer={customer} open={open} />}
+        />
       </Fragment>
     ),
   ];
