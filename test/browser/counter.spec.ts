@@ -2,6 +2,7 @@ import { parkTicket } from '@baytill/domain';
 import { sampleLine } from '../support/samples';
 import { counterShop } from './support/counterShop';
 import { expect, test } from './support/fixtures';
+import { SIZES } from './support/Till';
 
 test.beforeEach(({ garage }) => garage.seed(counterShop));
 
@@ -10,6 +11,10 @@ test('acceptance 6: Charge with no shift prompts Open Shift, then carries on', a
   await till.tap(/^Screenwash/);
   await till.tap('Charge $7.20');
   await expect(till.heading('Open Shift')).toBeVisible();
+  // Turning a tablet moves the Charge button, and must not close its prompt.
+  await till.page.setViewportSize(SIZES.tablet);
+  await till.sees('Park');
+  await till.page.setViewportSize(SIZES.phone);
   await till.openShift();
 
   await till.seesRow('Amount due', '$7.20');

@@ -172,6 +172,8 @@ test('a vehicle keeps its whole history through a merge, a change of owner and a
   await till.seesRow('Dues', '$40.00');
   await till.tap(/Oil service/);
   await till.tap(/^AB12 CD/);
+  await till.sees('This vehicle has been deleted.');
+  await till.look('vehicle-deleted');
   await till.tap('Restore');
   await expect(till.button('Check In')).toBeVisible();
   await expect(till.button(/Invoiced$/)).toHaveCount(2);

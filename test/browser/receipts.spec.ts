@@ -172,6 +172,12 @@ test('the owner corrects a tender, and a dues payment put to the wrong customer'
     await till.tap(/^Correct a payment/);
   };
   await openReceipts(till);
+  await correct(/^Sale K7Q-1/);
+  await till.tap(/^2\. /);
+  await expect(till.button('Save correction')).toBeVisible();
+  await till.tap('Close');
+  await till.tap('Back');
+
   await correct(/^Sale K7Q-2/);
   await till.tap('Card');
   await till.fill({ Reference: '9921' });

@@ -42,3 +42,27 @@ test('a failed read shows an error, never an empty shop, and a full disk fails t
   await till.tap(/^Take cash|^Finish/);
   await expect(till.heading(/^Receipt \w+-1$/)).toBeVisible();
 });
+
+test('a screen that crashes offers to try again, and the cart is still there', async ({ device, garage }) => {
+  await garage.seed(counterShop);
+  const till = await device(garage.staff.cashier);
+  await till.tap(/^Screenwash/);
+  const mend = await till.page.evaluateHandle(() => {
+    const { prototype } = Intl.NumberFormat;
+    const [format, { error }] = [Object.getOwnPropertyDescriptor(prototype, 'format')!, console];
+    Object.defineProperty(prototype, 'format', { value: undefined, configurable: true });
+    // React logs the error that the screen throws.
+    Object.assign(console, { error() {} });
+    return () => {
+      Object.defineProperty(prototype, 'format', format);
+      Object.assign(console, { error });
+    };
+  });
+  await till.tap(/^Cart/);
+  await till.sees('Something went wrong');
+  await till.look('crash');
+
+  await mend.evaluate(run => run());
+  await till.tap('Try again');
+  await expect(till.button('Charge $7.20')).toBeVisible();
+});

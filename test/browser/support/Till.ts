@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Result } from 'axe-core';
 import type { Stack } from '../../../dev/stack/startStack';
 
@@ -15,6 +15,8 @@ export const SIZES = {
 /** `tall` shows what a small phone has to scroll to. */
 const PICTURES = { ...SIZES, tall: { width: 360, height: 1500 } };
 
+const picturedDialogs = new Set<string>();
+
 type Name = string | RegExp;
 
 /** One device with the app open, driven by what a person sees. Strings match whole names. */
@@ -29,7 +31,7 @@ export class Till {
   heading = (name: Name) => this.page.getByRole('heading', { name, exact: true });
   text = (text: Name) => this.page.locator('#app').getByText(text, { exact: true }).filter({ visible: true });
 
-  tap = (name: Name) => this.button(name).click();
+  tap = (name: Name) => this.press(this.button(name));
   tab = (name: string) => this.page.getByRole('tab', { name }).click();
   sees = (text: Name) => expect(this.text(text).first()).toBeVisible();
 
@@ -55,7 +57,7 @@ export class Till {
   }
 
   /** Taps in the dialog in front, where the screen behind has a button of the same name. */
-  confirm = (name: Name) => this.page.getByRole('dialog').getByRole('button', { name }).click();
+  confirm = (name: Name) => this.press(this.page.getByRole('dialog').getByRole('button', { name }));
 
   /** Answers the Open Shift dialog. */
   async openShift(openingFloat = '50') {
@@ -96,6 +98,19 @@ export class Till {
   /** On a tab screen. */
   badge = () => this.button(/^Sync: /);
   synced = () => expect(this.badge()).toHaveAccessibleName(/^Sync: Synced/);
+
+  /** With SCREENSHOTS set, each dialog is looked at before its first tap. */
+  private async press(button: Locator) {
+    const title =
+      process.env.SCREENSHOTS &&
+      (await button.evaluate(node => node.closest('[role=dialog]')?.getAttribute('aria-label')));
+    const name = title && `dialog-${title.toLowerCase().replace(/[^a-z]+/g, '-')}`;
+    if (name && !picturedDialogs.has(name)) {
+      picturedDialogs.add(name);
+      await this.look(name);
+    }
+    await button.click();
+  }
 
   /** Checks the screen with axe. With SCREENSHOTS set to a folder, also pictures it there at every size. */
   async look(name: string) {
