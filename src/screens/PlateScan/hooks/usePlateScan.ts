@@ -7,10 +7,12 @@ import {
   vehicleWithPlate,
 } from '@baytill/domain';
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectPlateMatcher } from '../../../redux/selectors/plateScan';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 import { selectFleet } from '../../../redux/selectors/vehicles';
+import type { RootState } from '../../../redux/types';
 
 /** A plate that has not opened a vehicle, with those that it may be. */
 export interface PlateOffer {
@@ -23,7 +25,7 @@ const WHOLE_VIEW = { x: 0, y: 0, width: 1, height: 1 };
 
 export function usePlateScan(open: (vehicle: Vehicle) => void) {
   const fleet = useAppSelector(selectFleet);
-  const match = useAppSelector(selectPlateMatcher);
+  const store = useStore<RootState>();
   const [typed, setTyped] = useState('');
   const [seen, setSeen] = useState<PlateMatch>();
 
@@ -38,7 +40,7 @@ export function usePlateScan(open: (vehicle: Vehicle) => void) {
   function typedOffer(): PlateOffer {
     const containing = findVehicles(fleet, typed, []);
     // People mistake O for 0 as cameras do.
-    const near = match([{ text: normalisePlate(typed), ...WHOLE_VIEW }]);
+    const near = selectPlateMatcher(store.getState())([{ text: normalisePlate(typed), ...WHOLE_VIEW }]);
     const resembling = vehiclesOf(near.open ? [near.open] : near.suggestions);
     return offerOf(typed.trim().toUpperCase(), containing.length > 0 ? containing : resembling);
   }
