@@ -30,9 +30,11 @@ const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'T
 export const formatNearDay = (day: string, today: string, style: TimeStyle) =>
   NEAR_DAYS[daysBetween(today, day)] ?? formatDay(day, style, day.slice(0, 4) !== today.slice(0, 4));
 
-/** "Today 16:30". */
-export const formatNearTime = (instant: string | number, now: number, style: TimeStyle) =>
-  `${formatNearDay(shopDay(instant, style.timeZone), shopDay(now, style.timeZone), style)} ${formatTime(instant, style)}`;
+/** "Today 16:30", or "8 Jan, 16:30". */
+export function formatNearTime(instant: string | number, now: number, style: TimeStyle): string {
+  const day = formatNearDay(shopDay(instant, style.timeZone), shopDay(now, style.timeZone), style);
+  return `${day}${/\d/.test(day) ? ',' : ''} ${formatTime(instant, style)}`;
+}
 
 /** As `formatNearTime`, but only "16:30" for today. */
 export const formatRecentTime = (instant: string | number, now: number, style: TimeStyle) =>

@@ -63,9 +63,7 @@ export function TechnicianPicker({ view: { order }, onClose }: SheetProps) {
       footer={
         current && (
           <>
-            {!current.deleted && (
-              <Button kind="danger" label="Remove from list" onPress={() => retire(current)} style={layout.fill} />
-            )}
+            {!current.deleted && <Button kind="danger" label="Remove from list" onPress={() => retire(current)} />}
             <Button kind="secondary" label="Unassign" onPress={() => assign(null)} style={layout.fill} />
           </>
         )
