@@ -107,13 +107,17 @@ export class Till {
     const name = title && `dialog-${title.toLowerCase().replace(/[^a-z]+/g, '-')}`;
     if (name && !picturedDialogs.has(name)) {
       picturedDialogs.add(name);
-      await this.look(name);
+      // A dialog of a tablet's second pane closes with that pane.
+      await this.look(
+        name,
+        this.page.viewportSize()!.width === SIZES.tablet.width ? { tablet: SIZES.tablet } : PICTURES,
+      );
     }
     await button.click();
   }
 
   /** Checks the screen with axe. With SCREENSHOTS set to a folder, also pictures it there at every size. */
-  async look(name: string) {
+  async look(name: string, sizes: Partial<typeof PICTURES> = PICTURES) {
     // Lets fades and springs end, as half-faded text has the wrong contrast.
     await this.page.waitForTimeout(300);
     if (!(await this.page.evaluate("'axe' in window"))) {
@@ -132,7 +136,7 @@ export class Till {
     const folder = process.env.SCREENSHOTS;
     if (folder) {
       const before = this.page.viewportSize()!;
-      for (const [size, viewport] of Object.entries(PICTURES)) {
+      for (const [size, viewport] of Object.entries(sizes)) {
         await this.page.setViewportSize(viewport);
         await this.page.waitForTimeout(150);
         await this.page.locator('#app').screenshot({ path: path.join(folder, `${name}.${size}.png`) });
