@@ -15,7 +15,7 @@ export interface ShellProps extends NavigatorProps {
 function useScreensCode() {
   const [code, setCode] = useState<{ Navigator: ComponentType<NavigatorProps> }>();
   useEffect(() => {
-    import('./Navigator').then(setCode);
+    import('./Navigator').then(({ Navigator }) => setCode({ Navigator }));
   }, []);
   return code;
 }
