@@ -38,8 +38,6 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      // Reaching a global from Jest's sandbox is slow, and the simulations do it millions of times.
-      sandboxInjectedGlobals: ['Array', 'Boolean', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: { '\\.m?[jt]s$': swc({ syntax: 'typescript' }) },
       transformIgnorePatterns: compile('get-port', 'fastify-type-provider-zod'),
