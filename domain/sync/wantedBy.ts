@@ -28,7 +28,8 @@ export function wantedBy(groups: readonly ReadOp[][], shopId: string): Required<
         return ref('WorkOrder', record.orderId);
       case 'Sale':
         ref(originEntity(record), record.originId);
-        return link(isFinishedSale(record) ? record.originId : record.id);
+        link(record.id);
+        return isFinishedSale(record) && link(record.originId);
       case 'Refund':
         ref('Sale', record.saleId);
         return link(record.saleId);

@@ -158,6 +158,27 @@ describe('one plate on two devices', () => {
 });
 
 describe('charged or refunded twice', () => {
+  test('two refunds that reach the server before their sale are judged once it arrives', async () => {
+    const { server } = shop;
+    const sale = await a.sell();
+    await b.db.takePulled(await a.everyRecord(), {});
+    const refunds = [await a.refund(sale.id), await b.refund(sale.id)];
+    server.rejects = op => op.entityId === sale.id && 'Held up';
+    await syncInTurn(a, b);
+
+    server.rejects = () => false;
+    await retryFailed(a.db);
+    await syncInTurn(a, b);
+    const marksOf = ({ id }: domain.Refund) =>
+      [server.get('Refund', id), ...server.all('Payment').filter(payment => payment.refundId === id)].map(
+        record => record.duplicateOf,
+      );
+    expect(refunds.map(marksOf)).toEqual([
+      [undefined, undefined],
+      [refunds[0].id, refunds[0].id],
+    ]);
+  });
+
   test("the later invoice adds no debt, and its money pays the customer's dues", async () => {
     const order = await shared(a.readyOrder(customer.id));
     const first = await a.invoice(order.id, { tenders: [] });

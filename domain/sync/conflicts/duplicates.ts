@@ -1,5 +1,6 @@
 import { isAgainstDues, type Payment, type Refund, type Sale } from '../../records';
 import { refundableLines } from '../../refunds';
+import { compareText } from '../../search';
 import type { ShopView } from '../ShopView';
 import { chargesOf } from './origins';
 
@@ -12,17 +13,17 @@ export function markPayment(view: ShopView, payment: Payment): void {
 }
 
 /** The earlier refund that left too few units for this one. */
-function refundedFirst(view: ShopView, sale: Sale, refund: Refund): Refund | undefined {
-  const refunds = view.linked('Refund', sale.id).filter(other => other.id !== refund.id && !other.duplicateOf);
+function refundedFirst(earlier: Refund[], sale: Sale, refund: Refund): Refund | undefined {
+  const refunds = earlier.filter(other => other.id !== refund.id && !other.duplicateOf);
   const short = refundableLines({ sale, refunds }).find(({ line, left }) =>
     refund.lines.some(({ lineId, qty }) => lineId === line.id && qty > left),
   );
   return refunds.find(other => other.lines.some(({ lineId }) => lineId === short?.line.id));
 }
 
-export function markRefund(view: ShopView, refund: Refund): void {
+export function markRefund(view: ShopView, refund: Refund, earlier = view.linked('Refund', refund.saleId)): void {
   const sale = view.get('Sale', refund.saleId);
-  const duplicateOf = sale && (sale.duplicateOf ?? refundedFirst(view, sale, refund)?.id);
+  const duplicateOf = sale && (sale.duplicateOf ?? refundedFirst(earlier, sale, refund)?.id);
   if (duplicateOf) {
     view.amend('Refund', refund.id, { duplicateOf });
     // A refund that was held up can arrive after a correction of its own payment.
@@ -31,14 +32,17 @@ export function markRefund(view: ShopView, refund: Refund): void {
 }
 
 /** The later of two charges of one order or ticket is the duplicate. */
-export async function markSale(view: ShopView, sale: Sale): Promise<void> {
-  const first = chargesOf(view, sale.source, sale.originId!).find(other => other.id !== sale.id);
-  if (!first) {
-    return;
+export function markSale(view: ShopView, sale: Sale): void {
+  const first = sale.originId && chargesOf(view, sale.source, sale.originId).find(other => other.id !== sale.id);
+  if (first) {
+    view.amend('Sale', sale.id, { duplicateOf: first.id });
   }
-  view.amend('Sale', sale.id, { duplicateOf: first.id });
-  // A sale that was held up can arrive after its own refunds and corrections.
-  await view.load({ links: [sale.id] });
-  view.linked('Refund', sale.id).forEach(refund => markRefund(view, refund));
+  // A sale that was held up, or lost in a restore, can arrive after its own refunds and corrections.
+  const waiting = view.linked('Refund', sale.id).sort((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id));
+  const judged: Refund[] = [];
+  for (const refund of waiting) {
+    markRefund(view, refund, judged);
+    judged.push(view.get('Refund', refund.id)!);
+  }
   view.linked('Payment', sale.id).forEach(payment => markPayment(view, payment));
 }

@@ -34,12 +34,15 @@ function settleRecord(view: ShopView, shopId: string, { entity, record, before }
   }
 }
 
-function customerAffectedBy(change: Change): string | null | undefined {
+function customerAffectedBy(view: ShopView, change: Change): string | null | undefined {
   const { entity, record } = change;
   if (entity === 'Customer') {
     return record.id;
   }
-  return (entity === 'Sale' || entity === 'Refund') && record.duplicateOf ? record.customerId : customerOf(change);
+  if (entity === 'Sale' || entity === 'Refund') {
+    return [record, ...view.linked('Refund', record.id)].some(each => each.duplicateOf) ? record.customerId : null;
+  }
+  return customerOf(change);
 }
 
 /**
@@ -49,8 +52,8 @@ function customerAffectedBy(change: Change): string | null | undefined {
 export async function settleConflicts(view: ShopView, shopId: string, written: readonly Written[]): Promise<void> {
   // Duplicates come first, as they decide which sale closes an origin and what a payment counts as.
   for (const { entity, record } of [...written].reverse()) {
-    if (entity === 'Sale' && record.originId && isFinishedSale(record)) {
-      await markSale(view, record);
+    if (entity === 'Sale' && isFinishedSale(record)) {
+      markSale(view, record);
     } else if (entity === 'Refund') {
       markRefund(view, record);
     }
@@ -62,7 +65,7 @@ export async function settleConflicts(view: ShopView, shopId: string, written: r
     }
   }
   for (const { entity, record } of written) {
-    const customerId = customerAffectedBy(view.held(entity, record.id)!);
+    const customerId = customerAffectedBy(view, view.held(entity, record.id)!);
     if (customerId) {
       await restoreIfNeeded(view, customerId);
     }
