@@ -89,6 +89,8 @@ test('the scanner and the camera add parts to a work order, and the owner adds a
   await till.tap('Scan a barcode');
   await showCamera(till, UPC);
   await till.sees('1 × Headlamp bulb on the order');
+  // The bulb stays in view while the app stalls, and must not count again.
+  await till.page.evaluate('for (const end = Date.now() + 2000; Date.now() < end; );');
   await till.look('barcode-camera');
   await showCamera(till, '4006381333931');
   await till.tap('Add item');

@@ -6,13 +6,15 @@ import { Button, Dialog, IconButton, SearchBox } from '..';
 import { Viewfinder } from '../camera/Viewfinder';
 import { useIsCovered } from '../dialog/Overlays';
 import { ScannerInput } from './ScannerInput';
+import { useRunningTime } from './useRunningTime';
 
 interface ScanProps {
   onCode(code: string): unknown;
 }
 
 function Readers({ onCode }: ScanProps) {
-  const { camera, clock } = useDevices();
+  const { camera } = useDevices();
+  const time = useRunningTime();
   const covered = useIsCovered();
   const [isNew] = useState(watchCodes);
   const [typed, setTyped] = useState('');
@@ -26,7 +28,7 @@ function Readers({ onCode }: ScanProps) {
     <>
       <Viewfinder subject="barcode">
         {picture => (
-          <camera.BarcodeReader {...picture} onCode={code => isNew(code, clock.now()) && !covered && onCode(code)} />
+          <camera.BarcodeReader {...picture} onCode={code => isNew(code, time.current) && !covered && onCode(code)} />
         )}
       </Viewfinder>
       <SearchBox value={typed} onChange={setTyped} onSubmitEditing={submit} placeholder="Or type the barcode" />
