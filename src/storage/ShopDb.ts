@@ -10,6 +10,7 @@ import {
   lostActions,
   opsFor,
   RuleError,
+  supersedes,
 } from '@baytill/domain';
 import pLimit from 'p-limit';
 import type { KeyValueStore } from '../devices/KeyValueStore';
@@ -110,6 +111,19 @@ export class ShopDb {
     const history = changes.filter(change => !isResident(change.entity)).length;
     const parts = Math.ceil(history / HISTORY_PER_WRITE);
     return this.takeParts(parts > 1 ? batchesOf(changes, Math.ceil(changes.length / parts)) : [changes], sync);
+  }
+
+  /** Puts back the edits that a pull replaced while their action stood failed. Its ops are about to go, and a restore could still lose them. */
+  reinstate({ ops }: QueuedAction): Promise<void> {
+    return this.writing(async () => {
+      const edits = ops.map(({ entity, payload }) => ({ entity, record: payload }) as Change);
+      const plan = await planWrite(this.store, edits, (edit, stored) =>
+        stored && supersedes(edit, { entity: edit.entity, record: stored } as Change) ? edit : null,
+      );
+      if (plan.changes.length > 0) {
+        await this.write({ plan });
+      }
+    });
   }
 
   /** Drops accepted actions from the queue. `revise` returns the new state of any other, or the same object. */

@@ -54,12 +54,16 @@ async function storeVerdicts({ db, onActionFailed }: SyncLink, sent: QueuedActio
   const failures = new Map<number, Failure>();
   const accepted: number[] = [];
   const lastAccepted = new Map<string, number>();
-  for (const { seq, ops } of sent) {
+  for (const action of sent) {
+    const { seq, ops } = action;
     const refused = ops.find(op => byId.get(op.id)?.status !== 'accepted');
     if (refused) {
       const message = byId.get(refused.id)?.message ?? 'The server did not accept this change.';
       failures.set(seq, { kind: 'rejected', message });
     } else {
+      if (action.rejectedBefore || action.refusedBefore) {
+        await db.reinstate(action);
+      }
       accepted.push(seq);
       ops.forEach(op => lastAccepted.set(opKey(op), seq));
     }

@@ -233,6 +233,22 @@ describe('charged or refunded twice', () => {
   });
 });
 
+test('an edit that was rejected, then accepted just before a restore, is sent again', async () => {
+  const { server } = shop;
+  const restore = server.backUp();
+  server.rejects = () => 'Not now.';
+  await shared(a.save('Customer', { id: customer.id, name: 'Elm Farm Dairy' }));
+  server.rejects = () => false;
+  server.before = ({ route }) => route === 'pull' && restore();
+  await retryFailed(a.db);
+  await expect(a.sync()).rejects.toMatchObject({ status: 401 });
+
+  server.before = () => {};
+  await shop.signIn(a, 'owner');
+  await a.sync();
+  expect(server.get('Customer', customer.id).name).toBe('Elm Farm Dairy');
+});
+
 test('the currency locks at the first sale, and the rest of a stale edit still applies', async () => {
   await a.sell();
   await shared(b.save('Shop', { id: shop.server.shop.id, name: 'Tokyo Motors', currency: 'JPY', currencyDigits: 0 }));
