@@ -13,8 +13,7 @@ export default defineConfig({
   // Journeys mostly wait, so four suit two cores. Many more would use up PostgreSQL's connections.
   workers: 4,
   reporter: 'list',
-  // Only a failure waits this long, and a busy machine must not cause one.
-  timeout: 240_000,
-  expect: { timeout: 45_000 },
-  use: { actionTimeout: 45_000, screenshot: 'only-on-failure', launchOptions: chromium },
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: { actionTimeout: 15_000, screenshot: 'only-on-failure', launchOptions: chromium },
 });

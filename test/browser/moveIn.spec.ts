@@ -21,7 +21,8 @@ test('move in: a new shop imports 3,000 items, sells one by barcode, and its sto
   await till.tap(/^Import a file/);
   await till.look('import-choose');
   await chooseFile(till, generatedItems(3000));
-  await till.tap('To add: 3,000');
+  // The server reads all the rows first, which is slow on a busy machine.
+  await till.button('To add: 3,000').click({ timeout: 45_000 });
   await till.look('import-preview');
 
   await till.page.route('**/imports/*', route => route.abort());

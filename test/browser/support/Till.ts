@@ -80,7 +80,7 @@ export class Till {
         await this.button('Back').click({ timeout: 1000 });
       }
       expect(await tabs.isVisible()).toBe(true);
-    }).toPass({ intervals: [50], timeout: 45_000 });
+    }).toPass({ intervals: [50], timeout: 15_000 });
   }
 
   async signIn(email: string) {
@@ -97,7 +97,7 @@ export class Till {
 
   /** On a tab screen. */
   badge = () => this.button(/^Sync: /);
-  synced = () => expect(this.badge()).toHaveAccessibleName(/^Sync: Synced/);
+  synced = () => expect(this.badge()).toHaveAccessibleName(/^Sync: Synced/, { timeout: 30_000 });
 
   /** With SCREENSHOTS set, each dialog is looked at before its first tap. */
   private async press(button: Locator) {
