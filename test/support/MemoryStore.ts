@@ -8,7 +8,10 @@ export class MemoryStore implements KeyValueStore {
 
   async getMany(keys: string[]) {
     this.check('read', keys);
-    return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
+    // A plain object would get a hidden class for each new key, which slows a simulation.
+    const found: Record<string, string | null> = Object.create(null);
+    keys.forEach(key => (found[key] = this.values.get(key) ?? null));
+    return found;
   }
 
   async setMany(entries: Record<string, string>) {
