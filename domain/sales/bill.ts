@@ -137,13 +137,27 @@ export function taxByRate({ lines, taxInclusive }: Pick<PricedBill, 'lines' | 't
 export const taxLabel = ({ name, rateBp }: Pick<TaxAtRate, 'name' | 'rateBp'>, locale: string) =>
   name.includes('%') ? name : `${name} ${formatPercent(rateBp, locale)}`;
 
+interface BillSum {
+  label: string;
+  amount: number;
+  /** For a slip, which has room to name the discount and to say what each tax is on. */
+  discount?: AppliedDiscount;
+  taxed?: number;
+  /** Its amount is always zero. */
+  isRemark?: true;
+}
+
 /** The rows that stand above a bill's total. A line's own discount is already off its amount, so it is not here again. */
-export const billSums = (bill: PricedBill, locale: string): { label: string; amount: number }[] => [
-  ...(bill.discount ? [{ label: 'Discount', amount: -sumOf(bill.lines, line => line.saleDiscount) }] : []),
-  { label: 'Subtotal', amount: bill.subtotal },
-  ...taxByRate(bill).map(rate => ({
-    label: `${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, locale)}`,
-    amount: rate.tax,
-  })),
-  ...(bill.taxExempt ? [{ label: 'Exempt from tax', amount: 0 }] : []),
-];
+export function billSums(bill: PricedBill, locale: string): BillSum[] {
+  const { discount } = bill;
+  return [
+    ...(discount ? [{ label: 'Discount', amount: -sumOf(bill.lines, line => line.saleDiscount), discount }] : []),
+    { label: 'Subtotal', amount: bill.subtotal },
+    ...taxByRate(bill).map(rate => ({
+      label: `${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, locale)}`,
+      amount: rate.tax,
+      taxed: rate.net,
+    })),
+    ...(bill.taxExempt ? [{ label: 'Exempt from tax', amount: 0, isRemark: true } as const] : []),
+  ];
+}

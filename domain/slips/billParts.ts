@@ -1,7 +1,7 @@
-import { formatMoney, sumOf } from '../money';
+import { formatMoney } from '../money';
 import { warrantyTerm } from '../orders';
 import type { BillLine, SaleLine, Shop } from '../records';
-import { discountText, lineNotes, lineRate, type PricedBill, taxByRate, taxLabel } from '../sales';
+import { billSums, discountText, lineNotes, lineRate, type PricedBill } from '../sales';
 import { detail, row, type SlipPart, words } from './slip';
 
 /** What is printed under a line, but for its discount. */
@@ -20,15 +20,11 @@ export const billLines = (shop: Shop, lines: readonly SaleLine[]): SlipPart =>
 
 export function billTotals(shop: Shop, bill: PricedBill): SlipPart {
   const money = (minor: number) => formatMoney(minor, shop);
-  const offSale = sumOf(bill.lines, line => line.saleDiscount);
   return [
-    bill.discount && row(discountText(bill.discount, shop), money(-offSale)),
-    row('Subtotal', money(bill.subtotal)),
-    ...taxByRate(bill).flatMap(rate => [
-      row(`${bill.taxInclusive ? 'Includes ' : ''}${taxLabel(rate, shop.locale)}`, money(rate.tax)),
-      rate.net !== bill.subtotal && detail(`on ${money(rate.net)}`),
+    ...billSums(bill, shop.locale).flatMap(({ label, amount, discount, taxed = bill.subtotal, isRemark }) => [
+      isRemark ? words('text', label) : row(discount ? discountText(discount, shop) : label, money(amount)),
+      taxed !== bill.subtotal && detail(`on ${money(taxed)}`),
     ]),
-    bill.taxExempt && words('text', 'Exempt from tax'),
     row('Total', money(bill.total), 'total'),
   ];
 }

@@ -35,19 +35,20 @@ export function BillRow({
   );
 }
 
-/** A bill's discounts, subtotal, tax by rate and total. Its children follow the total. */
-export function TotalsCard({ bill, children }: { bill: PricedBill; children?: ReactNode }) {
-  const { locale } = useShop();
-  return (
-    <BillCard>
-      {billSums(bill, locale).map((sum, index) => (
-        <BillRow key={index} {...sum} />
-      ))}
-      <BillRow label="Total" amount={bill.total} strong />
-      {children}
-    </BillCard>
-  );
-}
+/** A bill's discount, subtotal and tax by rate. */
+export const BillSums = ({ bill }: { bill: PricedBill }) =>
+  billSums(bill, useShop().locale).map(({ label, amount }, index) => (
+    <BillRow key={index} label={label} amount={amount} />
+  ));
+
+/** Its children follow the total. */
+export const TotalsCard = ({ bill, children }: { bill: PricedBill; children?: ReactNode }) => (
+  <BillCard>
+    <BillSums bill={bill} />
+    <BillRow label="Total" amount={bill.total} strong />
+    {children}
+  </BillCard>
+);
 
 const styles = StyleSheet.create({
   card: {

@@ -1,6 +1,6 @@
-import { lineQuantity, sumOf, type Tender, tenderLabel } from '@baytill/domain';
+import { lineQuantity, type Tender, tenderLabel } from '@baytill/domain';
 import { View } from 'react-native';
-import { BillCard, BillRow, Card, IconButton, Money, Txt, useConfirm } from '../../../components';
+import { BillCard, BillRow, BillSums, Card, Divider, IconButton, Money, Txt, useConfirm } from '../../../components';
 import { useMoney, useShop } from '../../../redux/hooks';
 import { layout } from '../../../styles/layout';
 import type { PaymentFlow } from '../hooks/usePayment';
@@ -100,8 +100,8 @@ export function BillLines({ checkout: { bill } }: PaymentFlow) {
           tone="ink"
         />
       ))}
-      {bill.discount && <BillRow label="Discount" amount={-sumOf(bill.lines, line => line.saleDiscount)} />}
-      {bill.taxTotal > 0 && <BillRow label={bill.taxInclusive ? 'Includes tax' : 'Tax'} amount={bill.taxTotal} />}
+      <Divider />
+      <BillSums bill={bill} />
     </Card>
   ) : null;
 }
