@@ -35,6 +35,7 @@ export * from './frame/Scroller';
 export * from './frame/SyncBadge';
 export * from './frame/TabScreen';
 export * from './frame/useIsWide';
+export * from './frame/useTwoPanes';
 export * from './list/ListScreen';
 export * from './list/Row';
 export * from './list/RowList';

@@ -73,6 +73,10 @@ test('acceptance 9: a modifier, a discount and tax add up, and bad input keeps t
   await till.tap('Save');
   await till.sees('Quantity can be at most 9999.');
   await till.fill({ Quantity: '4,5' });
+  // A small tablet has no cart pane when it is upright, but that pane's dialog must stay.
+  await till.page.setViewportSize({ width: 600, height: 960 });
+  await expect(till.page.getByRole('dialog')).toHaveCSS('border-bottom-left-radius', '0px');
+  await till.page.setViewportSize(SIZES.tablet);
   await till.tap('Save');
   await till.tap('Quick services');
   await expect(till.page.getByRole('button', { pressed: true })).toHaveText('Quick services');

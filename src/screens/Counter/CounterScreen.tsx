@@ -1,6 +1,6 @@
 import { formatRecentTime } from '@baytill/domain';
 import { useWindowDimensions, View } from 'react-native';
-import { Card, TabScreen, useIsWide } from '../../components';
+import { Card, TabScreen, useTwoPanes } from '../../components';
 import { CartView } from '../../components/cart/CartView';
 import { ChargeButtons } from '../../components/cart/ChargeButtons';
 import { ParkButton } from '../../components/cart/ParkButton';
@@ -27,7 +27,7 @@ function useShiftCaption(wide: boolean) {
 
 export function CounterScreen() {
   const { width } = useWindowDimensions();
-  const wide = useIsWide();
+  const wide = useTwoPanes();
   const { ensureShift, shiftPrompt } = useShiftGate();
   const roomy = width >= ROOMY;
   const paneWidth = roomy ? 424 : 368;

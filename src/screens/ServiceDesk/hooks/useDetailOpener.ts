@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useIsWide } from '../../../components';
+import { useTwoPanes } from '../../../components';
 
 export interface Detail {
   kind: 'order' | 'vehicle' | 'customer';
@@ -13,7 +13,7 @@ export type Opener = Record<Detail['kind'], (id: string) => void>;
 /** Opens a record as a screen on a phone, and in the second pane on a tablet. */
 export function useDetailOpener() {
   const navigation = useNavigation();
-  const wide = useIsWide();
+  const wide = useTwoPanes();
   const [detail, setDetail] = useState<Detail>();
   const open = useMemo((): Opener => {
     const opener = (kind: Detail['kind'], asScreen: (id: string) => void) => (id: string) => {
