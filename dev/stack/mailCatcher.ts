@@ -10,7 +10,7 @@ interface CaughtMail {
   attachments: Attachment[];
 }
 
-export const passcodeIn = (mail: CaughtMail) => /passcode is (\d{6})/.exec(mail.text)?.[1];
+export const passcodeIn = (mail: CaughtMail) => /passcode is ([\d ]+)/.exec(mail.text)?.[1];
 
 /** A real SMTP server on this machine that keeps what it is sent. */
 export async function startMailCatcher() {

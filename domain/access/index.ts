@@ -1,3 +1,4 @@
+export * from './passcodes';
 export * from './passkeys';
 export * from './pins';
 export * from './session';

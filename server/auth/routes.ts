@@ -1,4 +1,5 @@
 import {
+  passcodeText,
   type PasskeyAssertion,
   passkeyAssertionSchema,
   recordFields as f,
@@ -12,7 +13,7 @@ import type { Feature } from '../http/feature';
 import { emptyReply, messageReply, unchecked } from '../http/openApi';
 import { addressOf } from '../http/rateLimit';
 import { redeemAssertion } from '../passkeys/signIn';
-import { mailPasscode, redeemPasscode, type Visitor } from './passcodes';
+import { isLong, mailPasscode, type PasscodeKind, redeemPasscode, type Visitor } from './passcodes';
 import { bearerToken, endSessions, hashToken, signedIn, startSession } from './sessions';
 import { createSignInLimits } from './signInLimits';
 
@@ -20,7 +21,8 @@ const deviceText = typed.required('Must not be empty');
 
 const start = {
   summary: 'Mail a six-digit passcode',
-  description: 'The answer is the same for an unknown address.',
+  description:
+    'The answer is the same for an unknown address. Past a limit on the account, the passcode has 16 digits.',
   security: [],
   body: z.object({
     email: typed.email,
@@ -36,11 +38,7 @@ const verify = {
   security: [],
   body: z.object({
     email: typed.email.optional(),
-    passcode: z
-      .string()
-      .max(20)
-      .overwrite(text => text.replace(/[\s-]/g, ''))
-      .optional(),
+    passcode: passcodeText.max(20).optional(),
     assertion: passkeyAssertionSchema.optional().describe('The answer to a challenge from /auth/challenge'),
     device: z.object({ id: deviceText, installationId: deviceText, name: deviceText }),
   }),
@@ -59,16 +57,18 @@ const signOut = { summary: "End the caller's session", response: { 200: emptyRep
 
 export const authRoutes: Feature = async (app, services) => {
   const { db, mailer, inBackground } = services;
-  const limits = createSignInLimits(services);
+  const limitsFor = createSignInLimits(services);
   const assertions = services.rateLimit({ name: 'passkey-assertion', tries: 100, minutes: 15 });
 
   async function userByPasscode(visitor: Required<Visitor>, passcode: string): Promise<string> {
-    const forgive = await limits.spend('guess', visitor);
+    const limits = await limitsFor(visitor);
+    const steps = isLong(passcode) ? (['guess'] as const) : (['guess', 'shortGuess'] as const);
+    await limits.spend(...steps);
     const userId = await redeemPasscode(db, visitor, passcode);
     if (!userId) {
       throw new HttpError(401, 'That passcode is wrong or has expired.');
     }
-    await forgive();
+    await limits.forgive('ask', 'mail', ...steps);
     return userId;
   }
 
@@ -83,9 +83,15 @@ export const authRoutes: Feature = async (app, services) => {
 
   app.post('/auth/start', { schema: start }, async request => {
     const visitor = { ...request.body, address: addressOf(request) };
-    await limits.spend('passcode', visitor);
+    const limits = await limitsFor(visitor);
     // Answering first keeps both the reply and its timing the same for an unknown address.
-    inBackground(mailPasscode(db, mailer, visitor));
+    const mail = (kind: PasscodeKind) => inBackground(mailPasscode(db, mailer, visitor, kind));
+    await limits.spend('ask');
+    await limits.spend('mail').catch(refusal => {
+      mail('spare');
+      throw refusal;
+    });
+    mail((await limits.isSpent('shortGuess')) ? 'long' : 'short');
     return { message: 'If that address has an account, a passcode is on its way.' };
   });
 

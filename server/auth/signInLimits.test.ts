@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { passcodeIn } from '../../dev/stack/mailCatcher';
 import type { ServerProcess } from '../../dev/stack/serverProcess';
 import { newTestShop, request, withBackend } from '../../test/support/testBackend';
+import { until } from '../../test/support/until';
 import { addressOf } from '../http/rateLimit';
 
 const backend = withBackend({ TRUSTED_PROXY: '127.0.0.1' });
@@ -54,12 +56,42 @@ test("a stranger is stopped across instances, and the owner's passcode still wor
   expect((await owner.enter(passcode)).status).toBe(200);
 });
 
-test("guesses from many addresses stop at the account's limit, and the shop still gets in", async () => {
+test("guesses from many addresses stop at the account's limit, and the owner still gets in from anywhere", async () => {
   const email = await ownerEmail();
   await visitor(email, '192.0.2.4', 'tablet').signIn();
   expect(await triesUntilRefused(count => visitor(email, `198.51.100.${count}`).enter())).toBe(90);
   expect(await visitor(email, '192.0.2.4', 'a new phone at the garage').signIn()).toBe(200);
   expect(await visitor(email, '198.51.100.1', 'tablet').signIn()).toBe(200);
+
+  const atHome = visitor(email, '192.0.2.7');
+  expect((await atHome.enter('123456')).body.message).toMatch(/Ask for a new passcode/);
+  const long = await atHome.passcode();
+  expect(long).toMatch(/^\d{4} \d{4} \d{4} \d{4}$/);
+  expect((await atHome.enter('1'.repeat(16))).status).toBe(401);
+  expect((await visitor(await ownerEmail(), '192.0.2.7').enter(long)).status).toBe(401);
+  expect([(await atHome.enter(long)).status, (await atHome.enter(long)).status]).toEqual([200, 401]);
+});
+
+test("strangers who use up an account's passcodes leave the owner one that works anywhere, until it expires", async () => {
+  const email = await ownerEmail();
+  const longOnes = () =>
+    backend.mail.mails.flatMap(mail => (mail.to === email && /long/.test(mail.text) ? passcodeIn(mail) : []));
+  const owner = visitor(email, '192.0.2.8');
+  await triesUntilRefused(count => visitor(email, `198.51.100.${count}`).ask());
+  await until(async () => longOnes().length === 1);
+  await backend.db
+    .updateTable('passcodes')
+    .set({ expires_at: new Date(0) })
+    .where('asker', '=', 'anyone')
+    .execute();
+  expect((await owner.enter(longOnes()[0])).status).toBe(401);
+
+  const refusals = await Promise.all([owner.ask(), owner.ask(), owner.ask()]);
+  expect(refusals.map(({ body }) => body.message)).toEqual(Array(3).fill(expect.stringMatching(/long passcode/)));
+  await until(async () => longOnes().length > 1);
+  await visitor(await ownerEmail(), '192.0.2.8').signIn();
+  expect(longOnes()).toHaveLength(2);
+  expect((await owner.enter(longOnes()[1])).status).toBe(200);
 });
 
 test("a stranger on the shop's own network cannot lock out a device that the shop knows", async () => {

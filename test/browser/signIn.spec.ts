@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
 import { expect, test } from './support/fixtures';
 
 test('sign-in refuses a wrong passcode with the message of the server, then takes the right one', async ({
@@ -17,6 +19,24 @@ test('sign-in refuses a wrong passcode with the message of the server, then take
   await till.look('sign-in-passcode');
 
   await till.fill({ Passcode: passcode });
+  await till.tap('Sign in');
+  await till.synced();
+});
+
+test("an owner signs in by a long passcode once strangers have used up the account's tries", async ({
+  device,
+  garage,
+  stack,
+}) => {
+  const { email } = garage.staff.owner;
+  const key = `mail-account-15:${createHash('sha256').update(`${email} elsewhere`).digest('base64url')}`;
+  await sql`insert into rate_limits values (${key}, 30, ${Date.now() + 600_000})`.execute(stack.db);
+  const till = await device();
+  await till.fill({ 'E-mail': email });
+  const passcode = await stack.mail.passcodeAfter(email, () => till.tap('Send passcode'));
+  await till.sees(/Enter the long passcode/);
+  await till.fill({ Passcode: passcode });
+  await till.look('sign-in-long');
   await till.tap('Sign in');
   await till.synced();
 });

@@ -1,24 +1,19 @@
+import { passcodeForm } from '@baytill/domain';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { Button, OnBack, submitForm, TextField, Txt, useZodForm } from '../../../components';
 import { layout } from '../../../styles/layout';
 import type { SignInFlow } from '../hooks/useSignIn';
-
-const passcodeForm = z.object({
-  passcode: z
-    .string()
-    .overwrite(text => text.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'Enter the six digits from the e-mail.'),
-});
 
 export function PasscodeStep({ flow }: { flow: SignInFlow }) {
   const form = useZodForm(passcodeForm, { passcode: '' });
   const verify = () => submitForm(form, ({ passcode }) => flow.verify(passcode));
   return (
     <>
-      <Txt size={14} tone="muted">
-        If {flow.email} has an account, a passcode is on its way. It lasts 10 minutes.
-      </Txt>
+      {!flow.problem && (
+        <Txt size={14} tone="muted">
+          If {flow.email} has an account, a passcode is on its way. It lasts 10 minutes.
+        </Txt>
+      )}
       <TextField
         form={form}
         name="passcode"

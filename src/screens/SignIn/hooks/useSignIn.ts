@@ -4,7 +4,7 @@ import { messageOf } from '../../../components';
 import { useDevices } from '../../../devices/useDevices';
 import { useAppDispatch } from '../../../redux/hooks';
 import { requestPasscode } from '../../../redux/thunks/signIn';
-import { isUnreachable } from '../../../services/backend';
+import { type CallFailure, isUnreachable } from '../../../services/backend';
 import { usePasskeyChallengeMutation } from '../../../services/passkeysService';
 import { type Proof, useReachServerQuery } from '../../../services/signInService';
 
@@ -45,8 +45,12 @@ export function useSignIn({ lastEmail, whyEnded, onProof }: SignInPlan) {
     problem: isUnreachable(probeError) ? OFFLINE : refusal,
     sendPasscode: (to: string) =>
       attempt(async () => {
-        await dispatch(requestPasscode(to));
         setEmail(to);
+        await dispatch(requestPasscode(to)).catch((failure: CallFailure) => {
+          // Past a limit, a passcode that works is already in their inbox.
+          setSent(was => was || failure.status === 429);
+          throw failure;
+        });
         setSent(true);
       }),
     verify: (passcode: string) => attempt(() => onProof({ email, passcode }), 'passcode'),
