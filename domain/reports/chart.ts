@@ -14,12 +14,11 @@ const MOST_DAY_BARS = 62;
 
 function hourBars(byHour: readonly number[], { locale }: TimeStyle): ChartBar[] {
   const traded = byHour.flatMap((net, hour) => (net === 0 ? [] : hour));
-  return byHour
-    .map((amount, hour) => {
-      const label = formatTime(hour * 3_600_000, { locale, timeZone: 'UTC' });
-      return { label, tick: label.replace(':00 ', ' '), amount };
-    })
-    .slice(Math.min(OPENING_HOUR, ...traded), Math.max(CLOSING_HOUR, ...traded) + 1);
+  const first = Math.min(OPENING_HOUR, ...traded);
+  return byHour.slice(first, Math.max(CLOSING_HOUR, ...traded) + 1).map((amount, place) => {
+    const label = formatTime((first + place) * 3_600_000, { locale, timeZone: 'UTC' });
+    return { label, tick: label.replace(':00 ', ' '), amount };
+  });
 }
 
 function monthBars(days: readonly string[], byDay: readonly number[]): ChartBar[] {

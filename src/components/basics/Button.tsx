@@ -1,4 +1,4 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { radius, shadows, TARGET } from '../../constants/metrics';
 import { BRAND_GRADIENT, palette } from '../../constants/palette';
 import { useDevices } from '../../devices/useDevices';
@@ -44,11 +44,16 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <View style={styles.label}>
-        <Txt size={kind === 'link' ? 14 : 16} weight="semibold" tone={tone} align="center" numberOfLines={2}>
-          {label}
-        </Txt>
-      </View>
+      <Txt
+        size={kind === 'link' ? 14 : 16}
+        weight="semibold"
+        tone={tone}
+        align="center"
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {label}
+      </Txt>
     </SpringTap>
   );
 }

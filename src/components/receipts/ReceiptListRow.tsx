@@ -1,6 +1,6 @@
 import { accountTitle, formatDateTime, formatTime, type ReceiptMark, type ReceiptRow } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useShop } from '../../redux/hooks';
 import { withReceipt } from '../../redux/thunks/receipts';
@@ -40,12 +40,16 @@ export const ReceiptListRow = memo(({ row, showDay, mark }: ReceiptListRowProps)
   const navigation = useNavigation<StackNavigation>();
   const dispatch = useAppDispatch();
   const when = (showDay ? formatDateTime : formatTime)(row.at, useShop());
+  const read = () => dispatch(withReceipt({ kind: row.kind, id: row.id }));
+  // The read starts while the finger is still down.
+  const reading = useRef<ReturnType<typeof read>>(undefined);
   async function open() {
-    const params = await dispatch(withReceipt({ kind: row.kind, id: row.id }));
+    const params = await (reading.current ?? read());
+    reading.current = undefined;
     return navigation.isFocused() && navigation.push('Receipt', params);
   }
   return (
-    <Tap onPress={open} style={styles.row}>
+    <Tap onPressIn={() => (reading.current = read())} onPress={open} style={styles.row}>
       <IconDisc icon={ICONS[row.kind]} />
       <View style={styles.words}>
         <View style={layout.row}>

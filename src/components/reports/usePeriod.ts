@@ -1,5 +1,5 @@
 import { type DayRange, REPORT_PERIODS } from '@baytill/domain';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useToday } from '../../redux/hooks';
 
 type PeriodName = keyof typeof REPORT_PERIODS;
@@ -20,7 +20,7 @@ export function usePeriod(first: PeriodName) {
   return {
     range,
     name: typeof chosen === 'string' ? chosen : undefined,
-    chooseName: (name: PeriodName) => choose(name),
+    chooseName: useCallback((name: PeriodName) => choose(name), []),
     chooseDays: (days: DayRange) => choose(nameOf(days) ?? days),
   };
 }

@@ -1,3 +1,4 @@
+import type { DayRange } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { View } from 'react-native';
@@ -13,11 +14,20 @@ import { layout } from '../../styles/layout';
 import { Figures } from './components/Figures';
 import { styles } from './styles';
 
+function PeriodReport({ range }: { range: DayRange }) {
+  const stored = useHistory(useCallback(async read => ({ range, report: await readReport(read, range) }), [range]));
+  return (
+    <View testID="report" aria-busy={!stored.data && !stored.error} style={layout.stack}>
+      <Loadable from={useLingering(stored)} cards={8}>
+        {figures => <Figures {...figures} />}
+      </Loadable>
+    </View>
+  );
+}
+
 export function ReportsScreen() {
   const navigation = useNavigation();
   const { range, name, chooseName, chooseDays } = usePeriod('Today');
-  const stored = useHistory(useCallback(async read => ({ range, report: await readReport(read, range) }), [range]));
-  const shown = useLingering(stored);
   return (
     <TabScreen
       title="Reports"
@@ -34,11 +44,7 @@ export function ReportsScreen() {
       <WidePage>
         <Chips choices={PERIOD_CHOICES} value={name} onChange={chooseName} />
         <LastSyncNote />
-        <View testID="report" aria-busy={!stored.data && !stored.error} style={layout.stack}>
-          <Loadable from={shown} cards={8}>
-            {figures => <Figures {...figures} />}
-          </Loadable>
-        </View>
+        <PeriodReport range={range} />
       </WidePage>
     </TabScreen>
   );

@@ -1,3 +1,4 @@
+import { Activity } from 'react';
 import { View } from 'react-native';
 import { OnBack, SearchBox, TabScreen } from '../../components';
 import { layout } from '../../styles/layout';
@@ -11,17 +12,16 @@ import { styles } from './styles';
 
 export function ServiceDeskScreen() {
   const { wide, detail, open, close } = useDetailOpener();
-  const { query, box } = useDeskSearch(open);
+  const { query, sought, box } = useDeskSearch(open);
   const filter = useTechnicianFilter();
   return (
     <TabScreen title="Service Desk" scroll={false} below={<SearchBox {...box} placeholder="Plate, name or phone" />}>
       <View style={styles.panes}>
         <View style={wide ? styles.listPane : layout.fill}>
-          {query ? (
-            <SearchResults query={query} open={open} openId={detail?.id} />
-          ) : (
-            <Board filter={filter} open={open} openId={detail?.id} />
-          )}
+          {!query && <Board filter={filter} open={open} openId={detail?.id} />}
+          <Activity mode={query ? 'visible' : 'hidden'}>
+            {sought ? <SearchResults query={sought} open={open} openId={detail?.id} /> : null}
+          </Activity>
         </View>
         {wide && <DetailPane key={detail?.id} detail={detail} open={open} onGone={close} />}
       </View>

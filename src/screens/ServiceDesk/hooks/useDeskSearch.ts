@@ -8,16 +8,20 @@ import type { Opener } from './useDetailOpener';
 /** A sign alone, such as the + that starts a number, is not yet a search. */
 const asQuery = (typed: string) => (normalisePlate(typed) ? typed.trim() : '');
 
+/** Sought unseen while the keyboard rises. That prepares every name and plate, and builds the rows for the first key. */
+const REHEARSED = 'z';
+
 export function useDeskSearch(open: Opener) {
   const store = useStore<RootState>();
   const [typed, setTyped] = useState('');
-  const matchesOf = (query: string) => selectDeskMatches(store.getState(), query);
+  const [focused, setFocused] = useState(false);
+  const query = useDeferredValue(asQuery(typed));
 
   /** The keyboard's search key opens a whole plate, or the only match. */
-  function openSureMatch(query: string) {
-    const { vehicles, customers, orders } = matchesOf(query);
+  function openSureMatch(entered: string) {
+    const { vehicles, customers, orders } = selectDeskMatches(store.getState(), entered);
     const [[vehicle], [customer], [order]] = [vehicles, customers, orders];
-    if (vehicle && (vehicle.plateNorm === normalisePlate(query) || (vehicles.length === 1 && !customer))) {
+    if (vehicle && (vehicle.plateNorm === normalisePlate(entered) || (vehicles.length === 1 && !customer))) {
       open.vehicle(vehicle.id);
     } else if (customer && customers.length === 1) {
       open.customer(customer.id);
@@ -27,12 +31,13 @@ export function useDeskSearch(open: Opener) {
   }
 
   return {
-    query: useDeferredValue(asQuery(typed)),
+    query,
+    sought: query || (focused ? REHEARSED : ''),
     box: {
       value: typed,
       onChange: setTyped,
-      // A first search prepares every name and plate, so one runs while the keyboard rises.
-      onFocus: () => matchesOf(asQuery(typed) || 'z'),
+      onFocus: () => setFocused(true),
+      onBlur: () => setFocused(false),
       onSubmitEditing: () => asQuery(typed) && openSureMatch(asQuery(typed)),
     },
   };

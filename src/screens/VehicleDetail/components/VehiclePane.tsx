@@ -1,18 +1,16 @@
 import { restoreCustomer, saveVehicle } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Body, Button, SectionTitle, Skeleton } from '../../../components';
+import { Body, Button, Skeleton } from '../../../components';
 import { SentMails } from '../../../components/documents/SentMails';
 import { VehicleFollowUps } from '../../../components/orders/VehicleFollowUps';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
-import { OrderHistory } from '../../../components/orders/OrderHistory';
-import { useVehicleOrders } from '../../../components/orders/useVehicleOrders';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectById } from '../../../redux/selectors/records';
 import { selectVehicle, selectVehicleByPlate } from '../../../redux/selectors/vehicles';
 import type { Command } from '../../../redux/thunks/commit';
 import { layout } from '../../../styles/layout';
 import { OwnerSection } from './OwnerSection';
-import { ShareHistory } from './ShareHistory';
+import { ServiceHistory } from './ServiceHistory';
 import { NextServiceRow, VehicleCard } from './VehicleCard';
 
 const restoreWithOwner =
@@ -29,7 +27,6 @@ const restoreWithOwner =
 export function VehiclePane({ vehicleId }: { vehicleId: string }) {
   const navigation = useNavigation();
   const vehicle = useAppSelector(state => selectVehicle(state, vehicleId));
-  const orders = useVehicleOrders(vehicleId);
   if (!vehicle) {
     return (
       <Body>
@@ -52,10 +49,7 @@ export function VehiclePane({ vehicleId }: { vehicleId: string }) {
       )}
       <OwnerSection vehicle={vehicle} />
       <VehicleFollowUps vehicleId={vehicle.id} />
-      <SectionTitle title="Service history">
-        <ShareHistory vehicle={vehicle} />
-      </SectionTitle>
-      <OrderHistory orders={orders} none="No visits yet. Check it in to start its history." />
+      <ServiceHistory vehicle={vehicle} />
       <SentMails subjectId={vehicle.id} />
     </Body>
   );

@@ -13,8 +13,8 @@ import {
   RuleError,
   type ServicePackage,
 } from '@baytill/domain';
-import { useState } from 'react';
-import { Money, PickerDialog, Row, toast } from '../../../components';
+import { Fragment, useState } from 'react';
+import { Divider, Money, PickerDialog, Row, toast } from '../../../components';
 import { ItemPicker } from '../../../components/lines';
 import { useVehicleOrders } from '../../../components/orders/useVehicleOrders';
 import { useAppSelector, useShop } from '../../../redux/hooks';
@@ -59,24 +59,29 @@ export function AddLineDialog({ view: { order }, onClose }: SheetProps) {
   const moreRows = (query: string) => (
     <>
       {past.length > 0 && !query && (
-        <Row
-          icon="repeat"
-          title="Repeat a past order"
-          detail="Its lines, at today's prices"
-          onPress={() => setRepeating(true)}
-        />
+        <>
+          <Divider />
+          <Row
+            icon="repeat"
+            title="Repeat a past order"
+            detail="Its lines, at today's prices"
+            onPress={() => setRepeating(true)}
+          />
+        </>
       )}
       {searchPackages(packages, query)
         .slice(0, PACKAGES_SHOWN)
         .map(entry => (
-          <Row
-            key={entry.id}
-            icon="layers-outline"
-            title={entry.name}
-            detail={`Package of ${countOf(entry.lines.length, 'line')}`}
-            trailing={<Money amount={priceBill(shop, { lines: packageLines(entry, prices) }).subtotal} />}
-            onPress={() => addPackage(entry)}
-          />
+          <Fragment key={entry.id}>
+            <Divider />
+            <Row
+              icon="layers-outline"
+              title={entry.name}
+              detail={`Package of ${countOf(entry.lines.length, 'line')}`}
+              trailing={<Money amount={priceBill(shop, { lines: packageLines(entry, prices) }).subtotal} />}
+              onPress={() => addPackage(entry)}
+            />
+          </Fragment>
         ))}
     </>
   );
