@@ -6,13 +6,13 @@ const compile = (...names) => [`node_modules/(?!(.*/node_modules/)?(${names.join
 // Babel would take minutes over the libraries on a first run.
 const swc = parser => ['@swc/jest', { jsc: { parser, transform: { react: { runtime: 'automatic' } } } }];
 
-const phone = platform => ({
+const phone = (platform, transform) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { ...preset.haste, defaultPlatform: platform },
   testMatch: ['<rootDir>/**/*.test.tsx'],
-  // Our own code and React Native's go through the preset's Babel, as they do for a phone.
   transform: {
+    ...transform,
     'node_modules/(?!@?react-native/).*\\.m?js$': swc({ syntax: 'ecmascript', jsx: true }),
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
@@ -40,9 +40,12 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: { '\\.m?[jt]s$': swc({ syntax: 'typescript' }) },
+      // Each use of a global is slow in Jest's sandbox.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object'],
       transformIgnorePatterns: compile('get-port', 'fastify-type-provider-zod'),
     },
-    phone('ios'),
+    phone('ios', { '^(?!.*node_modules).*\\.tsx?$': swc({ syntax: 'typescript' }) }),
+    // Here our own code goes through the preset's Babel, as it does for a phone.
     phone('android'),
   ],
 };

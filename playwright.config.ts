@@ -2,8 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { chromiumLaunch } from './dev/stack/chromium';
 
 const chromium = chromiumLaunch();
-// No page lives long enough to repay the optimising compiler.
-chromium.args.push('--js-flags=--no-turbofan');
+// No page lives long enough to repay the optimising compilers, or frequent garbage collection.
+chromium.args.push('--js-flags=--no-turbofan --no-maglev --single-threaded-gc --min-semi-space-size=32');
+// A profile's pages then share compiled code.
+chromium.args.push('--process-per-site');
 
 export default defineConfig({
   testDir: 'test/browser',

@@ -210,7 +210,7 @@ test('shared tablet: a till that is left alone locks, and its PIN brings back wh
   garage,
 }) => {
   const till = await device(garage.staff.owner);
-  const minutesOn = (minutes: number) => till.page.clock.setSystemTime(Date.now() + minutes * 60_000);
+  const minutesOn = (minutes: number) => till.moveClock(minutes * 60_000);
   await openPeople(till);
   await till.tap('Set a PIN');
   await enter(till, PINS.Dana, PINS.Dana);

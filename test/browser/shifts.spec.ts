@@ -39,7 +39,7 @@ test('a shift left open overnight is continued, or counted before a new one open
   await garage.seed(script => script.add('Item', WIPER));
   const till = await device(garage.staff.cashier);
   const sell = async (daysLater: number) => {
-    await till.page.clock.setSystemTime(Date.now() + daysLater * 86_400_000);
+    await till.moveClock(daysLater * 86_400_000);
     await till.tap(/^Wiper blade/);
     await till.tap('Exact cash');
   };

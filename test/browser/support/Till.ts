@@ -21,6 +21,8 @@ type Name = string | RegExp;
 
 /** One device with the app open, driven by what a person sees. Strings match whole names. */
 export class Till {
+  clockMoved = false;
+
   constructor(
     readonly page: Page,
     private readonly stack: Stack,
@@ -95,6 +97,12 @@ export class Till {
 
   restart = () => this.page.reload();
 
+  /** Puts the device's clock ahead of the real one. */
+  moveClock(ms: number) {
+    this.clockMoved = true;
+    return this.page.clock.setSystemTime(Date.now() + ms);
+  }
+
   /** On a tab screen. */
   badge = () => this.button(/^Sync: /);
   synced = () => expect(this.badge()).toHaveAccessibleName(/^Sync: Synced/, { timeout: 30_000 });
@@ -107,11 +115,7 @@ export class Till {
     const name = title && `dialog-${title.toLowerCase().replace(/[^a-z]+/g, '-')}`;
     if (name && !picturedDialogs.has(name)) {
       picturedDialogs.add(name);
-      // A dialog of a tablet's second pane closes with that pane.
-      await this.look(
-        name,
-        this.page.viewportSize()!.width === SIZES.tablet.width ? { tablet: SIZES.tablet } : PICTURES,
-      );
+      await this.look(name);
     }
     await button.click();
   }
