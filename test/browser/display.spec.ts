@@ -25,6 +25,8 @@ test('customer display mirrors a sale through a server restart, until it is unpa
   await display.tap('Pair');
   await display.sees(garage.shop.name);
   await display.look('display-idle');
+  await display.tap('Unpair this display');
+  await display.tap('Cancel');
   await till.sees('A display is paired');
 
   await till.home();

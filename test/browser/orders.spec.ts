@@ -14,6 +14,9 @@ test('acceptance 3: an invoiced order is read-only, and in its vehicle’s histo
   const till = await device(garage.staff.advisor);
   await till.tap(/^AB12 CD/);
   await till.look('work-order-empty');
+  await till.tap('Invoice now');
+  await till.sees('Invoice with nothing on it?');
+  await till.tap('Cancel');
   await till.tap('Add a line');
   await till.tap(/^One-off line/);
   await till.fill({ Name: 'Weld bracket', Price: '50', Quantity: '2' });
@@ -119,6 +122,9 @@ test('a stranger is checked in on one form, and cancelling leaves the deposit as
   await till.tap('Add “Marek”');
   await till.tap('Technician Marek');
   await till.look('order-technician');
+  await till.tap('Remove from list');
+  await till.tap('Remove');
+  await till.sees(/^Type a name to add your first technician/);
   await till.tap('Close');
   await till.tap('Promised time Tomorrow 5:00 PM');
   await till.look('order-arrival');

@@ -86,7 +86,10 @@ test('a printer that drops the job or stays silent is offline, and holds up no s
   await till.sees('Printer offline');
 });
 
-test('the test print finds a printer that prints without answering', async ({ till, printer }) => {
+test('the test print finds a printer that prints without answering, which can be forgotten', async ({
+  till,
+  printer,
+}) => {
   printer.state = 'silent';
   await till.tap('Test print');
   await till.sees('Printer offline');
@@ -97,4 +100,12 @@ test('the test print finds a printer that prints without answering', async ({ ti
   await till.tap('Reprint');
   await till.sees('Sent to the printer');
   expect(printer.papers).toHaveLength(3);
+
+  await till.tap('New sale');
+  await till.tab('Settings');
+  await till.tap(/^Printer/);
+  await till.tap('Forget this printer');
+  await till.tap('Forget');
+  await expect(till.field('IP address')).toHaveValue('');
+  await expect(till.button('Forget this printer')).toBeHidden();
 });

@@ -170,6 +170,8 @@ test('the owner settles what two devices did twice while apart', async ({ garage
   await till.seesRow('Owes now', '$0.00');
   await till.tap('Mark as done');
 
+  await till.tap('Do not charge');
+  await till.tap('Cancel');
   await till.tap('Bill it now');
   await till.sees(/^Work not billed on/);
   await till.tap('Back');

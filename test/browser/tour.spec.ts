@@ -40,7 +40,8 @@ const OUTSIZE: Record<string, Stop[][]> = {
     [[/^Stock/, 'stock'], [/^Reconditioned/, 'item-stock'], ['Count stock', 'count'], BACK, BACK, BACK],
     [[/^Catalogue/], [/^Items/, 'items'], [/^Reconditioned/, 'item-edit']],
     [[/^Category: /, 'category-picker'], CLOSE, BACK, BACK],
-    [[/^Categories/, 'categories'], BACK, [/^Service packages/, 'packages'], BACK, [/^Discounts/, 'discounts'], BACK],
+    [[/^Categories/, 'categories'], BACK, [/^Service packages/, 'packages'], BACK, [/^Discounts/, 'discounts']],
+    [['Add discount', 'discount-edit'], CLOSE, BACK],
     [[/^Taxes/, 'taxes'], BACK, [/^Modifier groups/, 'modifier-groups'], [/^Fitting/, 'modifier-group-edit']],
   ],
 };
