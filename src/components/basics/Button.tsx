@@ -1,7 +1,9 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { radius, shadows, TARGET } from '../../constants/metrics';
 import { BRAND_GRADIENT, palette } from '../../constants/palette';
 import { useDevices } from '../../devices/useDevices';
+import { useIsCovered } from '../dialog/Overlays';
 import { Icon, type IconName } from './Icon';
 import { SpringTap } from './Tap';
 import { type Tone, Txt } from './Txt';
@@ -23,6 +25,10 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Under a dialog, a button is only waiting for the answer to its question. */
+const Working = ({ colour, otherwise }: { colour: string; otherwise: ReactNode }) =>
+  useIsCovered() ? otherwise : <ActivityIndicator aria-label="Working" color={colour} />;
+
 export function Button({
   label,
   onPress,
@@ -36,14 +42,11 @@ export function Button({
   const { press, locked, slow } = useRest(onPress);
   const tone = disabled ? 'slate' : TONE_OF[kind];
   const look = disabled && kind !== 'link' ? styles.disabled : styles[kind];
+  const mark = icon && <Icon name={icon} tone={tone} />;
   return (
     <SpringTap onPress={press} disabled={disabled || locked} aria-label={name} style={[styles.button, look, style]}>
       {look === styles.primary && <Gradient colours={BRAND_GRADIENT} style={styles.gradient} />}
-      {slow ? (
-        <ActivityIndicator aria-label="Working" color={kind === 'primary' ? palette.onBrand : palette.brand} />
-      ) : (
-        icon && <Icon name={icon} tone={tone} />
-      )}
+      {slow ? <Working colour={kind === 'primary' ? palette.onBrand : palette.brand} otherwise={mark} /> : mark}
       <Txt
         size={kind === 'link' ? 14 : 16}
         weight="semibold"

@@ -13,7 +13,7 @@ export const SIZES = {
 };
 
 /** `tall` shows what a small phone has to scroll to. */
-const PICTURES = { ...SIZES, tall: { width: 360, height: 1500 } };
+const PICTURES = { tall: { width: 360, height: 1500 }, ...SIZES };
 
 const picturedDialogs = new Set<string>();
 
