@@ -8,11 +8,11 @@ import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { HttpError } from '../http/errors';
 import { readShop } from '../sync/recordStore';
+import { IS_LIVE } from './isLive';
 import { type DeviceClaim, registerDevice } from './registerDevice';
 
-const IS_LIVE = "removed_at is null and last_used_at > now() - interval '90 days'";
-
 export interface Session extends Pusher {
+  tokenHash: string;
   deviceId: string;
   userName: string;
 }
@@ -53,7 +53,7 @@ export async function startSession(db: Db, userId: string, claim: DeviceClaim): 
 export const liveSessions = (db: Db) =>
   db.selectFrom('sessions').innerJoin('users', 'users.id', 'sessions.user_id').where(sql.raw<boolean>(IS_LIVE));
 
-type SessionRow = Session & { tokenHash: string; renew: boolean };
+type SessionRow = Session & { renew: boolean };
 
 const readSessions = prepared<SessionRow>(
   'read sessions',
@@ -79,8 +79,7 @@ function nextRead(db: Db) {
   return gathering.get(db)!;
 }
 
-export async function findSession(db: Db, token: string): Promise<Session | undefined> {
-  const tokenHash = hashToken(token);
+export async function sessionWithHash(db: Db, tokenHash: string): Promise<Session | undefined> {
   const { hashes, rows } = nextRead(db);
   hashes.push(tokenHash);
   const session = (await rows).find(row => row.tokenHash === tokenHash);
@@ -93,6 +92,10 @@ export async function findSession(db: Db, token: string): Promise<Session | unde
   }
   return session;
 }
+
+export const findSession = (db: Db, token: string) => sessionWithHash(db, hashToken(token));
+
+export const sessionEnded = () => new HttpError(401, 'Your session has ended. Sign in again.');
 
 /** Ends sessions, and closes their sockets on every instance. Call it outside a transaction. */
 export async function endSessions(
@@ -117,7 +120,7 @@ export const signedIn =
   async (request: FastifyRequest): Promise<void> => {
     const session = await findSession(db, bearerToken(request));
     if (!session) {
-      throw new HttpError(401, 'Your session has ended. Sign in again.');
+      throw sessionEnded();
     }
     const refusal = ability !== 'till' && abilityRefusal(session.role, ability, await readShop(db, session.shopId));
     if (refusal) {

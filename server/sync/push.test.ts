@@ -78,6 +78,19 @@ test('the shop comes from the token, not from the record', async () => {
   expect(recordsOf((await other.pullAll(cursor)).changes, 'Customer')).toMatchObject([{ shopId: owner.shop.id }]);
 });
 
+test('a change of role holds from the very next push', async () => {
+  const { staff } = await newTestShop(backend);
+  const [boss, clerk] = await Promise.all([quickClient(backend, staff.owner), quickClient(backend, staff.cashier)]);
+  const verdicts = [];
+  for (const role of ['cashier', 'owner', 'cashier']) {
+    await clerk.push(sampleAction('Customer', clerk));
+    await boss.call(`/staff/${clerk.user.id}`, { role }, 'PATCH');
+    verdicts.push((await clerk.push(sampleAction('Tax', clerk)))[0].status);
+  }
+  expect(verdicts).toEqual(['rejected', 'accepted', 'rejected']);
+  expect(recordsOf((await boss.pullAll()).changes, 'Tax')).toHaveLength(1);
+});
+
 test('a push may reach each limit, and past it is refused with the limit named', async () => {
   const ops = Array.from({ length: LIMITS.opsPerPush + 1 }, () => opsOf(sampleAction('Customer', owner))).flat();
   expect(await owner.pushOps(ops.slice(1))).toEqual(all(ops.slice(1), 'accepted'));
@@ -123,6 +136,21 @@ describe('pushes that overlap', () => {
     );
     const { changes } = await clients[0]!.pullAll();
     expect([recordsOf(changes, 'Customer').length, recordsOf(changes, 'Tax').length]).toEqual([12, 6]);
+  });
+
+  test('store nothing for those signed out or removed since their last, and all for the rest', async () => {
+    const { shop, staff } = await newTestShop(backend);
+    const users = [staff.owner, staff.cashier, staff.advisor, staff.cashier];
+    const clients = await Promise.all(users.map(user => quickClient(backend, user)));
+    const sends = clients.map(
+      client => async () => (await client.call('/sync/push', { ops: opsOf(sampleAction('Customer', client)) })).status,
+    );
+    await Promise.all(sends.map(send => send()));
+    await clients[1]!.call('/auth/sign-out', {});
+    await clients[0]!.call(`/staff/${staff.advisor.id}`, undefined, 'DELETE');
+    const { cursor } = await clients[0]!.pullAll();
+    expect(await behindWriter(shop.id, [], sends)).toEqual([200, 401, 401, 200]);
+    expect((await clients[0]!.pullAll(cursor)).changes).toHaveLength(2);
   });
 
   test.each([0, 1])('see each other, and the %d vehicles that another writer stored meanwhile', async stored => {

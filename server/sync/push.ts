@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { createJudge, type IncomingOp, type OpResult, type Push, readOps } from '@baytill/domain';
-import type { Session } from '../auth/sessions';
+import type { RecentSessions } from '../auth/recentSessions';
+import { type Session, sessionEnded } from '../auth/sessions';
 import { publish } from '../bus/publish';
 import type { Db } from '../db/tables';
 import type { Services } from '../http/feature';
@@ -19,8 +20,8 @@ interface Waiting extends Push {
 }
 
 /**
- * Judges turns without the shop's lock. One statement stores a turn's records and the ids of its ops,
- * unless someone else has written to the shop since the first read. It then stores nothing.
+ * Judges turns without the shop's lock. One statement stores a turn's records and the ids of its ops. It stores
+ * nothing if someone else has written to the shop since the first read, or if one of `sessions` is not as it was.
  */
 function judgeOf(db: Db, shopId: string) {
   let ifSeq: number | undefined;
@@ -31,8 +32,8 @@ function judgeOf(db: Db, shopId: string) {
   });
   return async (turn: Waiting[]) => {
     const judgement = await judge(turn, Date.now());
-    return async function store(): Promise<OpResult[][] | undefined> {
-      const seq = await commitRecords(db, shopId, judgement, ifSeq);
+    return async function store(sessions: readonly Session[]): Promise<OpResult[][] | undefined> {
+      const seq = await commitRecords(db, shopId, judgement, { seq: ifSeq, sessions });
       ifSeq = seq ?? ifSeq;
       return seq === undefined ? undefined : judgement.results;
     };
@@ -45,6 +46,13 @@ function answer(turn: Waiting[], results: OpResult[][]): void {
 
 const fail = (turn: Waiting[]) => (error: unknown) => turn.forEach(push => push.reject(error));
 
+/** Refuses the pushes whose sessions have ended, and gives the rest with their roles as they are now. */
+async function stillSignedIn(turn: Waiting[], { refresh }: RecentSessions): Promise<Waiting[]> {
+  const pushers = await Promise.all(turn.map(push => refresh(push.pusher)));
+  fail(turn.filter((_, index) => !pushers[index]))(sessionEnded());
+  return pushers.flatMap((pusher, index) => (pusher ? { ...turn[index]!, pusher } : []));
+}
+
 function nextTurn(queue: Waiting[]): Waiting[] {
   let ops = 0;
   const last = queue.findIndex(push => (ops += push.opCount) >= OPS_A_TURN);
@@ -52,14 +60,15 @@ function nextTurn(queue: Waiting[]): Waiting[] {
 }
 
 /** Judges each turn while the one before it is being stored, for as long as those turn out as judged. */
-async function takeTurns(db: Db, shopId: string, queue: Waiting[]): Promise<void> {
+async function takeTurns(db: Db, sessions: RecentSessions, shopId: string, queue: Waiting[]): Promise<void> {
   const judge = judgeOf(db, shopId);
 
   /** Says whether it was stored as judged. If it was not, it is judged again under the shop's lock. */
   async function finish(turn: Waiting[], results: OpResult[][] | undefined): Promise<boolean> {
     if (!results) {
-      const again = (trx: Db) => judgeOf(trx, shopId)(turn).then(store => store());
-      answer(turn, (await withShopLock(db, shopId, again))!);
+      const left = await stillSignedIn(turn, sessions);
+      const again = (trx: Db) => judgeOf(trx, shopId)(left).then(store => store([]));
+      answer(left, (await withShopLock(db, shopId, again))!);
       return false;
     }
     answer(turn, results);
@@ -78,7 +87,7 @@ async function takeTurns(db: Db, shopId: string, queue: Waiting[]): Promise<void
       queue.unshift(...turn);
       break;
     }
-    storedAsJudged = store()
+    storedAsJudged = store(turn.map(push => push.pusher))
       .then(results => finish(turn, results))
       .catch(fail(turn));
   }
@@ -86,14 +95,17 @@ async function takeTurns(db: Db, shopId: string, queue: Waiting[]): Promise<void
 }
 
 /** A shop's pushes wait in one queue, and those that arrive together share a turn: one read and one commit. */
-export function createPushQueues({ db, inBackground }: Pick<Services, 'db' | 'inBackground'>) {
+export function createPushQueues(
+  { db, inBackground }: Pick<Services, 'db' | 'inBackground'>,
+  sessions: RecentSessions,
+) {
   const queues = new Map<string, Waiting[]>();
 
   async function drain(shopId: string, queue: Waiting[]): Promise<void> {
     queues.set(shopId, queue);
     await setImmediate();
     while (queue.length > 0) {
-      await takeTurns(db, shopId, queue);
+      await takeTurns(db, sessions, shopId, queue);
     }
     queues.delete(shopId);
   }

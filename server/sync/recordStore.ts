@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Change, changeKey, type Found, type Held, linksOf, type Shop, type Wanted } from '@baytill/domain';
+import { IS_LIVE } from '../auth/isLive';
 import { publish } from '../bus/publish';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
@@ -70,7 +71,11 @@ export async function withShopLock<T>(db: Db, shopId: string, work: (trx: Db) =>
 const write = prepared<{ seq: number }>(
   'write records',
   `with shop as (
-    update shops set seq = seq + $3 where id = $1 and seq = coalesce($2, seq) returning seq
+    update shops set seq = seq + $3 where id = $1 and seq = coalesce($2, seq) and not exists (
+      select from unnest((select $14::text[]), (select $15::text[])) as judged(hash, role)
+      where judged.role is distinct from
+        (select users.role from sessions join users on users.id = user_id where token_hash = hash and ${IS_LIVE})
+    ) returning seq
   ), ops as (
     insert into accepted_ops (shop_id, id) select $1, unnest((select $4::uuid[])) from shop
   ), written as (
@@ -89,17 +94,23 @@ const write = prepared<{ seq: number }>(
 
 type Write = Change & { opId?: string };
 
-/** Gives the shop's new sequence number. It stores and gives nothing if the shop is no longer at `ifSeq`. */
+/** What a judgement took for granted. */
+interface Premises {
+  seq?: number;
+  sessions?: readonly { tokenHash: string; role: string }[];
+}
+
+/** Gives the shop's new sequence number. It stores and gives nothing if a premise no longer holds. */
 export async function commitRecords(
   db: Db,
   shopId: string,
   { writes, newlyAccepted }: { writes: readonly Write[]; newlyAccepted: readonly string[] },
-  ifSeq?: number,
+  { seq, sessions = [] }: Premises = {},
 ): Promise<number | undefined> {
   const links = writes.map(linksOf);
   const [shop] = await write(db, [
     shopId,
-    ifSeq,
+    seq,
     writes.length,
     words(newlyAccepted),
     words(writes.map(({ record }) => record.id)),
@@ -112,6 +123,8 @@ export async function commitRecords(
     words(links.map(({ day }) => day)),
     // A line each, so that the bodies are neither escaped here nor parsed twice there.
     writes.map(({ record }) => JSON.stringify(record)).join('\n'),
+    words(sessions.map(({ tokenHash }) => tokenHash)),
+    words(sessions.map(({ role }) => role)),
   ]);
   return shop?.seq;
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '@baytill/domain';
 import { z } from 'zod';
+import { recentSessions } from '../auth/recentSessions';
 import { signedIn } from '../auth/sessions';
 import { socketSession } from '../auth/watchSession';
 import { noteSync } from '../devices/devices';
@@ -17,15 +18,19 @@ const answerable = (op: unknown) => (z.validate(withId, op) ? op : { id: '' });
 
 export const syncRoutes: Feature = async (app, services) => {
   const { db, bus } = services;
-  const onRequest = signedIn(db);
-  const push = createPushQueues(services);
+  const pushers = recentSessions(db);
+  const push = createPushQueues(services, pushers);
   const pull = createPulls(services);
 
-  app.post('/sync/push', { onRequest, bodyLimit: LIMITS.pushBytes, schema: pushSchema }, async ({ session, body }) => ({
-    results: await push(session, body.ops.map(answerable)),
-  }));
+  app.post(
+    '/sync/push',
+    { onRequest: pushers.onRequest, bodyLimit: LIMITS.pushBytes, schema: pushSchema },
+    async ({ session, body }) => ({
+      results: await push(session, body.ops.map(answerable)),
+    }),
+  );
 
-  app.get('/sync/pull', { onRequest, schema: pullSchema }, async (request, reply) => {
+  app.get('/sync/pull', { onRequest: signedIn(db), schema: pullSchema }, async (request, reply) => {
     const { since, ...counts } = request.query;
     const [page] = await Promise.all([
       pull(request.session.shopId, since),
