@@ -16,9 +16,12 @@ interface ItemTileProps {
   onPress(item: Item): unknown;
 }
 
+const InCart = ({ itemId }: { itemId: string }) => (
+  <Count value={useAppSelector(state => sumOf(state.cart.lines, line => (line.itemId === itemId ? line.qty : 0)))} />
+);
+
 export const ItemTile = memo(({ item, columns, onPress }: ItemTileProps) => {
   const category = useRecord('Category', item.categoryId);
-  const inCart = useAppSelector(state => sumOf(state.cart.lines, line => (line.itemId === item.id ? line.qty : 0)));
   const borderLeftColor = category && !category.deleted ? category.colour : palette.borderStrong;
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
@@ -32,7 +35,7 @@ export const ItemTile = memo(({ item, columns, onPress }: ItemTileProps) => {
           </View>
           <ItemPrice price={item.price} />
         </View>
-        <Count value={inCart} />
+        <InCart itemId={item.id} />
       </Card>
     </View>
   );
