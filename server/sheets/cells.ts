@@ -1,8 +1,21 @@
 /** A workbook's number cell stays a number, so no locale can misread it. */
 export type Cell = string | number;
 
-/** Text that a spreadsheet would run as a formula, or turn into a number or a date. It is written behind an apostrophe. */
-export const NEEDS_APOSTROPHE = /^'*(?:\s*[=+\-@]|[\t\r]|(?![1-9]\d{0,10}$)\d[\d.,/:e+-]*$)/i;
+const MONTH =
+  'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?';
+
+const ALTERED = {
+  formula: String.raw`\s*[=+\-@]|[\t\r]`,
+  // A plain whole number of up to eleven digits comes back as it was.
+  number: String.raw`(?![1-9]\d{0,10}$)\d[\d.,/:e+\-]*$`,
+  amount: String.raw`[\p{Sc}(.,]{1,3} ?\d[\d.,]*\)?$|\d[\d.,]* ?[%\p{Sc}]$`,
+  fractionOrTime: String.raw`\d+ \d+/\d+$|\d[\d:]* ?[ap]m$`,
+  date: String.raw`(?=[^']*\d)(?:\d{1,2}[ ./\-]{0,2})?(?:${MONTH})[\d ,./\-]*$`,
+  truth: '(?:true|false)$',
+};
+
+/** Text that a spreadsheet would run as a formula, or turn into another kind of value. It is written behind an apostrophe. */
+export const NEEDS_APOSTROPHE = new RegExp(`^'*(?:${Object.values(ALTERED).join('|')})`, 'iu');
 
 /** A spreadsheet holds 15 digits. Any more are binary noise, or were lost. */
 const DIGITS_HELD = 15;

@@ -99,6 +99,11 @@ const AWKWARD = [
   '4006381333931',
   '1-2',
   '12E3',
+  'MAR 5',
+  '50%',
+  '(12)',
+  '$5',
+  '1 1/2',
   'a;b,"c" 1',
   'ยาง 1',
   '="1"',
@@ -134,7 +139,9 @@ describe.each(['en-GB', 'de-DE'])('in %s', locale => {
     const unguarded = cells.filter(cell => /^[=+\-@]/.test(cell));
     expect(unguarded.filter(cell => !/^-\d+([.,]\d+)?$/.test(cell))).toEqual([]);
     expect(unguarded).toContain(locale === 'de-DE' ? '-5,00' : '-5.00');
-    expect(cells).toEqual(expect.arrayContaining(["'-5", "'00417", "'4006381333931"]));
+    expect(cells).toEqual(
+      expect.arrayContaining(["'-5", "'00417", "'4006381333931", "'MAR 5", "'50%", "'(12)", "'$5", "'1 1/2"]),
+    );
   });
 
   test.each(['items', 'customers'] as const)(
