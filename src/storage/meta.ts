@@ -1,4 +1,4 @@
-import { type Counters, INDEX_VERSION, type PullReply, type Role } from '@baytill/domain';
+import { type Counters, INDEX_VERSION, type PullReply, type Role, type User } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { META_KEY } from './keys';
 
@@ -17,6 +17,8 @@ export interface SyncMarks {
   unconfirmed?: number;
   /** The role that last sent those it could. Any still unconfirmed need another role. */
   resentAs?: Role;
+  /** Staff as they were before a restore undid their removal or demotion. */
+  lostStaff?: User[];
 }
 
 /** How many records a restored server lacks that only another role may send. */

@@ -2,6 +2,7 @@ import { type PullReply, restamped, type SignInReply, writeRefusal } from '@bayt
 import { awaitingOwner } from '../storage/meta';
 import { withOps } from '../storage/queue';
 import type { ShopDb } from '../storage/ShopDb';
+import { lostStaffAfter, redoStaffChange } from './lostStaffChanges';
 import { pushQueue, retryFailed } from './pushQueue';
 import { signedIn, type SyncLink } from './SyncLink';
 
@@ -45,6 +46,7 @@ async function pullPage(link: SyncLink): Promise<boolean> {
   await db.takePulled(changes, {
     cursor,
     clockOffset,
+    lostStaff: await lostStaffAfter(db, changes),
     // A device that has had the whole shop keeps showing it while it pulls from the start again.
     ...(db.sync.firstPull ? { firstPull } : { rechecked: firstPull?.done }),
     ...(!hasMore && { lastSyncAt: serverTime }),
@@ -68,7 +70,7 @@ async function resendLost(link: SyncLink): Promise<boolean> {
 export async function syncRound(link: SyncLink): Promise<void> {
   do {
     await pushQueue(link);
-  } while ((await pullPage(link)) || (await resendLost(link)));
+  } while ((await pullPage(link)) || (await resendLost(link)) || (await redoStaffChange(link)));
 }
 
 /** Readies a shop's database for someone who signed in when this device's clock read `at`. */

@@ -1,10 +1,12 @@
-import type { PullReply, PullRequest, PushReply, SyncOp } from '@baytill/domain';
+import type { PullReply, PullRequest, PushReply, SyncOp, User } from '@baytill/domain';
 import { type Http, notOurServer } from '../services/http';
 
-/** The server's two sync routes. A failure is a RequestError. */
+/** The routes that sync calls. A failure is a RequestError. */
 export interface SyncTransport {
   push(ops: SyncOp[], token: string): Promise<PushReply>;
   pull(request: PullRequest, token: string): Promise<PullReply>;
+  /** Removes the person, or gives them that role. */
+  changeStaff(user: User, token: string): Promise<unknown>;
 }
 
 export const httpTransport = (http: Http): SyncTransport => ({
@@ -22,4 +24,6 @@ export const httpTransport = (http: Http): SyncTransport => ({
     }
     return reply;
   },
+  changeStaff: ({ id, role, deleted }, token) =>
+    http({ url: `/staff/${id}`, token, ...(deleted ? { method: 'DELETE' } : { method: 'PATCH', data: { role } }) }),
 });

@@ -177,6 +177,7 @@ export class History {
     };
     return {
       pull: (request, token) => carry(() => server.pull(request, token)),
+      changeStaff: (user, token) => carry(() => server.changeStaff(user, token)),
       push: (ops, token) =>
         carry(async () => {
           if (mishap(0.04)) {

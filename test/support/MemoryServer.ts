@@ -28,11 +28,14 @@ interface Row extends Links {
   held: Held;
 }
 
-type Call = { route: 'push'; ops: SyncOp[]; token: string } | { route: 'pull'; request: PullRequest; token: string };
+type Call =
+  | { route: 'push'; ops: SyncOp[]; token: string }
+  | { route: 'pull'; request: PullRequest; token: string }
+  | { route: 'staff'; token: string };
 
 const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 
-/** One shop's two sync routes in memory, on the same rules as the real server. */
+/** One shop's sync routes in memory, on the same rules as the real server. */
 export class MemoryServer implements SyncTransport {
   /** Runs before a request is handled. Wait in it to delay the request, or throw to fail it. */
   before: (call: Call) => unknown = () => {};
@@ -139,6 +142,8 @@ export class MemoryServer implements SyncTransport {
       };
     });
   }
+
+  changeStaff = (user: User, token: string) => this.handle({ route: 'staff', token }, async () => this.setUser(user));
 
   private async handle<Reply>(call: Call, answer: (user: User) => Promise<Reply>): Promise<Reply> {
     await this.before(call);

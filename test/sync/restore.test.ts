@@ -14,19 +14,32 @@ import { Clerk, syncInTurn } from '../support/memoryShop';
 import { apiClient, newDatabaseUrl, newTestShop } from '../support/testBackend';
 
 const run = promisify(execFile);
-const [liveUrl, restoredUrl] = [newDatabaseUrl(), newDatabaseUrl()];
 let backend: Backend;
 let folder: string;
 
 beforeAll(async () => {
   folder = await mkdtemp(path.join(tmpdir(), 'baytill-backup-'));
-  backend = await startBackend({ databaseUrl: liveUrl });
+  backend = await startBackend({ databaseUrl: newDatabaseUrl() });
 });
 
 afterAll(async () => {
   await backend.stop();
-  await Promise.all([dropDatabase(liveUrl), dropDatabase(restoredUrl), rm(folder, { recursive: true })]);
+  await Promise.all([dropDatabase(backend.databaseUrl), rm(folder, { recursive: true })]);
 });
+
+/** Returns the way to restore this backup, as docs/server.md says to. */
+async function backUp() {
+  const [dump, liveUrl, databaseUrl] = [path.join(folder, 'baytill.dump'), backend.databaseUrl, newDatabaseUrl()];
+  await run('pg_dump', ['--format=custom', `--file=${dump}`, liveUrl]);
+  return async () => {
+    await backend.stop();
+    await dropDatabase(liveUrl);
+    await createDatabaseIfMissing(databaseUrl);
+    await run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${databaseUrl}`, dump]);
+    await run('npm', ['run', 'admin', '--', 'after-restore'], { env: { ...process.env, DATABASE_URL: databaseUrl } });
+    backend = await startBackend({ databaseUrl });
+  };
+}
 
 function phone() {
   const identity = { id: 'test', installationId: randomUUID(), name: 'Test phone' };
@@ -52,8 +65,7 @@ test('a server restored from pg_dump regains all that was done after the backup'
   await office.sell();
   await office.sync();
 
-  const dump = path.join(folder, 'baytill.dump');
-  await run('pg_dump', ['--format=custom', `--file=${dump}`, liveUrl]);
+  const restore = await backUp();
 
   // The counter is a device that the backup has never heard of.
   await counter.signInAs(staff.cashier);
@@ -66,11 +78,7 @@ test('a server restored from pg_dump regains all that was done after the backup'
   await syncInTurn(office, counter);
   const before = byKey(await office.everyRecord());
 
-  await backend.stop();
-  await createDatabaseIfMissing(restoredUrl);
-  await run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${restoredUrl}`, dump]);
-  await run('npm', ['run', 'admin', '--', 'after-restore'], { env: { ...process.env, DATABASE_URL: restoredUrl } });
-  backend = await startBackend({ databaseUrl: restoredUrl });
+  await restore();
   const reader = await apiClient(backend, staff.owner.email);
   const onServer = async () => (await reader.pullAll()).changes;
   expect(recordsOf(await onServer(), 'Payment')).toHaveLength(1);
@@ -91,4 +99,34 @@ test('a server restored from pg_dump regains all that was done after the backup'
     [[], 0],
   ]);
   expect(await counter.sell()).toMatchObject({ prefix: duplicate.prefix, number: 2 });
+}, 180_000);
+
+test("an owner's device makes again the removals and demotions that a restore undid, and no promotion", async () => {
+  const { staff } = await newTestShop(backend);
+  const boss = await apiClient(backend, staff.owner.email);
+  const partner = { name: 'Partner', email: `partner.${staff.owner.email}`, role: 'owner' };
+  const { id } = (await boss.call('/staff', partner)).body;
+  const restore = await backUp();
+  await boss.call(`/staff/${id}`, { role: 'advisor' }, 'PATCH');
+  await boss.call(`/staff/${staff.cashier.id}`, { role: 'owner' }, 'PATCH');
+  await boss.call(`/staff/${staff.advisor.id}`, undefined, 'DELETE');
+  const tablet = phone();
+  await tablet.signInAs(staff.owner);
+
+  await restore();
+  const [reader, removed] = [
+    await apiClient(backend, staff.owner.email),
+    await apiClient(backend, staff.advisor.email),
+  ];
+  const roles = async () => Object.fromEntries((await reader.call('/staff')).body.map(each => [each.id, each.role]));
+  await tablet.signInAs(staff.cashier);
+  expect(await roles()).toMatchObject({ [id]: 'owner', [staff.advisor.id]: 'advisor' });
+
+  await tablet.signInAs(staff.owner);
+  expect(await roles()).toEqual({ [staff.owner.id]: 'owner', [id]: 'advisor', [staff.cashier.id]: 'cashier' });
+  expect((await removed.call('/sync/pull')).status).toBe(401);
+
+  await reader.call(`/staff/${id}`, { role: 'owner' }, 'PATCH');
+  await tablet.sync();
+  expect(await roles()).toMatchObject({ [id]: 'owner' });
 }, 180_000);
