@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard, KeyboardAvoidingView, Platform } from 'react-native';
+import { toast } from '../../src/components';
 import { sampleScript } from '../support/samples';
 import { cacheSession, renderApp } from './renderApp';
 import { testDevices } from './testDevices';
@@ -85,3 +86,13 @@ if (onAndroid) {
     expect(screen.getByRole('tab', { name: 'Counter' })).not.toBeSelected();
   });
 }
+
+test('a problem shows though the toast before it runs out at that moment', async () => {
+  await renderApp(testDevices());
+  act(() => toast.done('Printer saved'));
+  act(() => {
+    toast.problem('Printer offline');
+    jest.advanceTimersByTime(2500);
+  });
+  expect(screen.getByText('Printer offline')).toBeTruthy();
+});

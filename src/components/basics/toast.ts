@@ -16,6 +16,8 @@ let offersAction = false;
 
 function show(type: 'success' | 'error', message: string, action: ToastAction | undefined, visibilityTime: number) {
   offersAction = action !== undefined;
+  // `show` leaves the last toast's timer running until the next render, and that timer would hide this one.
+  Toast.hide();
   // News keeps clear of the work. An action comes within reach of a thumb.
   Toast.show({ type, position: action ? 'bottom' : 'top', text1: message, props: { action }, visibilityTime });
   // A phone's screen reader says nothing of a view that appears.
