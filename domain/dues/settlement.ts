@@ -1,7 +1,7 @@
 import type { AccountRow } from '../indexes/tables';
 import { sumOf } from '../money';
 import { isOpenOrder } from '../orders/status';
-import type { WorkOrder } from '../records';
+import { type Change, recordsOf, type WorkOrder } from '../records';
 import { compareText } from '../search';
 import { daysBetween, shopDay } from '../time';
 import { standingPayments } from './correct';
@@ -94,6 +94,20 @@ export const settleAccountAsAt = (
     rows.filter(row => row.day <= day),
     new Set(orders.filter(order => wasOpenOn(order, day, timeZone)).map(order => order.id)),
   );
+
+/** The same for many accounts, with one look-up of the orders that they name. */
+export async function settleAccountsAsAt(
+  accounts: readonly AccountRow[][],
+  find: (refs: { entity: 'WorkOrder'; id: string }[]) => Promise<Change[]>,
+  day: string,
+  timeZone: string,
+): Promise<Settlement[]> {
+  const deposits = accounts.flat().filter(row => row.kind === 'deposit' && row.day <= day);
+  const found = await find(deposits.map(row => ({ entity: 'WorkOrder', id: row.orderId! })));
+  const orders = new Map(recordsOf(found, 'WorkOrder').map(order => [order.id, order]));
+  const ordersOf = (rows: AccountRow[]) => rows.flatMap(row => orders.get(row.orderId ?? '') ?? []);
+  return accounts.map(rows => settleAccountAsAt(rows, ordersOf(rows), day, timeZone));
+}
 
 /** What was owed at an instant. `orders` are those that the account's deposits name. */
 export const duesAt = (rows: readonly AccountRow[], orders: readonly WorkOrder[], at: string) =>

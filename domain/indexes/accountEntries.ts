@@ -35,6 +35,8 @@ function depositCount({ kind, reversesId, fromDeposit }: AccountRow): number {
   return kind === 'deposit' && !reversesId ? 1 : 0;
 }
 
+export const balanceMove = (row: AccountRow) => ({ owed: row.amount, entries: 1, deposits: depositCount(row) });
+
 export function accountEntries(change: Change): IndexEntry[] {
   if (change.entity !== 'Payment' && change.entity !== 'Adjustment') {
     return [];
@@ -44,7 +46,7 @@ export function accountEntries(change: Change): IndexEntry[] {
   if (!customerId || !row) {
     return [];
   }
-  const moved = { owed: row.amount, entries: 1, deposits: depositCount(row) };
+  const moved = balanceMove(row);
   return [
     putRow('account', customerId, row.id, row),
     addTo('balances', '', customerId, moved),

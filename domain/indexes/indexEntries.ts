@@ -6,7 +6,7 @@ import { stockEntries } from './stockEntries';
 import type { IndexEntry } from './tables';
 import { totalEntries } from './totalEntries';
 
-/** Raise this with any change to what records put into indexes: devices then rebuild theirs. */
+/** Raise this with any change to what records put into indexes: devices then rebuild theirs, and the server its ledgers. */
 export const INDEX_VERSION = 1;
 
 /**

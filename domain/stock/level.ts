@@ -15,7 +15,7 @@ export interface StockLevel {
 }
 
 /** A level after one more movement. What happened before its count is already in it. */
-export const applyMove = (level: StockLevel, move: StockMove): StockLevel =>
+const applyMove = (level: StockLevel, move: StockMove): StockLevel =>
   level.countedAt && Date.parse(move.at) <= Date.parse(level.countedAt)
     ? level
     : { ...level, qty: addQty(level.qty, move.qty) };
@@ -28,6 +28,38 @@ export function stockLevel(moves: readonly StockMove[]): StockLevel {
   return moves
     .filter(move => move.kind !== 'count')
     .reduce(applyMove, count ? { qty: count.qty, countedAt: count.at } : { qty: 0 });
+}
+
+/** A movement of the item that `scope` names. */
+export interface ItemMove {
+  scope: string;
+  row: StockMove;
+}
+
+interface StockBefore {
+  levelOf(itemId: string): StockLevel;
+  /** One list for each item. */
+  readMoves(itemIds: string[]): Promise<StockMove[][]>;
+}
+
+/** The levels that these movements change. A sale only steps one. A count, or a movement taken back, needs the item's history. */
+export async function levelsAfter(removed: ItemMove[], added: ItemMove[], { levelOf, readMoves }: StockBefore) {
+  const itemIds = [
+    ...new Set([...removed, ...added.filter(({ row }) => row.kind === 'count')].map(({ scope }) => scope)),
+  ];
+  const stored = await readMoves(itemIds);
+  const histories = new Map(itemIds.map((id, index) => [id, new Map(stored[index]!.map(move => [move.id, move]))]));
+  const levels = new Map<string, StockLevel>();
+  for (const { scope, row } of removed) {
+    histories.get(scope)!.delete(row.id);
+  }
+  for (const { scope, row } of added) {
+    if (!histories.get(scope)?.set(row.id, row)) {
+      levels.set(scope, applyMove(levels.get(scope) ?? levelOf(scope), row));
+    }
+  }
+  histories.forEach((history, itemId) => levels.set(itemId, stockLevel([...history.values()])));
+  return levels;
 }
 
 /** An item's movements, newest first, each with the level that it left and by how much it changed that. */

@@ -5,6 +5,7 @@ import * as passkeys from './migrations/003_passkeys';
 import * as photos from './migrations/004_photos';
 import * as documents from './migrations/005_documents';
 import * as imports from './migrations/006_imports';
+import * as ledgers from './migrations/007_ledgers';
 import type { Db } from './tables';
 
 const MIGRATIONS = {
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '004_photos': photos,
   '005_documents': documents,
   '006_imports': imports,
+  '007_ledgers': ledgers,
 };
 
 /** Safe from several instances at once: the migrator takes a lock. */

@@ -1,9 +1,8 @@
 import { Readable } from 'node:stream';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { type BusinessDocument, pdfName, typed } from '@baytill/domain';
-import type { FastifyBaseLogger } from 'fastify';
 import { HttpError } from '../http/errors';
-import type { Services } from '../http/feature';
+import type { Feature } from '../http/feature';
+import { doRounds } from '../rounds';
 import { readShop } from '../sync/recordStore';
 import { type Claim, claimMail, closeClaim, noteHandOver, tryAgainIn } from './mailClaims';
 import { drawPdf } from './pdf/drawPdf';
@@ -41,10 +40,10 @@ function reasonToStop({ mail, handedOver, restoredAt, firstTryAt }: Claim): stri
     : undefined;
 }
 
-/** Sends the documents that Mail records ask for, until it is stopped. Any number of instances may run one. */
-export function startPostman({ db, mailer, rateLimit, inBackground }: Services, log: FastifyBaseLogger): () => void {
+/** Sends the documents that Mail records ask for. Any number of instances may run one. */
+export const postman: Feature = async (app, services) => {
+  const { db, mailer, rateLimit } = services;
   const allowance = rateLimit({ name: 'document-mail', tries: MAILS_A_DAY, minutes: 24 * 60 });
-  const stopping = new AbortController();
 
   async function send(claim: Claim, beforeHandOver: () => Promise<unknown>): Promise<void> {
     const shop = await readShop(db, claim.shopId);
@@ -81,7 +80,7 @@ export function startPostman({ db, mailer, rateLimit, inBackground }: Services, 
         command?: string;
         responseCode?: number;
       };
-      log.warn({ reason: code ?? name, command, responseCode }, 'A document was not mailed');
+      app.log.warn({ reason: code ?? name, command, responseCode }, 'A document was not mailed');
       if (responseCode && responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA')) {
         return closeClaim(db, claim, 'The mail server refused it. Check the address.');
       }
@@ -93,21 +92,11 @@ export function startPostman({ db, mailer, rateLimit, inBackground }: Services, 
     return closeClaim(db, claim);
   }
 
-  async function emptyPostbox(): Promise<void> {
+  doRounds(app, services, ROUND_MS, async stopping => {
     let claim: Claim | undefined;
-    while (!stopping.signal.aborted && (claim = await claimMail(db))) {
+    while (!stopping.aborted && (claim = await claimMail(db))) {
       const reason = reasonToStop(claim);
       await (reason ? closeClaim(db, claim, reason) : deliver(claim));
     }
-  }
-
-  async function doRounds(): Promise<void> {
-    while (!stopping.signal.aborted) {
-      await emptyPostbox().catch(err => log.error({ err }, 'Waiting mail was not sent'));
-      await sleep(ROUND_MS, null, stopping).catch(() => {});
-    }
-  }
-
-  inBackground(doRounds());
-  return () => stopping.abort();
-}
+  });
+};

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { signedIn } from '../auth/sessions';
 import type { Feature } from '../http/feature';
 import { readShop } from '../sync/recordStore';
-import { startPostman } from './postman';
 import { drawPdf } from './pdf/drawPdf';
 import { readDocument } from './readDocument';
 
@@ -12,9 +11,8 @@ const params = z.object({ id: f.id });
 const noQuery = z.object({});
 const forOwner = z.object({ ownerId: f.id.optional().describe("Whom it is for. By default, the vehicle's owner.") });
 
-export const documentRoutes: Feature = async (app, services) => {
-  const { db } = services;
-  const downloads = services.rateLimit({ name: 'documents', tries: 30, minutes: 1 });
+export const documentRoutes: Feature = async (app, { db, rateLimit }) => {
+  const downloads = rateLimit({ name: 'documents', tries: 30, minutes: 1 });
   const route = <Query extends z.ZodType>(ability: Ability, summary: string, querystring: Query) => ({
     onRequest: signedIn(db, ability),
     schema: { summary, params, querystring },
@@ -47,7 +45,4 @@ export const documentRoutes: Feature = async (app, services) => {
     route('desk', "A customer's statement, as a PDF (advisor)", dayRangeForm),
     (request, reply) => answer(reply, { document: 'statement', subjectId: request.params.id, period: request.query }),
   );
-
-  const stopPostman = startPostman(services, app.log);
-  app.addHook('preClose', async () => stopPostman());
 };

@@ -6,20 +6,21 @@ import {
   ITEM_TYPE_NAMES,
   listAt,
   listDues,
+  recordsOf,
   type Shop,
   shopDay,
   sortByName,
-  stockLevel,
-  type StockMove,
-  stockMoves,
   type Vehicle,
 } from '@baytill/domain';
 import type { Db } from '../db/tables';
 import { modifierHeading } from '../import/read/ticks';
 import { bare, type CsvRow, figuresFor } from '../sheets/writeCsv';
-import { allRecords, liveRecords, scanRecords } from '../sync/scanRecords';
+import { findRecords } from '../sync/recordStore';
+import { liveRecords } from '../sync/scanRecords';
 import { inTurns } from '../inTurns';
-import { readSettlements } from './accounts';
+import { readDues, readUnsettled } from '../ledger/accounts';
+import { catchUp } from '../ledger/catchUp';
+import { readLevels } from '../ledger/stockLevels';
 import type { SheetWriter } from './SheetWriter';
 
 /** A row under the headings that an import knows. */
@@ -32,14 +33,6 @@ const yesOrNo = (value: unknown) => (value ? 'Yes' : 'No');
 
 const liveById = async <E extends 'Category' | 'Tax'>(db: Db, shop: Shop, entity: E) =>
   new Map((await liveRecords(db, shop.id, entity)).map(record => [record.id, record]));
-
-async function readStockMoves(db: Db, shop: Shop): Promise<Map<string, StockMove[]>> {
-  const moves = new Map<string, StockMove[]>();
-  for await (const page of scanRecords(db, shop.id, { entities: ['StockEntry', 'Sale', 'Refund'] })) {
-    page.forEach(change => stockMoves(change).forEach((move, itemId) => listAt(moves, itemId).push(move)));
-  }
-  return moves;
-}
 
 export const itemsSheet: SheetWriter = async function* (db, shop) {
   const { money, number, rate } = figuresFor(shop);
@@ -54,7 +47,8 @@ export const itemsSheet: SheetWriter = async function* (db, shop) {
 
   const categories = await liveById(db, shop, 'Category');
   const taxes = await liveById(db, shop, 'Tax');
-  const moves = await readStockMoves(db, shop);
+  await catchUp(db, shop.id);
+  const levelOf = await readLevels(db, shop.id);
   for await (const items of inTurns(sortByName(await liveRecords(db, shop.id, 'Item')))) {
     yield items.map(item => {
       const tax = taxes.get(item.taxId ?? '');
@@ -63,7 +57,7 @@ export const itemsSheet: SheetWriter = async function* (db, shop) {
         price: money(item.price) ?? 'variable',
         category: categories.get(item.categoryId ?? '')?.name,
         cost: money(item.cost),
-        stock: item.tracksStock ? number(stockLevel(moves.get(item.id) ?? []).qty) : null,
+        stock: item.tracksStock ? number(levelOf(item.id).qty) : null,
         lowStock: number(item.lowStock),
         tracksStock: yesOrNo(item.tracksStock),
         taxRate: rate(tax?.rateBp),
@@ -85,7 +79,7 @@ export const customersSheet: SheetWriter = async function* (db, shop) {
   ) as ImportField<'customers'>[];
   yield [importable<'customers'>(fields, IMPORT_FIELDS.customers)];
 
-  const accounts = await readSettlements(db, shop);
+  const dues = await readDues(db, shop);
   const owned = new Map<string, Partial<Vehicle>[]>();
   (await liveRecords(db, shop.id, 'Vehicle')).forEach(
     vehicle => vehicle.mergedInto || listAt(owned, vehicle.customerId).push(vehicle),
@@ -99,7 +93,7 @@ export const customersSheet: SheetWriter = async function* (db, shop) {
           reference: customer.id,
           taxExempt: yesOrNo(customer.taxExempt),
           // Once for each customer, so that the column can be summed.
-          dues: index === 0 ? money(accounts.get(customer.id)?.dues ?? 0) : null,
+          dues: index === 0 ? money(dues.get(customer.id) ?? 0) : null,
           year: number(vehicle.year),
           odometer: number(vehicle.odometer),
           serviceDay: nextService?.day && bare(nextService.day),
@@ -115,9 +109,10 @@ export const duesSheet: SheetWriter = async function* (db, shop, { to }) {
   yield [['As at', 'Customer', 'Phone', 'E-mail', 'Dues', ...AGE_NAMES]];
   const today = shopDay(Date.now(), shop.timeZone);
   const pastDay = to < today ? to : undefined;
-  const accounts = [...(await readSettlements(db, shop, pastDay))].map(([id, account]) => ({ ...account, id }));
-  const customers = new Map((await allRecords(db, shop.id, 'Customer')).map(customer => [customer.id, customer]));
+  const accounts = await readUnsettled(db, shop, pastDay);
   for await (const rows of inTurns(listDues(accounts, pastDay ?? today).rows)) {
+    const found = await findRecords(db, shop.id, { refs: rows.map(({ id }) => ({ entity: 'Customer', id })) });
+    const customers = new Map(recordsOf(found, 'Customer').map(customer => [customer.id, customer]));
     yield rows.map(({ id, dues, ages }) => {
       const customer = customers.get(id);
       return [bare(pastDay ?? today), customer?.name, customer?.phone, customer?.email, ...[dues, ...ages].map(money)];

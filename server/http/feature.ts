@@ -16,5 +16,5 @@ export interface Services {
   inBackground(work: Promise<unknown>): void;
 }
 
-/** One folder's routes. */
+/** One folder's routes, or its background work. */
 export type Feature = FastifyPluginAsyncZod<Services>;

@@ -34,7 +34,7 @@ function walker(name: string, which: string, order = 'seq') {
 }
 
 const walkWorkingSet = walker('working set', 'working and seq > $2');
-const walkChanges = walker('changes', 'seq > $2');
+export const walkChanges = walker('changes', 'seq > $2');
 const walkHistory = walker('history', 'working = (select false) and seq < $2', 'seq desc');
 
 /** The next records for a cursor, where `latestSeq` is the shop's sequence number. */

@@ -1,8 +1,8 @@
-import { applyMove, type IndexEntry, type StockLevel, stockLevel, type StockMove, type Tally } from '@baytill/domain';
+import { type IndexEntry, type ItemMove, levelsAfter, type Tally } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { COUNTED_TABLE, indexTable, LEVELS_TABLE } from './keys';
 import type { TableDraft } from './TableDraft';
-import { readTables } from './tables';
+import { readLists } from './tables';
 
 /** The figures that the app keeps in memory: what each customer owes, and each item's stock. */
 export interface Figures {
@@ -14,11 +14,6 @@ const rowOf = ({ index, scope, key }: IndexEntry) => ({ table: indexTable(index,
 const levelOf = (itemId: string) => ({ table: LEVELS_TABLE, key: itemId });
 const countOf = (itemId: string) => ({ table: COUNTED_TABLE, key: itemId });
 
-function setLevel(draft: TableDraft, itemId: string, { qty, countedAt }: StockLevel): void {
-  draft.set(levelOf(itemId), qty);
-  draft.set(countOf(itemId), countedAt);
-}
-
 function tallied(tally: Tally | undefined, add: Tally, sign: number): Tally | undefined {
   const next = { ...tally };
   for (const [field, value = 0] of Object.entries(add)) {
@@ -27,40 +22,29 @@ function tallied(tally: Tally | undefined, add: Tally, sign: number): Tally | un
   return Object.values(next).some(Boolean) ? next : undefined;
 }
 
-const isStock = (entry: IndexEntry) => entry.index === 'stock';
-const moveIn = (entry: IndexEntry) => (entry as { row: unknown }).row as StockMove;
+const isStock = (entry: IndexEntry): entry is IndexEntry & ItemMove => entry.index === 'stock';
 
-/** A sale only steps a level. A count, or a movement taken back, means reading the item's history. */
 async function draftLevels(
   store: KeyValueStore,
   draft: TableDraft,
-  removed: IndexEntry[],
-  added: IndexEntry[],
+  removed: ItemMove[],
+  added: ItemMove[],
 ): Promise<void> {
-  const itemIds = [
-    ...new Set([...removed, ...added.filter(entry => moveIn(entry).kind === 'count')].map(entry => entry.scope)),
-  ];
-  const stored = await readTables<StockMove>(
-    store,
-    itemIds.map(itemId => indexTable('stock', itemId)),
-  );
-  const histories = new Map(itemIds.map((itemId, index) => [itemId, stored[index]!]));
-  for (const { scope, key } of removed) {
-    delete histories.get(scope)![key];
-  }
-  for (const entry of added) {
-    const history = histories.get(entry.scope);
-    if (history) {
-      history[entry.key] = moveIn(entry);
-    } else {
-      const level = {
-        qty: draft.get<number>(levelOf(entry.scope)) ?? 0,
-        countedAt: draft.get<string>(countOf(entry.scope)),
-      };
-      setLevel(draft, entry.scope, applyMove(level, moveIn(entry)));
-    }
-  }
-  histories.forEach((history, itemId) => setLevel(draft, itemId, stockLevel(Object.values(history))));
+  const levels = await levelsAfter(removed, added, {
+    levelOf: itemId => ({
+      qty: draft.get<number>(levelOf(itemId)) ?? 0,
+      countedAt: draft.get<string>(countOf(itemId)),
+    }),
+    readMoves: itemIds =>
+      readLists(
+        store,
+        itemIds.map(itemId => indexTable('stock', itemId)),
+      ),
+  });
+  levels.forEach(({ qty, countedAt }, itemId) => {
+    draft.set(levelOf(itemId), qty);
+    draft.set(countOf(itemId), countedAt);
+  });
 }
 
 /** Takes old versions' entries out of the indexes and puts new ones in. Returns the figures that this moved. */

@@ -9,7 +9,7 @@ import {
   type Vehicle,
 } from '@baytill/domain';
 import type { Db } from '../../db/tables';
-import { readSettlements } from '../../export/accounts';
+import { readDues } from '../../ledger/accounts';
 import { allRecords } from '../../sync/scanRecords';
 import { eachInTurns } from '../../inTurns';
 import { matchKey, Namesakes } from '../Namesakes';
@@ -86,17 +86,17 @@ async function vehiclePlanner(db: Db, plan: Plan, customers: Map<string, Custome
 /** Dues open an account. Where there is one already, the file may or may not include it, so nothing is added. */
 async function duesPlanner(db: Db, plan: Plan) {
   const { shop } = plan.ctx;
-  const accounts = await readSettlements(db, shop);
+  const accounts = await readDues(db, shop);
   const adjusted = new Map((await allRecords(db, shop.id, 'Adjustment')).map(({ id, amount }) => [id, amount]));
 
   return ({ row, name, dues }: CustomerRow, customerId: string): [string, Edit][] => {
     const id = plan.idOf('Adjustment', customerId);
-    const account = accounts.get(customerId);
-    if (!dues || dues === adjusted.get(id) || dues === account?.dues) {
+    const owed = accounts.get(customerId);
+    if (!dues || dues === adjusted.get(id) || dues === owed) {
       return [];
     }
-    if (account) {
-      const [here, there] = [account.dues, dues].map(amount => formatMoney(amount, shop));
+    if (owed !== undefined) {
+      const [here, there] = [owed, dues].map(amount => formatMoney(amount, shop));
       plan.problem(
         row,
         `${name} already has an account, with dues of ${here}. The file's ${there} is left out. To change it, adjust their dues.`,

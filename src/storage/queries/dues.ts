@@ -6,9 +6,8 @@ import {
   daysIn,
   type DuesList,
   listDues,
-  recordsOf,
   settleAccount,
-  settleAccountAsAt,
+  settleAccountsAsAt,
   type Settlement,
   type Tallies,
 } from '@baytill/domain';
@@ -62,12 +61,8 @@ async function unsettledAround(read: Reader, day: string, today: string): Promis
 }
 
 export async function readDuesAsAt(read: Reader, day: string, today: string, timeZone: string): Promise<DuesList> {
-  const settled = await settleEach(read, await unsettledAround(read, day, today), async accounts => {
-    const deposits = accounts.flat().filter(row => row.kind === 'deposit' && row.day <= day);
-    const found = await read.records(deposits.map(row => ({ entity: 'WorkOrder', id: row.orderId! })));
-    const orders = new Map(recordsOf(found, 'WorkOrder').map(order => [order.id, order]));
-    const ordersOf = (rows: AccountRow[]) => rows.flatMap(row => orders.get(row.orderId ?? '') ?? []);
-    return accounts.map(rows => settleAccountAsAt(rows, ordersOf(rows), day, timeZone));
-  });
+  const settled = await settleEach(read, await unsettledAround(read, day, today), accounts =>
+    settleAccountsAsAt(accounts, read.records, day, timeZone),
+  );
   return listDues(settled, day);
 }
