@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
@@ -17,7 +17,8 @@ const warnOfFullDisk = () => toast.problem('This device could not save. Free som
 export default function App({ devices, ref }: { devices: Devices } & Pick<ShellProps, 'ref'>) {
   const build = () => buildStore(devices, warnOfFullDisk);
   const [{ store, start }, setBuilt] = useState(build);
-  useEffect(start, [start]);
+  // Storage opens while the first frame is laid out.
+  useLayoutEffect(start, [start]);
 
   return (
     <DevicesContext value={devices}>

@@ -8,6 +8,7 @@ import { selectTakesOverCounter } from '../redux/selectors/people';
 import { selectAuthor } from '../redux/selectors/session';
 import type { TabRoutes } from '../types/routes';
 import { PillTabBar } from './PillTabBar';
+import { screenLayout } from './screenLayout';
 import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -27,7 +28,12 @@ export function HomeTabs() {
   return (
     <>
       <DisplayFeed />
-      <Tabs.Navigator initialRouteName={first} tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Navigator
+        initialRouteName={first}
+        screenLayout={screenLayout}
+        tabBar={drawTabBar}
+        screenOptions={{ headerShown: false }}
+      >
         {NAMES.filter(name => can(role, TABS[name].needs, shop)).map(name => (
           <Tabs.Screen key={name} name={name} component={TABS[name].component} />
         ))}

@@ -6,6 +6,7 @@ import { selectCan } from '../redux/selectors/session';
 import type { RootState } from '../redux/types';
 import type { InnerRoutes, StackRoutes } from '../types/routes';
 import { HomeTabs } from './HomeTabs';
+import { screenLayout } from './screenLayout';
 import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -26,7 +27,7 @@ export function SessionStack() {
   const first = useAppSelector(selectFirst);
   const allowed = useAppSelector(selectAllowed, shallowEqual);
   return (
-    <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName={first} screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
       {first === 'Home' && <Stack.Screen name="Home" component={HomeTabs} />}
       {allowed.map(name => (
         <Stack.Screen key={name} name={name} component={SCREENS[name].component as ComponentType} />

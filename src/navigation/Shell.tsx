@@ -1,8 +1,6 @@
 import { type ComponentType, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BrandMark } from '../components/basics/BrandMark';
 import { Breakdown } from '../components/states/CrashGuard';
-import { palette } from '../constants/palette';
+import { Launch } from '../components/states/Launch';
 import { useAppSelector } from '../redux/hooks/useStore';
 import type { NavigatorProps } from './Navigator';
 
@@ -33,15 +31,5 @@ export function Shell({ onRestart, ref }: ShellProps) {
       />
     );
   }
-  return code && phase !== 'starting' ? (
-    <code.Navigator ref={ref} />
-  ) : (
-    <View style={styles.launch}>
-      <BrandMark size={96} tone="onBrand" />
-    </View>
-  );
+  return code && phase !== 'starting' ? <code.Navigator ref={ref} /> : <Launch />;
 }
-
-const styles = StyleSheet.create({
-  launch: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.brand },
-});

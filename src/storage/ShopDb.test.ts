@@ -10,7 +10,11 @@ import { type Migration, openMeta } from './meta';
 import { type DbEvent, ShopDb } from './ShopDb';
 import { readTables } from './tables';
 
-const open = (store: MemoryStore, events: DbEvent[] = []) => ShopDb.open(store, event => events.push(event));
+async function open(store: MemoryStore, events: DbEvent[] = []) {
+  const db = await ShopDb.open(store, event => events.push(event));
+  await db.whole;
+  return db;
+}
 
 /** Makes the store's call after this many fail, and every later one. Returns whether any has. */
 function failAfter(store: MemoryStore, calls: number): () => boolean {
@@ -90,18 +94,43 @@ test('a full disk fails the action in words', async () => {
   await expect(device.sell()).rejects.toThrow('Free some storage space');
 });
 
-test('a read error never opens an empty shop', async () => {
+test('a read error never opens an empty shop, and nothing is stored in one that lacks its items', async () => {
   const device = await memoryShop().device();
-  await device.save('Customer', { name: 'Elm Farm' });
+  const customer = await device.save('Customer', { name: 'Elm Farm' });
+  const item = await device.save('Item', { name: 'Oil filter', type: 'part', price: 1000, modifierGroupIds: [] });
   const disk = new Map(device.store.values);
   for (let calls = 0, broken = true; broken; calls++) {
     const events: DbEvent[] = [];
     const failed = failAfter(device.store, calls);
-    const opened = await open(device.store, events).catch(() => null);
+    const db = await ShopDb.open(device.store, event => events.push(event)).catch(() => undefined);
+    const whole = await db?.whole.then(
+      () => true,
+      () => false,
+    );
     broken = failed();
-    expect([opened === null, events.length]).toEqual(broken ? [true, 0] : [false, 1]);
+    expect(Boolean(whole)).toBe(!broken);
+    const held = events.map(({ stored, itemsToCome }) => [itemsToCome, stored!.changes.map(({ record }) => record)]);
+    const expected = [
+      [true, expect.arrayContaining([customer])],
+      [undefined, [item]],
+    ];
+    expect(held).toEqual(expected.slice(0, whole ? 2 : db ? 1 : 0));
+    if (db && broken) {
+      await expect(db.takePulled([], { cursor: 'moved' })).rejects.toThrow();
+    }
     expect(device.store.values).toEqual(disk);
   }
+});
+
+test('a command given before the items have been read sees them', async () => {
+  const device = await memoryShop().device();
+  const item = await device.save('Item', { name: 'Oil filter', type: 'part', price: 1000, modifierGroupIds: [] });
+  const held: Change[] = [];
+  const db = await ShopDb.open(device.store, ({ stored }) => held.push(...stored!.changes));
+  expect(recordsOf(held, 'Item')).toEqual([]);
+  const saw = jest.fn(() => []);
+  await db.commit({ decide: () => saw(recordsOf(held, 'Item')) });
+  expect(saw).toHaveBeenCalledWith([item]);
 });
 
 test('sales made at the same moment take numbers in turn', async () => {

@@ -22,14 +22,16 @@ import { type Plan, planWrite, type Stored } from './planWrite';
 import { lineUp, pendingKeys, type QueuedAction, queueWrites, readQueue, runsOf } from './queue';
 import { createReader, type Reader } from './Reader';
 import { draftUnconfirmed, listUnconfirmed, readUnconfirmed } from './unconfirmed';
-import { readWorkingSet, rebuildIndexes } from './wholeShop';
+import { readDesk, readItems, rebuildIndexes } from './wholeShop';
 
-/** Sent once the database has opened, and after every write that reached the disk. */
+/** Sent twice as the database opens, and after every write that reached the disk. */
 export interface DbEvent {
   /** Absent when no record changed. */
   stored?: Stored;
   queue: readonly QueuedAction[];
   sync: SyncMarks;
+  /** Set on the first: the items and their stock come with the second. */
+  itemsToCome?: true;
 }
 
 interface Sender {
@@ -60,8 +62,10 @@ const ACTIONS_PER_WRITE = 30;
 /** One shop's records, indexes and queue. Writes take turns, and each is a single atomic `setMany`. */
 export class ShopDb {
   readonly read: Reader;
+  /** Resolves once the items have been read too. Every other read and write waits for that, and none is stored if it fails. */
+  readonly whole: Promise<void>;
   private readonly inTurn = pLimit(1);
-  private closed = false;
+  private writable = false;
 
   private constructor(
     private readonly store: KeyValueStore,
@@ -70,13 +74,20 @@ export class ShopDb {
     public queue: readonly QueuedAction[],
   ) {
     this.read = createReader(store, read => this.inTurn(read));
+    this.whole = this.inTurn(async () => {
+      emit({ stored: await readItems(store), queue, sync: meta.sync });
+      this.writable = true;
+    });
+    // It may fail before it is awaited.
+    this.whole.catch(() => {});
   }
 
+  /** Resolves with all that the Service Desk needs. Await `whole` next. */
   static async open(store: KeyValueStore, emit: (event: DbEvent) => void): Promise<ShopDb> {
     const opened = await openMeta(store);
     const meta = opened.indexVersion === INDEX_VERSION ? opened : await rebuildIndexes(store, opened);
-    const [stored, queue] = await Promise.all([readWorkingSet(store), readQueue(store, meta)]);
-    emit({ stored, queue, sync: meta.sync });
+    const [stored, queue] = await Promise.all([readDesk(store), readQueue(store, meta)]);
+    emit({ stored, queue, sync: meta.sync, itemsToCome: true });
     return new ShopDb(store, emit, meta, queue);
   }
 
@@ -187,12 +198,12 @@ export class ShopDb {
   /** Lets the writes asked for so far end and refuses later ones, so that the database can be opened again. */
   close(): Promise<void> {
     return this.inTurn(async () => {
-      this.closed = true;
+      this.writable = false;
     });
   }
 
   private writing<T>(work: () => Promise<T>): Promise<T> {
-    return this.inTurn(() => (this.closed ? Promise.reject(new Error('This shop is no longer open.')) : work()));
+    return this.inTurn(() => (this.writable ? work() : Promise.reject(new Error('This shop is no longer open.'))));
   }
 
   // A page too large for one call is stored in parts, between which a sale can take its turn.

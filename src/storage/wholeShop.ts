@@ -2,6 +2,7 @@ import {
   type AnyRecord,
   batchesOf,
   type Change,
+  type Entity,
   INDEX_VERSION,
   indexEntries,
   type Indexes,
@@ -18,10 +19,10 @@ import { createReader, type RecordRef, refOfKey, refsIn } from './Reader';
 import { TableDraft } from './TableDraft';
 import { readEntries, readLists } from './tables';
 
-async function readResident(store: KeyValueStore): Promise<Change[]> {
-  const lists = await readLists<AnyRecord>(store, RESIDENT_ENTITIES.map(residentTable));
+async function readResident(store: KeyValueStore, entities: readonly Entity[]): Promise<Change[]> {
+  const lists = await readLists<AnyRecord>(store, entities.map(residentTable));
   return ([] as Change[]).concat(
-    ...RESIDENT_ENTITIES.map((entity, index) => lists[index]!.map(record => ({ entity, record }) as Change)),
+    ...entities.map((entity, index) => lists[index]!.map(record => ({ entity, record }) as Change)),
   );
 }
 
@@ -35,20 +36,28 @@ async function readOpen(store: KeyValueStore): Promise<Change[]> {
   return [...open, ...(await createReader(store).children(recordsOf(open, 'WorkOrder').map(order => order.id)))];
 }
 
-/** All that the app holds in memory. Its size does not depend on the shop's history. */
-export async function readWorkingSet(store: KeyValueStore): Promise<Stored> {
-  const [resident, open, marked, balances, stock] = await Promise.all([
-    readResident(store),
+// The next two read all that the app holds in memory. Its size does not depend on the shop's history.
+
+export async function readDesk(store: KeyValueStore): Promise<Stored> {
+  const [resident, open, marked, balances] = await Promise.all([
+    readResident(
+      store,
+      RESIDENT_ENTITIES.filter(entity => entity !== 'Item'),
+    ),
     readOpen(store),
     readListed(store, 'attention'),
     readEntries<Indexes['balances']>(store, indexTable('balances')),
-    readEntries<number>(store, LEVELS_TABLE),
   ]);
   return {
     changes: resident.concat(open, marked),
     balances: balances.map(([id, { owed = 0 }]) => [id, owed]),
-    stock,
+    stock: [],
   };
+}
+
+export async function readItems(store: KeyValueStore): Promise<Stored> {
+  const [changes, stock] = await Promise.all([readResident(store, ['Item']), readEntries<number>(store, LEVELS_TABLE)]);
+  return { changes, balances: [], stock };
 }
 
 /** Every stored record, by name. */
@@ -56,7 +65,7 @@ export async function listRecords(store: KeyValueStore): Promise<RecordRef[]> {
   const history = (await store.getAllKeys())
     .filter(key => key.startsWith(HISTORY_PREFIX))
     .map(key => refOfKey(key.slice(HISTORY_PREFIX.length)));
-  return (await readResident(store))
+  return (await readResident(store, RESIDENT_ENTITIES))
     .map<RecordRef>(({ entity, record }) => ({ entity, id: record.id }))
     .concat(history);
 }

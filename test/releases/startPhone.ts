@@ -30,6 +30,7 @@ export async function startPhone(disk: Disk = { databases: {}, keychain: '{}' })
   const runtime = dispatch((_dispatch, _getState, given) => given);
   const stop = start();
   await until(async () => getState().session.phase !== 'starting');
+  await runtime.shop?.db.whole;
   const checkout = () => selectCheckout(getState(), CART);
 
   return {

@@ -35,6 +35,7 @@ export class HeadlessDevice {
   async restart(): Promise<void> {
     this.takeEvent(dbClosed());
     this.db = await ShopDb.open(this.store, event => this.takeEvent(dbChanged(event)));
+    await this.db.whole;
   }
 
   /** Whoever was signed in before keeps their token, as on a shared tablet. */

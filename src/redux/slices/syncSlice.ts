@@ -10,6 +10,8 @@ interface SyncState {
   worker: WorkerStatus;
   /** Rises whenever a stored record changes, so that views of history read again. */
   revision: number;
+  /** For a moment after a start, the store holds no items. */
+  itemsToCome?: true;
 }
 
 const INITIAL: SyncState = {
@@ -23,8 +25,8 @@ export const workerReported = createAction<WorkerStatus>('sync/workerReported');
 
 export function syncReducer(state = INITIAL, action: Action): SyncState {
   if (dbChanged.match(action)) {
-    const { queue, sync, stored } = action.payload;
-    return { ...state, queue, marks: sync, revision: state.revision + (stored ? 1 : 0) };
+    const { queue, sync, stored, itemsToCome } = action.payload;
+    return { ...state, queue, marks: sync, itemsToCome, revision: state.revision + (stored ? 1 : 0) };
   }
   if (workerReported.match(action)) {
     return { ...state, worker: action.payload };

@@ -36,6 +36,7 @@ export const resumeSession =
       const shop = await dispatch(openShop(account.shopId));
       await dispatch(forgetRecorded());
       dispatch(phaseChanged({ phase: people.length > 0 ? 'locked' : 'open' }));
+      await shop.db.whole;
       shop.start();
     } catch (error) {
       dispatch(storageFailed(error as Error));

@@ -47,6 +47,7 @@ export const signIn =
     const repliedAt = devices.clock.now();
 
     const shop = await dispatch(openShop(reply.shop.id));
+    await shop.db.whole;
     await takeSignIn(shop.db, reply, repliedAt);
     dispatch(switchShop(reply.shop.id));
     dispatch(profileChanged({ account: reply.user, device: { prefix: reply.device.prefix, name } }));

@@ -1,7 +1,7 @@
 import { restoreCustomer } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Body, Button, Row, RowGroup, Skeleton } from '../../../components';
-import { BelowTheFold } from '../../../components/states/BelowTheFold';
+import { DrawnLater } from '../../../components/states/DrawnLater';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
 import { useAppSelector, useCan, useRecord } from '../../../redux/hooks';
 import { selectKnownDues } from '../../../redux/selectors/customers';
@@ -50,11 +50,11 @@ export function CustomerPane({ customerId }: { customerId: string }) {
           />
         </RowGroup>
       )}
-      <BelowTheFold>
+      <DrawnLater>
         {atDesk && !customer.deleted && <CustomerVehicles customerId={customerId} />}
         {atDesk && <CustomerOrders customerId={customerId} />}
         <CustomerReceipts customerId={customerId} />
-      </BelowTheFold>
+      </DrawnLater>
     </Body>
   );
 }

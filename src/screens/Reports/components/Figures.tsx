@@ -1,7 +1,7 @@
 import type { DayRange, Report } from '@baytill/domain';
 import { memo } from 'react';
 import { Columns } from '../../../components/frame/Columns';
-import { BelowTheFold } from '../../../components/states/BelowTheFold';
+import { DrawnLater } from '../../../components/states/DrawnLater';
 import { ApartSection } from './ApartSection';
 import { DuesSection } from './DuesSection';
 import { MoneySections } from './MoneySections';
@@ -12,7 +12,7 @@ import { SoldSections } from './SoldSections';
 export const Figures = memo(({ report, range }: { report: Report; range: DayRange }) => (
   <>
     <Overview report={report} range={range} />
-    <BelowTheFold>
+    <DrawnLater>
       {report.traded ? (
         <Columns
           first={
@@ -27,6 +27,6 @@ export const Figures = memo(({ report, range }: { report: Report; range: DayRang
         <ApartSection report={report} />
       )}
       <Columns first={<ShiftsSection range={range} />} second={<DuesSection />} />
-    </BelowTheFold>
+    </DrawnLater>
   </>
 ));

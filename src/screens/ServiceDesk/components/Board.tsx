@@ -5,7 +5,7 @@ import { Chips, EmptyState, SectionTitle, Skeleton } from '../../../components';
 import { OrderCard } from '../../../components/orders/OrderCard';
 import { LIST_WINDOW } from '../../../constants/metrics';
 import { useAppSelector, useCan, useShop } from '../../../redux/hooks';
-import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
+import { selectItemsRead, selectWorkingSetLoaded } from '../../../redux/selectors/sync';
 import { layout } from '../../../styles/layout';
 import { useBoard } from '../hooks/useBoard';
 import type { Opener } from '../hooks/useDetailOpener';
@@ -35,7 +35,7 @@ function NoOrders() {
 
 function FirstRun() {
   const isOwner = useCan('manage');
-  const loaded = useAppSelector(selectWorkingSetLoaded);
+  const loaded = useAppSelector(state => selectWorkingSetLoaded(state) && selectItemsRead(state));
   const { checklistDismissed } = useShop();
   return isOwner && loaded && !checklistDismissed ? <Checklist /> : null;
 }

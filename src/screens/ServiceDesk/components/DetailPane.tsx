@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { PaneFrame } from '../../../components/frame/PaneFrame';
+import { WithItems } from '../../../components/states/Launch';
 import { CustomerActions } from '../../CustomerDetail/components/CustomerActions';
 import { CustomerPane } from '../../CustomerDetail/components/CustomerPane';
 import { VehicleActions } from '../../VehicleDetail/components/VehicleActions';
@@ -8,9 +9,8 @@ import { WorkOrderPane } from '../../WorkOrder/WorkOrderPane';
 import type { Detail, Opener } from '../hooks/useDetailOpener';
 import { Workload } from './Workload';
 
-/** A tablet's second pane. */
-export const DetailPane = memo(({ detail, open, onGone }: { detail?: Detail; open: Opener; onGone(): void }) => {
-  switch (detail?.kind) {
+function DetailView({ detail, onGone }: { detail: Detail; onGone(): void }) {
+  switch (detail.kind) {
     case 'order':
       return <WorkOrderPane orderId={detail.id} />;
     case 'vehicle':
@@ -25,7 +25,16 @@ export const DetailPane = memo(({ detail, open, onGone }: { detail?: Detail; ope
           <CustomerPane customerId={detail.id} />
         </PaneFrame>
       );
-    default:
-      return <Workload open={open} />;
   }
-});
+}
+
+/** A tablet's second pane. */
+export const DetailPane = memo(({ detail, open, onGone }: { detail?: Detail; open: Opener; onGone(): void }) =>
+  detail ? (
+    <WithItems>
+      <DetailView detail={detail} onGone={onGone} />
+    </WithItems>
+  ) : (
+    <Workload open={open} />
+  ),
+);
