@@ -1,3 +1,5 @@
+import { INDEX_VERSION } from '@baytill/domain';
+import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import type { Feature } from '../http/feature';
 import { doRounds } from '../rounds';
@@ -11,7 +13,7 @@ export async function catchUpAll(db: Db, onFailure: (error: unknown) => void, st
     .selectFrom('shops')
     .leftJoin('ledgers', 'shop_id', 'id')
     .select('id')
-    .whereRef('ledgers.seq', 'is distinct from', 'shops.seq')
+    .where(sql<boolean>`(ledgers.seq, index_version) is distinct from (shops.seq, ${INDEX_VERSION})`)
     .execute();
   for (const { id } of behind) {
     await catchUp(db, id, stopping).catch(onFailure);

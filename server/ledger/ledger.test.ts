@@ -89,11 +89,13 @@ test("the keeper takes in every shop's records, and a ledger that other rules ma
   await Promise.all(shops.map(({ store, history }) => store(history)));
   const onFailure = jest.fn();
   await catchUpAll(backend.db, onFailure);
-  expect(onFailure).not.toHaveBeenCalled();
   await Promise.all(shops.map(({ expectLevels }) => expectLevels()));
 
   await backend.db.updateTable('balances').set({ owed: 0, entries: 0 }).execute();
   await backend.db.updateTable('ledgers').set({ index_version: 0 }).execute();
-  await shops[0].expectDues();
+  await backend.db.deleteFrom('stock_levels').execute();
+  await catchUpAll(backend.db, onFailure);
   await shops[0].expectLevels();
+  await shops[0].expectDues();
+  expect(onFailure).not.toHaveBeenCalled();
 });
