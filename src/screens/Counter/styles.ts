@@ -3,17 +3,19 @@ import { GUTTER, radius } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 
 const HALF_GAP = 5;
+const LOWEST_TILE = 92;
+export const LOWEST_ROW = LOWEST_TILE + 2 * HALF_GAP;
 
 export const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   cartPane: { marginVertical: GUTTER, marginRight: GUTTER, paddingTop: 6 },
   links: { marginTop: -8, marginBottom: -8 },
   finder: { paddingHorizontal: GUTTER, paddingTop: GUTTER, gap: 6 },
-  grid: { paddingHorizontal: GUTTER - HALF_GAP, paddingTop: 3, paddingBottom: GUTTER },
+  grid: { paddingHorizontal: GUTTER - HALF_GAP, paddingTop: 3 },
   cell: { padding: HALF_GAP },
   tile: {
     flexGrow: 1,
-    minHeight: 92,
+    minHeight: LOWEST_TILE,
     paddingVertical: 12,
     paddingHorizontal: 12,
     justifyContent: 'space-between',

@@ -36,5 +36,5 @@ export function useItemFinder() {
   // A first search prepares every name, so one runs while the keyboard rises.
   const prepareSearch = () => searchItems(all, 'z');
 
-  return { items, choices, categoryId, showCategory, query, setQuery, prepareSearch };
+  return { items, sought, choices, categoryId, showCategory, query, setQuery, prepareSearch };
 }
