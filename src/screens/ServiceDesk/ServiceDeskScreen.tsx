@@ -1,21 +1,30 @@
-import { Activity } from 'react';
+import { Activity, useState } from 'react';
 import { View } from 'react-native';
-import { OnBack, SearchBox, TabScreen } from '../../components';
+import { OnBack, TabScreen } from '../../components';
 import { layout } from '../../styles/layout';
 import { Board } from './components/Board';
+import { DeskSearchBox } from './components/DeskSearchBox';
 import { DetailPane } from './components/DetailPane';
 import { SearchResults } from './components/SearchResults';
-import { useDeskSearch } from './hooks/useDeskSearch';
 import { useDetailOpener } from './hooks/useDetailOpener';
 import { useTechnicianFilter } from './hooks/useTechnicianFilter';
 import { styles } from './styles';
 
+/** Sought unseen while the keyboard rises. That prepares every name and plate, and builds the rows for the first key. */
+const REHEARSED = 'z';
+
 export function ServiceDeskScreen() {
   const { wide, detail, open, close } = useDetailOpener();
-  const { query, sought, box } = useDeskSearch(open);
+  const [query, setQuery] = useState('');
+  const [focused, setFocused] = useState(false);
+  const sought = query || (focused ? REHEARSED : '');
   const filter = useTechnicianFilter();
   return (
-    <TabScreen title="Service Desk" scroll={false} below={<SearchBox {...box} placeholder="Plate, name or phone" />}>
+    <TabScreen
+      title="Service Desk"
+      scroll={false}
+      below={<DeskSearchBox open={open} onQuery={setQuery} onFocusChange={setFocused} />}
+    >
       <View style={styles.panes}>
         <View style={wide ? styles.listPane : layout.fill}>
           {!query && <Board filter={filter} open={open} openId={detail?.id} />}
