@@ -2,7 +2,7 @@ import { type ChartBar, formatNumber } from '@baytill/domain';
 import { scaleBand, scaleLinear } from 'd3-scale';
 import { useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import Svg, { G, Line, Rect, Text } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
 import { Txt } from '../../../components';
 import { fonts } from '../../../constants/metrics';
 import { palette } from '../../../constants/palette';
@@ -20,6 +20,16 @@ const AXIS_TEXT = { fontSize: 12, fontFamily: fonts.medium, fill: palette.muted 
 function compact(value: number, locale: string): string {
   const power = Math.min(3, Math.max(0, Math.floor(Math.log10(Math.abs(value)) / 3)));
   return formatNumber(value / 1000 ** power, locale) + ['', 'k', 'M', 'B'][power];
+}
+
+/** As part of a path. On a phone, a shape for each bar would be a view for each. */
+function roundedBox(left: number, top: number, width: number, height: number): string {
+  const r = Math.min(5, width / 3, height / 2);
+  const corner = (x: number, y: number) => `a${r} ${r} 0 0 1 ${x * r} ${y * r}`;
+  const [across, down] = [width - 2 * r, height - 2 * r];
+  return r > 0
+    ? `M${left + r} ${top}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`
+    : '';
 }
 
 /** Bars with the figure of one spelled out: the tallest, until a finger picks another. */
@@ -43,6 +53,9 @@ export function BarChart({ title, bars }: { title: string; bars: readonly ChartB
   const tickWidth = LETTER_WIDTH * (2 + Math.max(...bars.map(bar => bar.tick.length)));
   const hasTick = (bar: ChartBar, index: number) =>
     index % Math.ceil(tickWidth / x.step()) === 0 && centre(bar) + (LETTER_WIDTH * bar.tick.length) / 2 <= width;
+  const ruleAt = (amount: number) => `M${MARGIN.left} ${y(amount)}H${width}`;
+  const outline = (bar: ChartBar) =>
+    roundedBox(centre(bar) - barWidth / 2, y(Math.max(0, bar.amount)), barWidth, Math.abs(y(bar.amount) - y(0)));
 
   function touch({ nativeEvent }: GestureResponderEvent) {
     setTouched(bars[Math.floor((nativeEvent.locationX - MARGIN.left) / x.step())]?.label);
@@ -69,30 +82,14 @@ export function BarChart({ title, bars }: { title: string; bars: readonly ChartB
       >
         <View style={styles.untouchable}>
           <Svg width="100%" height={HEIGHT}>
-            {y.ticks(3).map(tick => (
-              <G key={tick}>
-                <Line
-                  x1={MARGIN.left}
-                  x2={width}
-                  y1={y(tick)}
-                  y2={y(tick)}
-                  stroke={tick === 0 ? palette.borderStrong : palette.well}
-                />
-                <Text {...AXIS_TEXT} x={MARGIN.left - 6} y={y(tick) + 4} textAnchor="end">
-                  {compact(tick / 10 ** currencyDigits, locale)}
-                </Text>
-              </G>
-            ))}
-            {bars.map(bar => (
-              <Rect
-                key={bar.label}
-                x={centre(bar) - barWidth / 2}
-                y={y(Math.max(0, bar.amount))}
-                width={barWidth}
-                height={Math.abs(y(bar.amount) - y(0))}
-                rx={Math.min(5, barWidth / 3)}
-                fill={bar === picked ? palette.brandDeep : palette.brandLight}
-              />
+            <Path d={y.ticks(3).map(ruleAt).join('')} stroke={palette.well} />
+            <Path d={ruleAt(0)} stroke={palette.borderStrong} />
+            <Path d={bars.map(outline).join('')} fill={palette.brandLight} />
+            <Path d={outline(picked)} fill={palette.brandDeep} />
+            {y.ticks(3).map((tick, place) => (
+              <Text key={place} {...AXIS_TEXT} x={MARGIN.left - 6} y={y(tick) + 4} textAnchor="end">
+                {compact(tick / 10 ** currencyDigits, locale)}
+              </Text>
             ))}
             {bars.filter(hasTick).map(bar => (
               <Text key={bar.label} {...AXIS_TEXT} x={centre(bar)} y={HEIGHT - 5} textAnchor="middle">
