@@ -5,7 +5,7 @@ import { BRAND_GRADIENT, palette } from '../../constants/palette';
 import { useDevices } from '../../devices/useDevices';
 import { useIsCovered } from '../dialog/Overlays';
 import { Icon, type IconName } from './Icon';
-import { SpringTap } from './Tap';
+import { SpringTap, Tap } from './Tap';
 import { type Tone, Txt } from './Txt';
 import { useRest } from './useRest';
 
@@ -43,8 +43,9 @@ export function Button({
   const tone = disabled ? 'slate' : TONE_OF[kind];
   const look = disabled && kind !== 'link' ? styles.disabled : styles[kind];
   const mark = icon && <Icon name={icon} tone={tone} />;
+  const Touch = kind === 'link' ? Tap : SpringTap;
   return (
-    <SpringTap onPress={press} disabled={disabled || locked} aria-label={name} style={[styles.button, look, style]}>
+    <Touch onPress={press} disabled={disabled || locked} aria-label={name} style={[styles.button, look, style]}>
       {look === styles.primary && <Gradient colours={BRAND_GRADIENT} style={styles.gradient} />}
       {slow ? <Working colour={kind === 'primary' ? palette.onBrand : palette.brand} otherwise={mark} /> : mark}
       <Txt
@@ -57,7 +58,7 @@ export function Button({
       >
         {label}
       </Txt>
-    </SpringTap>
+    </Touch>
   );
 }
 

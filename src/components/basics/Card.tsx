@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, shadows } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
@@ -19,7 +19,7 @@ export function Card({ onPress, style, ...rest }: CardProps) {
   );
 }
 
-export const Divider = () => <View style={styles.divider} />;
+export const Divider = memo(() => <View style={styles.divider} />);
 
 const styles = StyleSheet.create({
   card: {

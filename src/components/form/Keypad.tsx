@@ -5,6 +5,7 @@ import { layout } from '../../styles/layout';
 import { Icon } from '../basics/Icon';
 import { Tap } from '../basics/Tap';
 import { Txt } from '../basics/Txt';
+import { AddedLater } from '../states/DrawnLater';
 
 const SPOKEN: Record<string, string> = { delete: 'Delete', '.': 'Decimal point', ',': 'Decimal comma' };
 
@@ -22,21 +23,29 @@ export function Keypad({ corner = '', disabled, onKey }: KeypadProps) {
     <View style={[styles.keypad, disabled && styles.disabled]}>
       {[[...'123'], [...'456'], [...'789'], [corner, '0', 'delete']].map((keys, row) => (
         <View key={row} style={styles.row}>
-          {keys.map(key =>
-            key === '' ? (
-              <View key={key} style={layout.fill} />
-            ) : (
-              <Tap key={key} aria-label={SPOKEN[key]} disabled={disabled} onPress={() => onKey(key)} style={styles.key}>
-                {key === 'delete' ? (
-                  <Icon name="backspace-outline" size={24} tone="ink" />
-                ) : (
-                  <Txt size={20} weight="semibold">
-                    {key}
-                  </Txt>
-                )}
-              </Tap>
-            ),
-          )}
+          <AddedLater>
+            {keys.map(key =>
+              key === '' ? (
+                <View key={key} style={layout.fill} />
+              ) : (
+                <Tap
+                  key={key}
+                  aria-label={SPOKEN[key]}
+                  disabled={disabled}
+                  onPress={() => onKey(key)}
+                  style={styles.key}
+                >
+                  {key === 'delete' ? (
+                    <Icon name="backspace-outline" size={24} tone="ink" />
+                  ) : (
+                    <Txt size={20} weight="semibold">
+                      {key}
+                    </Txt>
+                  )}
+                </Tap>
+              ),
+            )}
+          </AddedLater>
         </View>
       ))}
     </View>
@@ -46,10 +55,9 @@ export function Keypad({ corner = '', disabled, onKey }: KeypadProps) {
 const styles = StyleSheet.create({
   keypad: { flexGrow: 1, gap: 6 },
   disabled: { opacity: 0.4 },
-  row: { flexGrow: 1, flexDirection: 'row', gap: 8 },
+  row: { flexGrow: 1, minHeight: TARGET, flexDirection: 'row', gap: 8 },
   key: {
     flex: 1,
-    minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 14,
