@@ -5,6 +5,9 @@ import { defineConfig } from 'vite';
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+// A phone gets bytecode. A browser must parse, and does so on several cores only for separate files.
+const groups = ['react-dom', 'react-native-web', 'moment'].map(name => ({ name, test: `node_modules/${name}` }));
+
 export default defineConfig(({ mode }) => {
   const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
   return {
@@ -14,6 +17,10 @@ export default defineConfig(({ mode }) => {
     define,
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions }, transform: { define } } },
-    build: { sourcemap: true, reportCompressedSize: false, rolldownOptions: { moduleTypes } },
+    build: {
+      sourcemap: true,
+      reportCompressedSize: false,
+      rolldownOptions: { moduleTypes, output: { codeSplitting: { groups } } },
+    },
   };
 });
