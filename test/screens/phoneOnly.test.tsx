@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard, KeyboardAvoidingView, Platform } from 'react-native';
-import { toast } from '../../src/components';
+import { Button, toast } from '../../src/components';
+import { DevicesContext } from '../../src/devices/useDevices';
 import { sampleScript } from '../support/samples';
 import { cacheSession, renderApp } from './renderApp';
 import { testDevices } from './testDevices';
@@ -95,4 +96,22 @@ test('a problem shows though the toast before it runs out at that moment', async
     jest.advanceTimersByTime(2500);
   });
   expect(screen.getByText('Printer offline')).toBeTruthy();
+});
+
+test('a second tap does nothing, even before the buttons are drawn as locked', async () => {
+  const [charge, take] = [jest.fn(), jest.fn()];
+  render(
+    <DevicesContext value={testDevices()}>
+      <Button label="Charge" onPress={charge} />
+      <Button label="Take cash" onPress={take} />
+    </DevicesContext>,
+  );
+  await tap('Charge');
+  expect(screen.getByLabelText('Take cash')).toBeEnabled();
+  await tap('Take cash');
+  expect([charge.mock.calls.length, take.mock.calls.length]).toEqual([1, 0]);
+
+  await act(async () => jest.advanceTimersByTime(300));
+  await tap('Take cash');
+  expect(take).toHaveBeenCalledTimes(1);
 });

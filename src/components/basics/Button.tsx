@@ -7,7 +7,7 @@ import { useIsCovered } from '../dialog/Overlays';
 import { Icon, type IconName } from './Icon';
 import { SpringTap, Tap } from './Tap';
 import { type Tone, Txt } from './Txt';
-import { useRest } from './useRest';
+import { isResting, useRest } from './useRest';
 
 const TONE_OF = { primary: 'onBrand', secondary: 'ink', danger: 'brand', link: 'brand' } as const satisfies Record<
   string,
@@ -45,7 +45,12 @@ export function Button({
   const mark = icon && <Icon name={icon} tone={tone} />;
   const Touch = kind === 'link' ? Tap : SpringTap;
   return (
-    <Touch onPress={press} disabled={disabled || locked} aria-label={name} style={[styles.button, look, style]}>
+    <Touch
+      onPress={() => isResting() || press()}
+      disabled={disabled || locked}
+      aria-label={name}
+      style={[styles.button, look, style]}
+    >
       {look === styles.primary && <Gradient colours={BRAND_GRADIENT} style={styles.gradient} />}
       {slow ? <Working colour={kind === 'primary' ? palette.onBrand : palette.brand} otherwise={mark} /> : mark}
       <Txt

@@ -6,9 +6,14 @@ const REST_MS = 300;
 const listeners = new Set<() => void>();
 let resting = false;
 
-function setResting(now: boolean): void {
-  resting = now;
-  listeners.forEach(listener => listener());
+/** True from the press itself, which is a moment before `locked` is. */
+export const isResting = () => resting;
+
+const tellButtons = () => listeners.forEach(listener => listener());
+
+function endRest(): void {
+  resting = false;
+  tellButtons();
 }
 
 function subscribe(listener: () => void): () => void {
@@ -21,16 +26,22 @@ function subscribe(listener: () => void): () => void {
  * tap lands on what appears under the thumb: after Charge, that is Take cash.
  */
 export function useRest(onPress: () => unknown) {
-  const atRest = useSyncExternalStore(subscribe, () => resting);
+  const atRest = useSyncExternalStore(subscribe, isResting);
   const [working, setWorking] = useState(false);
 
   async function press() {
-    setResting(true);
-    setWorking(true);
-    setTimeout(() => setResting(false), REST_MS);
+    let done = false;
+    resting = true;
+    // The buttons are drawn as locked only after what was asked for.
+    setTimeout(() => {
+      tellButtons();
+      setWorking(!done);
+    }, 0);
+    setTimeout(endRest, REST_MS);
     try {
       await onPress();
     } finally {
+      done = true;
       setWorking(false);
     }
   }
