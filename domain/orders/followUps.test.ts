@@ -21,7 +21,7 @@ import {
   warrantyLasts,
 } from '.';
 
-const NO_PRICES: PriceList = { Item: {}, Category: {}, Tax: {}, ModifierGroup: {} };
+const NO_PRICES: PriceList = { Item: new Map(), Category: new Map(), Tax: new Map(), ModifierGroup: new Map() };
 
 function invoiced(lines: BillLine[], discount?: AppliedDiscount, taxInclusive = false) {
   const script = sampleScript({ taxInclusive });
@@ -111,9 +111,9 @@ describe("today's prices", () => {
     });
     const list = {
       ...NO_PRICES,
-      Item: { [item.id]: item },
-      Tax: { [tax.id]: tax },
-      ModifierGroup: { [group.id]: group },
+      Item: new Map([[item.id, item]]),
+      Tax: new Map([[tax.id, tax]]),
+      ModifierGroup: new Map([[group.id, group]]),
     };
     const modifiers = [{ name: 'Fitted', priceDelta: 200 }];
     return { list, old: sampleLine(1200, { itemId: item.id, qty: 4.5, taxName: 'VAT', taxRateBp: 2000, modifiers }) };

@@ -17,7 +17,7 @@ export const packageLines = ({ lines }: Pick<ServicePackage, 'lines'>, list: Pri
 /** Notes whether an edited line's price is the package's own. */
 export const asPackageLine = (line: PackageLine, list: PriceList): PackageLine => ({
   ...line,
-  ownPrice: line.unitPrice !== list.Item[line.itemId ?? '']?.price,
+  ownPrice: line.unitPrice !== list.Item.get(line.itemId ?? '')?.price,
 });
 
 export const packageForm = z.object({

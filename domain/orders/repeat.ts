@@ -1,26 +1,29 @@
 import { share, thousandths } from '../money';
-import { type BillLine, billLineSchema, type Records, type Refund, type Sale, type Shop } from '../records';
+import { type BillLine, billLineSchema, type ById, type Records, type Refund, type Sale, type Shop } from '../records';
 import { refundableLines } from '../refunds/preview';
 import { RuleError } from '../RuleError';
 import { lineFromItem, lineTax } from '../sales/bill';
 import type { NewOrderLine } from './lines';
 
 /** The catalogue as it stands, by id. */
-export type PriceList = { [E in 'Item' | 'Category' | 'Tax' | 'ModifierGroup']: Record<string, Records[E]> };
+export type PriceList = { [E in 'Item' | 'Category' | 'Tax' | 'ModifierGroup']: ById<Records[E]> };
 
 /** A one-off, an open price and an item that has left the catalogue keep the price that they had. */
 export function atTodaysPrice(source: BillLine, list: PriceList): BillLine {
   const line = billLineSchema.parse(source);
-  const item = list.Item[line.itemId ?? ''];
+  const item = list.Item.get(line.itemId ?? '');
   if (!item || item.deleted) {
-    const tax = Object.values(list.Tax).filter(({ name, deleted }) => name === line.taxName && !deleted);
+    const tax = [...list.Tax.values()].filter(({ name, deleted }) => name === line.taxName && !deleted);
     // Several rates may share a name, and then the line's own rate is the best guide.
     return { ...line, itemId: null, tracksStock: undefined, ...(tax.length === 1 && lineTax(tax[0])) };
   }
-  const options = item.modifierGroupIds.flatMap(id => list.ModifierGroup[id]?.options ?? []);
+  const options = item.modifierGroupIds.flatMap(id => list.ModifierGroup.get(id)?.options ?? []);
   return {
     ...line,
-    ...lineFromItem(line.id, item, { category: list.Category[item.categoryId ?? ''], tax: list.Tax[item.taxId ?? ''] }),
+    ...lineFromItem(line.id, item, {
+      category: list.Category.get(item.categoryId ?? ''),
+      tax: list.Tax.get(item.taxId ?? ''),
+    }),
     qty: line.qty,
     unitPrice: item.price ?? line.unitPrice,
     modifiers: line.modifiers.map(modifier => {

@@ -45,6 +45,7 @@ export const SCHEMAS = {
 export type Entity = keyof typeof SCHEMAS;
 export type Records = { [E in Entity]: z.infer<(typeof SCHEMAS)[E]> };
 export type AnyRecord = Records[Entity];
+export type ById<Held> = ReadonlyMap<string, Held>;
 
 /** A record with the name of its kind: what commands return, and what sync carries. */
 export type Change<E extends Entity = Entity> = { [K in E]: { entity: K; record: Records[K] } }[E];

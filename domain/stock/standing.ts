@@ -1,13 +1,13 @@
 import { addQty, formatNumber } from '../money';
-import type { BillLine, Item, WorkOrderLine } from '../records';
+import type { BillLine, ById, Item, WorkOrderLine } from '../records';
 
 /** A part that the customer brought was never on the shelf. */
 export const takesStock = ({ tracksStock, free }: BillLine) => tracksStock && free?.reason !== 'customer_part';
 
 /** An item's first count includes the parts on open bills, so those lines begin to track stock with it. */
-export const followingStock = <Line extends BillLine>(lines: readonly Line[], items: Record<string, Item>): Line[] =>
+export const followingStock = <Line extends BillLine>(lines: readonly Line[], items: ById<Item>): Line[] =>
   lines.map(line =>
-    line.tracksStock === undefined && items[line.itemId ?? '']?.tracksStock ? { ...line, tracksStock: true } : line,
+    line.tracksStock === undefined && items.get(line.itemId ?? '')?.tracksStock ? { ...line, tracksStock: true } : line,
   );
 
 /** How much of each item these lines will take from stock, by its id. */

@@ -4,6 +4,7 @@ import { groupBy } from '../lists';
 import { showNumber } from '../numbering';
 import { checkIn, stepOrder } from '../orders';
 import {
+  type ById,
   type Change,
   type Payment,
   recordsOf,
@@ -31,10 +32,10 @@ export type ConflictOf<Kind extends Conflict['kind']> = Extract<Conflict, { kind
 /** The conflicts that are still to settle, newest first. `marked` are the records in the `attention` index. */
 export function openConflicts(
   marked: Readonly<Record<string, Change>>,
-  vehicles: Readonly<Record<string, Vehicle>>,
-  resolutions: Readonly<Record<string, unknown>>,
+  vehicles: ById<Vehicle>,
+  resolutions: ById<unknown>,
 ): Conflict[] {
-  const open = Object.values(marked).filter(({ record }) => !resolutions[record.id]);
+  const open = Object.values(marked).filter(({ record }) => !resolutions.has(record.id));
   const linesByOrder = groupBy(recordsOf(open, 'WorkOrderLine'), line => line.orderId);
   const conflicts: Conflict[] = [
     ...recordsOf(open, 'Sale').map(sale => ({ kind: 'charge' as const, id: sale.id, at: sale.createdAt, sale })),
@@ -44,8 +45,8 @@ export function openConflicts(
       .map(refund => ({ kind: 'refund' as const, id: refund.id, at: refund.createdAt, refund })),
     ...[...linesByOrder].map(([id, lines]) => ({ kind: 'lines' as const, id, at: lines.at(-1)!.createdAt, lines })),
   ];
-  for (const vehicle of Object.values(vehicles)) {
-    const survivor = vehicle.mergedInto && !vehicle.deleted && vehicles[vehicle.mergedInto];
+  for (const vehicle of vehicles.values()) {
+    const survivor = vehicle.mergedInto && !vehicle.deleted && vehicles.get(vehicle.mergedInto);
     if (survivor && survivor.customerId !== vehicle.customerId) {
       conflicts.push({ kind: 'owners', id: vehicle.id, at: vehicle.updatedAt, vehicle, survivor });
     }

@@ -1,5 +1,5 @@
 import { groupBy } from '../lists';
-import type { Customer, Vehicle } from '../records';
+import type { ById, Customer, Vehicle } from '../records';
 import { createSearch } from '../search';
 import { normalisePlate } from './plates';
 
@@ -16,18 +16,18 @@ interface Fleet {
 const NONE: readonly Vehicle[] = [];
 
 /** The vehicle that stands for this id once the server has merged a plate that two devices registered. */
-export function survivingVehicle(byId: Record<string, Vehicle>, id: string): Vehicle | undefined {
+export function survivingVehicle(byId: ById<Vehicle>, id: string): Vehicle | undefined {
   const passed = new Set<Vehicle>();
-  let vehicle = byId[id];
+  let vehicle = byId.get(id);
   while (vehicle?.mergedInto && !passed.has(vehicle)) {
     passed.add(vehicle);
-    vehicle = byId[vehicle.mergedInto] ?? vehicle;
+    vehicle = byId.get(vehicle.mergedInto) ?? vehicle;
   }
   return vehicle;
 }
 
-export function arrangeFleet(byId: Record<string, Vehicle>): Fleet {
-  const all = Object.values(byId);
+export function arrangeFleet(byId: ById<Vehicle>): Fleet {
+  const all = [...byId.values()];
   const mergedIds = new Map<string, string[]>();
   for (const { id } of all.filter(vehicle => vehicle.mergedInto)) {
     const survivorId = survivingVehicle(byId, id)!.id;

@@ -17,7 +17,7 @@ import {
 } from '.';
 
 const script = sampleScript();
-const byId = (...vehicles: Vehicle[]) => Object.fromEntries(vehicles.map(vehicle => [vehicle.id, vehicle]));
+const byId = (...vehicles: Vehicle[]) => new Map(vehicles.map(vehicle => [vehicle.id, vehicle]));
 const form = vehicleForm('en-GB', plate => plate === 'TAKEN');
 const BLANK = { plate: 'ab-12 cd', customerId: 'c', make: '', model: '', year: '', vin: '', colour: '', odometer: '' };
 

@@ -1,12 +1,12 @@
-import type { Change, Vehicle } from '../records';
+import type { ById, Change, Vehicle } from '../records';
 
 /**
  * Carries a vehicle's new plate, new owner or deletion to those known to be merged into it.
  * The server would otherwise take the edit for a sign that they are different cars.
  */
-export function withMergedVehicles(changes: readonly Change[], vehicles: Readonly<Record<string, Vehicle>>): Change[] {
+export function withMergedVehicles(changes: readonly Change[], vehicles: ById<Vehicle>): Change[] {
   const followers = changes.flatMap(({ entity, record }): Change[] => {
-    const was = vehicles[record.id];
+    const was = vehicles.get(record.id);
     if (entity !== 'Vehicle' || !was) {
       return [];
     }
@@ -17,7 +17,7 @@ export function withMergedVehicles(changes: readonly Change[], vehicles: Readonl
     };
     return Object.keys(edits).length === 0
       ? []
-      : Object.values(vehicles)
+      : [...vehicles.values()]
           .filter(other => other.mergedInto === record.id && !other.deleted)
           .map(other => ({ entity, record: { ...other, ...edits } }));
   });

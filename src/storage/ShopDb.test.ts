@@ -157,7 +157,7 @@ test('an action too large for one push is refused whole', async () => {
     );
   await expect(customers(501, '')).rejects.toThrow('too much to save');
   await expect(customers(400, 'x'.repeat(2000))).rejects.toThrow('too much to save');
-  expect(device.state.records.Customer).toEqual({});
+  expect(device.state.records.Customer.size).toBe(0);
 });
 
 test('tables split, so no value grows with the shop and a sale rewrites little', async () => {
@@ -182,7 +182,7 @@ test('tables split, so no value grows with the shop and a sale rewrites little',
   const rewritten = [...device.store.values].filter(([key, text]) => before.get(key) !== text);
   expect(rewritten.flat().join('').length).toBeLessThan(30_000);
   expect(Math.max(...[...before.values()].map(text => text.length))).toBeLessThan(100_000);
-  expect(Object.keys(device.state.records.Customer)).toHaveLength(4000);
+  expect(device.state.records.Customer.size).toBe(4000);
   expect(Object.keys(await device.db.read.index('account', customers[0]!.id))).toHaveLength(1501);
   expect(selectStock(device.state, line.itemId!)).toBe(-1501);
 });

@@ -181,5 +181,5 @@ test('the owner settles what two devices did twice while apart', async ({ garage
   await till.synced();
   await a.sync();
   expect(selectBalance(a.state, elm.id)).toBe(0);
-  expect(Object.keys(a.state.records.Resolution)).toHaveLength(4);
+  expect(a.state.records.Resolution.size).toBe(4);
 });

@@ -58,7 +58,7 @@ async function checkPhonesEqualServer({ phones, server }: History, torn: Set<str
     );
     if (torn.size === 0) {
       const { WorkOrder, Sale, Shift, WorkOrderLine } = app.state.records;
-      const inMemory = Object.keys({ ...WorkOrder, ...Sale, ...Shift, ...WorkOrderLine });
+      const inMemory = [WorkOrder, Sale, Shift, WorkOrderLine].flatMap(byId => [...byId.keys()]);
       assert.equal(
         inMemory.sort().join(),
         [...open, ...lines.map(({ id }) => id)].sort().join(),

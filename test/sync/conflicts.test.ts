@@ -41,7 +41,7 @@ describe.each([
     expect(shop.server.all('Sale').filter(domain.isFinishedSale)).toMatchObject([
       { id: sale.id, status: 'paid', total: 1000 },
     ]);
-    expect([a.state.records.Sale, b.state.records.Sale]).toEqual([{}, {}]);
+    expect([a.state.records.Sale.size, b.state.records.Sale.size]).toEqual([0, 0]);
   });
 
   test("A's invoice stands against B's later cancellation and edit of its line", async () => {
@@ -98,7 +98,7 @@ describe.each([
     await deal();
     await a.save('Customer', { id: customer.id, deleted: true });
     await meet();
-    expect([a, b].map(device => device.state.records.Customer[customer.id].deleted)).toEqual([
+    expect([a, b].map(device => device.state.records.Customer.get(customer.id).deleted)).toEqual([
       staysDeleted,
       staysDeleted,
     ]);
@@ -111,7 +111,7 @@ describe.each([
     const ties = { dues: 0, hasOpenOrder: false, vehicles: [van], inWorkshop: new Set<string>() };
     await a.commit(ctx => domain.deleteCustomer(ctx.shop, customer, ties));
     await meet();
-    expect([scrapped, van].map(({ id }) => a.state.records.Vehicle[id].deleted)).toEqual([true, false]);
+    expect([scrapped, van].map(({ id }) => a.state.records.Vehicle.get(id).deleted)).toEqual([true, false]);
   });
 
   test("B's vehicle stands alone when A deletes its own of the same plate unawares", async () => {

@@ -26,7 +26,7 @@ export function VehiclePicker({ onPick, onClose }: VehiclePickerProps) {
       title="Choose a vehicle"
       placeholder="Plate, name or phone"
       find={useCallback((query: string) => findVehicles(fleet, query, findOwners(query)), [fleet, findOwners])}
-      describe={vehicle => vehicleRow(vehicle, customers[vehicle.customerId]?.name)}
+      describe={vehicle => vehicleRow(vehicle, customers.get(vehicle.customerId)?.name)}
       onPick={pick}
       onClose={onClose}
       emptyMessage="No vehicles yet."

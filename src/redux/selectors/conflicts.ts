@@ -10,7 +10,7 @@ const NONE: Conflict[] = [];
 const selectMergedVehicles = createSelector(
   selectFleet,
   (state: RootState) => state.records.Vehicle,
-  ({ mergedIds }, byId) => Object.fromEntries([...mergedIds].flat(2).map(id => [id, byId[id]!])),
+  ({ mergedIds }, byId) => new Map([...mergedIds].flat(2).map(id => [id, byId.get(id)!])),
 );
 
 const selectOpen = createSelector(

@@ -10,7 +10,7 @@ export const selectPeople = createSelector(
   (people, users): Account[] =>
     people
       .map(account => {
-        const { name, role } = users[account.id] ?? account;
+        const { name, role } = users.get(account.id) ?? account;
         return { ...account, name, role };
       })
       .sort((a, b) => a.name.localeCompare(b.name)),

@@ -6,14 +6,14 @@ import type { RootState } from '../types';
 
 const selectAccount = (state: RootState) => state.profile.account!;
 
-export const selectShop = (state: RootState) => state.records.Shop[selectAccount(state).shopId]!;
+export const selectShop = (state: RootState) => state.records.Shop.get(selectAccount(state).shopId)!;
 
 /** The signed-in person. Their synced record carries a change of role or name. */
 export const selectAuthor = createSelector(
   selectAccount,
   (state: RootState) => state.records.User,
   (account, users): Author => {
-    const { id, name, role } = users[account.id] ?? account;
+    const { id, name, role } = users.get(account.id) ?? account;
     return { id, name, role };
   },
 );

@@ -8,10 +8,12 @@ export const receiptDaysSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder.addCase(dbChanged, (writes, { payload }) => {
-      const days = payload.stored?.changes.flatMap(({ entity, record }) =>
-        entity === 'Sale' || entity === 'Refund' || entity === 'Payment' ? record.day : [],
+      const days = new Set<string>();
+      payload.stored?.changes.forEach(
+        ({ entity, record }) =>
+          (entity === 'Sale' || entity === 'Refund' || entity === 'Payment') && days.add(record.day),
       );
-      new Set(days).forEach(day => {
+      days.forEach(day => {
         writes[day] = (writes[day] ?? 0) + 1;
       });
     }),

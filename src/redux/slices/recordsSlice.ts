@@ -1,5 +1,6 @@
 import {
   type AnyRecord,
+  type ById,
   type Change,
   isOpenRecord,
   isResident,
@@ -20,25 +21,29 @@ const ORDER_PARTS = ['WorkOrderLine', 'Photo', 'Payment'] as const;
 const HELD = [...RESIDENT_ENTITIES, ...OPEN_ENTITIES, ...ORDER_PARTS];
 
 export type HeldEntity = (typeof HELD)[number];
-type RecordsState = { [E in HeldEntity]: Record<string, Records[E]> } & Record<keyof Figures, Shards> & {
+/** Maps, as an object with thousands of keys is many times slower to fill, copy and list. This state is never serialised. */
+type RecordsState = { [E in HeldEntity]: ById<Records[E]> } & Record<keyof Figures, Shards> & {
     /** The sales, refunds and lines that the server has marked for the owner. */
     marked: Record<string, Change>;
   };
 
-const EMPTY = Object.fromEntries(
-  [...HELD, 'balances', 'stock', 'marked'].map(name => [name, {}]),
-) as unknown as RecordsState;
+const EMPTY = {
+  ...Object.fromEntries(HELD.map(entity => [entity, new Map()])),
+  balances: {},
+  stock: {},
+  marked: {},
+} as RecordsState;
 
 const isOneOf = <E extends HeldEntity>(entities: readonly E[], change: Change): change is Change & Change<E> =>
   (entities as readonly string[]).includes(change.entity);
 
 function takeStored(state: RecordsState, { changes, balances, stock }: Stored): RecordsState {
   const next = { ...state, balances: withFigures(state.balances, balances), stock: withFigures(state.stock, stock) };
-  const writable = (entity: HeldEntity): Record<string, AnyRecord> => {
+  const writable = (entity: HeldEntity) => {
     if (next[entity] === state[entity]) {
-      Object.assign(next, { [entity]: { ...state[entity] } });
+      Object.assign(next, { [entity]: new Map<string, AnyRecord>(state[entity]) });
     }
-    return next[entity];
+    return next[entity] as Map<string, AnyRecord>;
   };
 
   for (const change of changes) {
@@ -50,21 +55,21 @@ function takeStored(state: RecordsState, { changes, balances, stock }: Stored): 
       delete next.marked[record.id];
     }
     if (isResident(entity) || isOpenRecord(change)) {
-      writable(entity as HeldEntity)[record.id] = record;
-    } else if (isOneOf(OPEN_ENTITIES, change) && record.id in next[change.entity]) {
-      delete writable(change.entity)[record.id];
+      writable(entity as HeldEntity).set(record.id, record);
+    } else if (isOneOf(OPEN_ENTITIES, change) && next[change.entity].has(record.id)) {
+      writable(change.entity).delete(record.id);
     }
   }
   for (const change of changes) {
-    if (isOneOf(ORDER_PARTS, change) && next.WorkOrder[change.record.orderId ?? '']) {
-      writable(change.entity)[change.record.id] = change.record;
+    if (isOneOf(ORDER_PARTS, change) && next.WorkOrder.has(change.record.orderId ?? '')) {
+      writable(change.entity).set(change.record.id, change.record);
     }
   }
   if (next.WorkOrder !== state.WorkOrder) {
     for (const entity of ORDER_PARTS) {
-      for (const part of Object.values<Records[typeof entity]>(next[entity])) {
-        if (!next.WorkOrder[part.orderId ?? '']) {
-          delete writable(entity)[part.id];
+      for (const part of next[entity].values()) {
+        if (!next.WorkOrder.has(part.orderId ?? '')) {
+          writable(entity).delete(part.id);
         }
       }
     }

@@ -45,7 +45,9 @@ export const dropDeparted =
   (): AppThunk =>
   async (dispatch, getState, { tokens }) => {
     const { session, records } = getState();
-    for (const { id } of session.people.filter(person => records.User[person.id]?.deleted || !tokens.get(person.id))) {
+    for (const { id } of session.people.filter(
+      person => records.User.get(person.id)?.deleted || !tokens.get(person.id),
+    )) {
       await dispatch(endSession(id));
     }
   };

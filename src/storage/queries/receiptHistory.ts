@@ -1,4 +1,4 @@
-import { newestReceipts, readyForSearch, type ReceiptDay } from '@baytill/domain';
+import { type ById, newestReceipts, readyForSearch, type ReceiptDay } from '@baytill/domain';
 import type { Reader } from '../Reader';
 
 /** Few enough that the screen draws between reads. */
@@ -10,7 +10,7 @@ interface Wanted {
   /** By day: changes whenever that day's receipts do. */
   writes: Record<string, number>;
   /** Payments against dues carry no name of their own. */
-  customers: Record<string, { name: string }>;
+  customers: ById<{ name: string }>;
 }
 
 /** Makes a reader of receipts by day. It keeps what it has read, and reads a day again only after a write to it. */
@@ -29,7 +29,7 @@ export function receiptHistory() {
         const day = days[index]!;
         const rows = newestReceipts(table);
         for (const row of rows.filter(({ customerId, customerName }) => customerId && !customerName)) {
-          row.customerName = customers[row.customerId!]?.name;
+          row.customerName = customers.get(row.customerId!)?.name;
         }
         kept.set(day, { day, rows, writes: writes[day] ?? 0 });
         readyForSearch({ day, rows });

@@ -27,7 +27,7 @@ test('history is read once, and a day again only after a write to it', async () 
   const reads = jest.spyOn(read, 'lists');
   const history = receiptHistory();
   const counts = async (count: number, writes = {}) =>
-    (await history(read, { count, writes, customers: {} })).days.map(({ rows }) => rows.length);
+    (await history(read, { count, writes, customers: new Map() })).days.map(({ rows }) => rows.length);
 
   expect(await counts(2)).toEqual([1, 1]);
   expect(await counts(Infinity)).toEqual([1, 1, 1]);

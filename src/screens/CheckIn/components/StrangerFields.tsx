@@ -51,7 +51,7 @@ function KnownPlates({ form, chooseVehicle }: CheckInState) {
       {found.slice(0, MATCHES_SHOWN).map(vehicle => (
         <Row
           key={vehicle.id}
-          {...vehicleRow(vehicle, customers[vehicle.customerId]?.name)}
+          {...vehicleRow(vehicle, customers.get(vehicle.customerId)?.name)}
           onPress={choose(vehicle.id)}
         />
       ))}

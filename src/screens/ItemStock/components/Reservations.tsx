@@ -7,7 +7,9 @@ export function Reservations({ item }: { item: Item }) {
   const navigation = useNavigation();
   const { locale } = useShop();
   const customers = useAppSelector(state => state.records.Customer);
-  const lines = followingStock(useAll('WorkOrderLine'), { [item.id]: item }).filter(line => line.itemId === item.id);
+  const lines = followingStock(useAll('WorkOrderLine'), new Map([[item.id, item]])).filter(
+    line => line.itemId === item.id,
+  );
   const rows = useAll('WorkOrder').flatMap(order => {
     const qty = stockReserved(lines.filter(line => line.orderId === order.id)).get(item.id);
     return qty ? (
@@ -15,7 +17,7 @@ export function Reservations({ item }: { item: Item }) {
         key={order.id}
         icon="clipboard-outline"
         title={`Work Order ${showNumber(order)}`}
-        detail={customers[order.customerId]?.name}
+        detail={customers.get(order.customerId)?.name}
         trailing={<Txt weight="bold">{formatNumber(qty, locale)}</Txt>}
         onPress={() => navigation.navigate('WorkOrder', { orderId: order.id })}
       />
