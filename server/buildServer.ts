@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { openBus } from './bus/bus';
 import type { Config } from './config';
 import { closeDatabase, openPool } from './db/connect';
@@ -67,7 +67,9 @@ export async function buildServer(config: Config): Promise<FastifyInstance> {
   });
 
   const services = await openServices(app, config);
-  await app.register(helmet);
+  // Fastify's plugin would build these again for every request.
+  const safeHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => safeHeaders(request.raw, reply.raw, () => done()));
   await app.register(cors, { origin: config.CORS_ORIGINS, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await acceptSockets(app);
   await describeRoutes(app);
