@@ -16,4 +16,6 @@ export const RESIDENT_ENTITIES = [
   'Resolution',
 ] as const satisfies readonly Entity[];
 
-export const isResident = (entity: string) => (RESIDENT_ENTITIES as readonly string[]).includes(entity);
+const RESIDENT = new Set<string>(RESIDENT_ENTITIES);
+
+export const isResident = (entity: string) => RESIDENT.has(entity);

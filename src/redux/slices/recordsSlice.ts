@@ -46,7 +46,14 @@ function takeStored(state: RecordsState, { changes, balances, stock }: Stored): 
     return next[entity] as Map<string, AnyRecord>;
   };
 
-  for (const change of changes) {
+  // A start brings tens of thousands that always stay, so those take the shortest way.
+  const others: Change[] = [];
+  changes.forEach(change =>
+    isResident(change.entity)
+      ? writable(change.entity as HeldEntity).set(change.record.id, change.record)
+      : others.push(change),
+  );
+  for (const change of others) {
     const { entity, record } = change;
     if (needsAttention(change)) {
       next.marked = { ...next.marked, [record.id]: change };
@@ -54,13 +61,13 @@ function takeStored(state: RecordsState, { changes, balances, stock }: Stored): 
       next.marked = { ...next.marked };
       delete next.marked[record.id];
     }
-    if (isResident(entity) || isOpenRecord(change)) {
+    if (isOpenRecord(change)) {
       writable(entity as HeldEntity).set(record.id, record);
     } else if (isOneOf(OPEN_ENTITIES, change) && next[change.entity].has(record.id)) {
       writable(change.entity).delete(record.id);
     }
   }
-  for (const change of changes) {
+  for (const change of others) {
     if (isOneOf(ORDER_PARTS, change) && next.WorkOrder.has(change.record.orderId ?? '')) {
       writable(change.entity).set(change.record.id, change.record);
     }
