@@ -9,3 +9,4 @@ export * from './readOps';
 export * from './settle';
 export type { Found, Wanted } from './ShopView';
 export { opsFor, overtaken, restamped, stampAfter } from './stamp';
+export * from './wantedBy';

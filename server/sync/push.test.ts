@@ -91,6 +91,17 @@ test('a change of role holds from the very next push', async () => {
   expect(recordsOf((await boss.pullAll()).changes, 'Tax')).toHaveLength(1);
 });
 
+test("a change of the shop's rules on another instance holds from the very next push", async () => {
+  const { shop, staff, seed } = await newTestShop(backend);
+  const clerk = await quickClient(backend, staff.cashier);
+  const verdicts = [];
+  for (const staffCover of [false, true, false]) {
+    await seed(script => script.add('Shop', { ...shop, staffCover }));
+    verdicts.push((await clerk.push(sampleAction('Vehicle', clerk)))[0].status);
+  }
+  expect(verdicts).toEqual(['rejected', 'accepted', 'rejected']);
+});
+
 test('a push may reach each limit, and past it is refused with the limit named', async () => {
   const ops = Array.from({ length: LIMITS.opsPerPush + 1 }, () => opsOf(sampleAction('Customer', owner))).flat();
   expect(await owner.pushOps(ops.slice(1))).toEqual(all(ops.slice(1), 'accepted'));
@@ -169,6 +180,19 @@ describe('pushes that overlap', () => {
     const firstId = written[0]?.record.id ?? pushes[0]![0]!.entityId;
     const marks = recordsOf((await client.pullAll()).changes, 'Vehicle').map(({ mergedInto }) => mergedInto);
     expect(marks).toEqual([undefined, ...Array(pushes.length + stored - 1).fill(firstId)]);
+  });
+
+  test('one of only new records sees what another writer stored before it, or while it waited', async () => {
+    const client = await quickClient(backend, (await newTestShop(backend)).staff.owner);
+    await client.push(sampleAction('Customer', client));
+    const [vehicle] = sampleAction('Vehicle', client);
+    const pushSamePlate = () => client.push([edited(vehicle!, { id: randomUUID() })]);
+    await behindWriter(client.shop.id, [vehicle!], [pushSamePlate]);
+    const marks = async () =>
+      recordsOf((await client.pullAll()).changes, 'Vehicle').map(({ mergedInto }) => mergedInto);
+    expect(await marks()).toEqual([undefined, vehicle!.record.id]);
+    await pushSamePlate();
+    expect(await marks()).toEqual([undefined, vehicle!.record.id, vehicle!.record.id]);
   });
 
   test('go on after one that the database fails, which leaves no trace', async () => {

@@ -1,16 +1,21 @@
 import { setImmediate } from 'node:timers/promises';
-import { createJudge, type IncomingOp, type OpResult, type Push, readOps } from '@baytill/domain';
+import { createJudge, type Held, type IncomingOp, type OpResult, type Push, readOps } from '@baytill/domain';
+import { LRUCache } from 'lru-cache';
 import type { RecentSessions } from '../auth/recentSessions';
 import { type Session, sessionEnded } from '../auth/sessions';
 import { publish } from '../bus/publish';
 import type { Db } from '../db/tables';
 import type { Services } from '../http/feature';
 import { changesTopic, commitRecords, readStored, withShopLock } from './recordStore';
+import { storeAsNew } from './storeAsNew';
 
 /** A turn takes waiting pushes until it has this many ops. */
 const OPS_A_TURN = 400;
 /** A judge remembers all that it reads, so it serves only so many turns. */
 const TURNS_A_JUDGE = 20;
+
+/** Each shop's own record as it was last read. */
+const shopsSeen = new LRUCache<string, Held>({ max: 10_000 });
 
 interface Waiting extends Push {
   pusher: Session;
@@ -28,6 +33,7 @@ function judgeOf(db: Db, shopId: string) {
   const judge = createJudge(shopId, async wanted => {
     const found = await readStored(db, shopId, wanted);
     ifSeq ??= found.seq;
+    found.held.forEach(held => held.entity === 'Shop' && shopsSeen.set(shopId, held));
     return found;
   });
   return async (turn: Waiting[]) => {
@@ -42,6 +48,13 @@ function judgeOf(db: Db, shopId: string) {
 
 function answer(turn: Waiting[], results: OpResult[][]): void {
   turn.forEach((push, index) => push.resolve(results[index]!));
+}
+
+/** A lone pusher needs no telling to pull. */
+function answerAndAnnounce(db: Db, turn: Waiting[], results: OpResult[][]): void {
+  const { shopId, deviceId } = turn[0]!.pusher;
+  answer(turn, results);
+  publish(db, changesTopic(shopId), turn.length === 1 ? deviceId : '');
 }
 
 const fail = (turn: Waiting[]) => (error: unknown) => turn.forEach(push => push.reject(error));
@@ -71,8 +84,7 @@ async function takeTurns(db: Db, sessions: RecentSessions, shopId: string, queue
       answer(left, (await withShopLock(db, shopId, again))!);
       return false;
     }
-    answer(turn, results);
-    publish(db, changesTopic(shopId), turn.length === 1 ? turn[0]!.pusher.deviceId : '');
+    answerAndAnnounce(db, turn, results);
     return true;
   }
 
@@ -94,6 +106,18 @@ async function takeTurns(db: Db, sessions: RecentSessions, shopId: string, queue
   await storedAsJudged;
 }
 
+/** A push that waits alone is tried in one trip. If it was not all new, it stays first in the queue. */
+async function tryAsNew(db: Db, shopId: string, queue: Waiting[]): Promise<void> {
+  const shop = shopsSeen.get(shopId);
+  if (shop && queue.length === 1) {
+    const turn = queue.splice(0);
+    await storeAsNew(db, shop, turn[0]!).then(
+      results => (results ? answerAndAnnounce(db, turn, results) : queue.unshift(...turn)),
+      fail(turn),
+    );
+  }
+}
+
 /** A shop's pushes wait in one queue, and those that arrive together share a turn: one read and one commit. */
 export function createPushQueues(
   { db, inBackground }: Pick<Services, 'db' | 'inBackground'>,
@@ -104,6 +128,7 @@ export function createPushQueues(
   async function drain(shopId: string, queue: Waiting[]): Promise<void> {
     queues.set(shopId, queue);
     await setImmediate();
+    await tryAsNew(db, shopId, queue);
     while (queue.length > 0) {
       await takeTurns(db, sessions, shopId, queue);
     }

@@ -13,35 +13,37 @@ const words = (list: readonly (string | boolean | null)[]) => `{${list.map(Strin
 const HELD = 'select entity, body as record, op_id as "opId" from records where shop_id = $1';
 
 // `offset 0` keeps each look-up on its own index. Joined, one planned while shops were small would read a whole shop.
+/** Queries for the records and the ops that are wanted, whose `wantedValues` start at this parameter. */
+const lookUps = (first: number) => ({
+  held: `select held.* from unnest((select $${first}::uuid[]), (select $${first + 1}::text[])) as ref(id, entity),
+      lateral (${HELD} and id = ref.id and entity = ref.entity offset 0) held
+    union all select held.* from unnest((select $${first + 2}::text[])) key,
+      lateral (${HELD} and link = key offset 0) held
+    union all select held.* from unnest((select $${first + 3}::uuid[])) key,
+      lateral (${HELD} and customer_id = key offset 0) held`,
+  accepted: `select id from unnest((select $${first + 4}::uuid[])) key,
+    lateral (select id from accepted_ops where shop_id = $1 and id = key offset 0) op`,
+});
+
+const wantedValues = ({ refs = [], links = [], customerIds = [], opIds = [] }: Wanted) => [
+  words(refs.map(ref => ref.id)),
+  words(refs.map(ref => ref.entity)),
+  links,
+  customerIds,
+  words(opIds),
+];
+
 const read = prepared<Found & { seq: number }>(
   'read records',
   `select
     (select seq from shops where id = $1),
-    (select coalesce(json_agg(held), '[]') from (
-      select held.* from unnest((select $2::uuid[]), (select $3::text[])) as ref(id, entity),
-        lateral (${HELD} and id = ref.id and entity = ref.entity offset 0) held
-      union all select held.* from unnest((select $4::text[])) key, lateral (${HELD} and link = key offset 0) held
-      union all select held.* from unnest((select $5::uuid[])) key, lateral (${HELD} and customer_id = key offset 0) held
-    ) held) as held,
-    to_json(array(
-      select id from unnest((select $6::uuid[])) key,
-        lateral (select id from accepted_ops where shop_id = $1 and id = key offset 0) op
-    )) as accepted`,
+    (select coalesce(json_agg(held), '[]') from (${lookUps(2).held}) held) as held,
+    to_json(array(${lookUps(2).accepted})) as accepted`,
 );
 
 /** What is wanted and the shop's sequence number, as of one moment. */
-export async function readStored(db: Db, shopId: string, wanted: Wanted): Promise<Found & { seq: number }> {
-  const { refs = [], links = [], customerIds = [], opIds = [] } = wanted;
-  const [found] = await read(db, [
-    shopId,
-    words(refs.map(ref => ref.id)),
-    words(refs.map(ref => ref.entity)),
-    links,
-    customerIds,
-    words(opIds),
-  ]);
-  return found!;
-}
+export const readStored = async (db: Db, shopId: string, wanted: Wanted) =>
+  (await read(db, [shopId, ...wantedValues(wanted)]))[0]!;
 
 /** Each record comes once, however often it is asked for. */
 export async function findRecords(db: Db, shopId: string, wanted: Wanted): Promise<Held[]> {
@@ -68,10 +70,11 @@ export async function withShopLock<T>(db: Db, shopId: string, work: (trx: Db) =>
   return result;
 }
 
-const write = prepared<{ seq: number }>(
-  'write records',
-  `with shop as (
-    update shops set seq = seq + $3 where id = $1 and seq = coalesce($2, seq) and not exists (
+const writer = (name: string, premise: string) =>
+  prepared<{ seq: number }>(
+    name,
+    `with shop as (
+    update shops set seq = seq + $3 where id = $1 and ${premise} and not exists (
       select from unnest((select $14::text[]), (select $15::text[])) as judged(hash, role)
       where judged.role is distinct from
         (select users.role from sessions join users on users.id = user_id where token_hash = hash and ${IS_LIVE})
@@ -90,6 +93,16 @@ const write = prepared<{ seq: number }>(
       seq = excluded.seq, op_id = excluded.op_id, body = excluded.body, working = excluded.working,
       link = excluded.link, customer_id = excluded.customer_id, parent_id = excluded.parent_id, day = excluded.day
   ) select seq from shop`,
+  );
+
+const write = writer('write records', 'seq = coalesce($2, seq)');
+
+// The look-ups see the shop as it was when the statement began. So nobody may have written since, while it waited.
+const writeUnread = writer(
+  'write unread records',
+  `seq = coalesce($2, (select seq from shops where id = $1))
+    and (select record::text from (${HELD} and id = $1 and entity = 'Shop') shop) = $16
+    and not exists (${lookUps(17).held}) and not exists (${lookUps(17).accepted})`,
 );
 
 type Write = Change & { opId?: string };
@@ -98,6 +111,8 @@ type Write = Change & { opId?: string };
 interface Premises {
   seq?: number;
   sessions?: readonly { tokenHash: string; role: string }[];
+  /** For one made with nothing read: the shop's own record is this, and none of these exist. */
+  unread?: { shop: Shop; absent: Wanted };
 }
 
 /** Gives the shop's new sequence number. It stores and gives nothing if a premise no longer holds. */
@@ -105,10 +120,10 @@ export async function commitRecords(
   db: Db,
   shopId: string,
   { writes, newlyAccepted }: { writes: readonly Write[]; newlyAccepted: readonly string[] },
-  { seq, sessions = [] }: Premises = {},
+  { seq, sessions = [], unread }: Premises = {},
 ): Promise<number | undefined> {
   const links = writes.map(linksOf);
-  const [shop] = await write(db, [
+  const [shop] = await (unread ? writeUnread : write)(db, [
     shopId,
     seq,
     writes.length,
@@ -125,6 +140,7 @@ export async function commitRecords(
     writes.map(({ record }) => JSON.stringify(record)).join('\n'),
     words(sessions.map(({ tokenHash }) => tokenHash)),
     words(sessions.map(({ role }) => role)),
+    ...(unread ? [JSON.stringify(unread.shop), ...wantedValues(unread.absent)] : []),
   ]);
   return shop?.seq;
 }
