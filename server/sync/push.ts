@@ -6,7 +6,7 @@ import { type Session, sessionEnded } from '../auth/sessions';
 import { publish } from '../bus/publish';
 import type { Db } from '../db/tables';
 import type { Services } from '../http/feature';
-import { changesTopic, commitRecords, readStored, withShopLock } from './recordStore';
+import { changesTopic, commitOf, readStored, withShopLock } from './recordStore';
 import { storeAsNew } from './storeAsNew';
 
 /** A turn takes waiting pushes until it has this many ops. */
@@ -38,8 +38,9 @@ function judgeOf(db: Db, shopId: string) {
   });
   return async (turn: Waiting[]) => {
     const judgement = await judge(turn, Date.now());
+    const commit = commitOf(db, shopId, judgement);
     return async function store(sessions: readonly Session[]): Promise<OpResult[][] | undefined> {
-      const seq = await commitRecords(db, shopId, judgement, { seq: ifSeq, sessions });
+      const seq = await commit({ seq: ifSeq, sessions });
       ifSeq = seq ?? ifSeq;
       return seq === undefined ? undefined : judgement.results;
     };

@@ -115,17 +115,17 @@ interface Premises {
   unread?: { shop: Shop; absent: Wanted };
 }
 
-/** Gives the shop's new sequence number. It stores and gives nothing if a premise no longer holds. */
-export async function commitRecords(
+/**
+ * Encodes records, and gives the way to store them, so that the encoding can overlap an earlier write.
+ * That gives the shop's new sequence number. It stores and gives nothing if a premise no longer holds.
+ */
+export function commitOf(
   db: Db,
   shopId: string,
   { writes, newlyAccepted }: { writes: readonly Write[]; newlyAccepted: readonly string[] },
-  { seq, sessions = [], unread }: Premises = {},
-): Promise<number | undefined> {
+) {
   const links = writes.map(linksOf);
-  const [shop] = await (unread ? writeUnread : write)(db, [
-    shopId,
-    seq,
+  const encoded = [
     writes.length,
     words(newlyAccepted),
     words(writes.map(({ record }) => record.id)),
@@ -138,14 +138,21 @@ export async function commitRecords(
     words(links.map(({ day }) => day)),
     // A line each, so that the bodies are neither escaped here nor parsed twice there.
     writes.map(({ record }) => JSON.stringify(record)).join('\n'),
-    words(sessions.map(({ tokenHash }) => tokenHash)),
-    words(sessions.map(({ role }) => role)),
-    ...(unread ? [JSON.stringify(unread.shop), ...wantedValues(unread.absent)] : []),
-  ]);
-  return shop?.seq;
+  ];
+  return async ({ seq, sessions = [], unread }: Premises = {}): Promise<number | undefined> => {
+    const [shop] = await (unread ? writeUnread : write)(db, [
+      shopId,
+      seq,
+      ...encoded,
+      words(sessions.map(({ tokenHash }) => tokenHash)),
+      words(sessions.map(({ role }) => role)),
+      ...(unread ? [JSON.stringify(unread.shop), ...wantedValues(unread.absent)] : []),
+    ]);
+    return shop?.seq;
+  };
 }
 
 /** Stores records under the shop's next sequence numbers. Call it inside `withShopLock`. */
 export async function writeRecords(trx: Db, shopId: string, writes: readonly Write[]): Promise<void> {
-  await commitRecords(trx, shopId, { writes, newlyAccepted: [] });
+  await commitOf(trx, shopId, { writes, newlyAccepted: [] })();
 }

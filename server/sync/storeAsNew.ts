@@ -1,7 +1,7 @@
 import { createJudge, type Held, type OpResult, type Push, type Shop, type Wanted, wantedBy } from '@baytill/domain';
 import type { Session } from '../auth/sessions';
 import type { Db } from '../db/tables';
-import { commitRecords } from './recordStore';
+import { commitOf } from './recordStore';
 
 // The commonest push, such as a counter sale, holds only new records. It is judged with nothing read,
 // and the statement that stores it checks that there was nothing to read. That saves one of two trips.
@@ -38,5 +38,5 @@ export async function storeAsNew(
     opIds: asked.flatMap(({ opIds }) => opIds),
   };
   const premises = { sessions: [push.pusher], unread: { shop: shop.record as Shop, absent } };
-  return (await commitRecords(db, shopId, judgement, premises)) === undefined ? undefined : judgement.results;
+  return (await commitOf(db, shopId, judgement)(premises)) === undefined ? undefined : judgement.results;
 }
