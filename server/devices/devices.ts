@@ -1,24 +1,7 @@
 import type { ShopDevice } from '@baytill/domain';
 import { sql } from 'kysely';
 import { liveSessions, type Session } from '../auth/sessions';
-import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-
-const writeReport = prepared(
-  'note sync',
-  `update devices set (address, pending, failed, last_sync_at) = ($2, coalesce($3, pending), coalesce($4, failed), now())
-  where id = $1
-    and (address <> $2 or pending <> $3 or failed <> $4 or coalesce(last_sync_at < now() - interval '1 minute', true))`,
-);
-
-/** Writes only if the report differs from the last, or that one is a minute old. */
-export async function noteSync(
-  db: Db,
-  deviceId: string,
-  report: { address: string; pending?: number; failed?: number },
-): Promise<void> {
-  await writeReport(db, [deviceId, report.address, report.pending, report.failed]);
-}
 
 export async function listDevices(db: Db, { shopId, deviceId }: Session): Promise<ShopDevice[]> {
   const people = await liveSessions(db)

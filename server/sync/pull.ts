@@ -1,12 +1,10 @@
 import type { PullReply } from '@baytill/domain';
 import { LRUCache } from 'lru-cache';
-import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Services } from '../http/feature';
+import type { Head } from './beginPull';
 import { type Cursor, decodeCursor, encodeCursor } from './cursor';
 import { readPage } from './readPage';
-
-const readHead = prepared<{ epoch: string; seq: number }>('read head', 'select epoch, seq from shops where id = $1');
 
 interface Page {
   /** The start of the reply's JSON. Stored bodies go out without being parsed. */
@@ -42,9 +40,8 @@ const pageKey = (shopId: string, cursor: Cursor, seq: number) => `${shopId} ${en
 export function createPulls({ db, inBackground }: Pick<Services, 'db' | 'inBackground'>) {
   const readAhead = new LRUCache<string, Promise<Page>>({ max: 20, ttl: 30_000, ttlAutopurge: true });
 
-  return async (shopId: string, since: string | undefined): Promise<Buffer> => {
+  return async ({ shopId, epoch, seq }: Head, since: string | undefined): Promise<Buffer> => {
     const given = since ? decodeCursor(since) : undefined;
-    const { epoch, seq } = (await readHead(db, [shopId]))[0]!;
     // A cursor from before a restore, or past the end, would skip changes.
     const holds = given?.epoch === epoch && given.live <= seq;
     const cursor: Cursor = holds ? given : { epoch, live: seq, stage: 'working_set', at: 0, head: seq };

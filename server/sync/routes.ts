@@ -1,12 +1,12 @@
 import { LIMITS } from '@baytill/domain';
 import { z } from 'zod';
 import { recentSessions } from '../auth/recentSessions';
-import { signedIn } from '../auth/sessions';
+import { sessionEnded } from '../auth/sessions';
 import { socketSession } from '../auth/watchSession';
-import { noteSync } from '../devices/devices';
 import type { Feature } from '../http/feature';
 import { addressOf } from '../http/rateLimit';
 import { whenClosed } from '../http/sockets';
+import { beginPull } from './beginPull';
 import { createPulls } from './pull';
 import { createPushQueues } from './push';
 import { changesTopic } from './recordStore';
@@ -18,24 +18,26 @@ const answerable = (op: unknown) => (z.validate(withId, op) ? op : { id: '' });
 
 export const syncRoutes: Feature = async (app, services) => {
   const { db, bus } = services;
-  const pushers = recentSessions(db);
-  const push = createPushQueues(services, pushers);
+  const sessions = recentSessions(db);
+  const push = createPushQueues(services, sessions);
   const pull = createPulls(services);
 
   app.post(
     '/sync/push',
-    { onRequest: pushers.onRequest, bodyLimit: LIMITS.pushBytes, schema: pushSchema },
+    { onRequest: sessions.onRequest, bodyLimit: LIMITS.pushBytes, schema: pushSchema },
     async ({ session, body }) => ({
       results: await push(session, body.ops.map(answerable)),
     }),
   );
 
-  app.get('/sync/pull', { onRequest: signedIn(db), schema: pullSchema }, async (request, reply) => {
+  app.get('/sync/pull', { onRequest: sessions.onRequest, schema: pullSchema }, async (request, reply) => {
     const { since, ...counts } = request.query;
-    const [page] = await Promise.all([
-      pull(request.session.shopId, since),
-      noteSync(db, request.session.deviceId, { ...counts, address: addressOf(request) }),
-    ]);
+    const head = await beginPull(db, request.session.tokenHash, { ...counts, address: addressOf(request) });
+    if (!head) {
+      await sessions.refresh(request.session);
+      throw sessionEnded();
+    }
+    const page = await pull(head, since);
     return reply.type('application/json; charset=utf-8').send(page);
   });
 
