@@ -17,8 +17,8 @@ const BUCKET_SIZES: [prefix: string, size: number][] = [
   [RESIDENT_PREFIX, 96_000],
   [indexTable('receipts'), 10_000],
   [indexTable('balances'), 6_000],
-  [LEVELS_TABLE, 2_500],
   [indexTable('dayItems'), 2_200],
+  [LEVELS_TABLE, 1_500],
   [indexTable('stock'), 1_000],
 ];
 
