@@ -1,6 +1,5 @@
 import type { DayRange } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { View } from 'react-native';
 import { Chips, HeaderPill, Loadable, TabScreen } from '../../components';
 import { WidePage } from '../../components/frame/Columns';
@@ -8,14 +7,13 @@ import { LastSyncNote } from '../../components/reports/LastSyncNote';
 import { PeriodBar } from '../../components/reports/PeriodBar';
 import { PERIOD_CHOICES, usePeriod } from '../../components/reports/usePeriod';
 import { useLingering } from '../../components/states/useLingering';
-import { useHistory } from '../../redux/hooks';
-import { readReport } from '../../storage/queries/reports';
 import { layout } from '../../styles/layout';
 import { Figures } from './components/Figures';
+import { useReport } from './hooks/useReport';
 import { styles } from './styles';
 
 function PeriodReport({ range }: { range: DayRange }) {
-  const stored = useHistory(useCallback(async read => ({ range, report: await readReport(read, range) }), [range]));
+  const stored = useReport(range);
   return (
     <View testID="report" aria-busy={!stored.data && !stored.error} style={layout.stack}>
       <Loadable from={useLingering(stored)} cards={8}>

@@ -1,9 +1,9 @@
 import { chartOf, type DayRange, formatDayRange, formatNumber, type Report, stepRange } from '@baytill/domain';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Card, Divider, EmptyState, Money, Txt } from '../../../components';
-import { useMoney, useShop, useStored } from '../../../redux/hooks';
-import { readReport } from '../../../storage/queries/reports';
+import { useMoney, useShop } from '../../../redux/hooks';
+import { useReport } from '../hooks/useReport';
 import { styles } from '../styles';
 import { BarChart } from './BarChart';
 
@@ -12,10 +12,10 @@ function PeriodBefore({ range }: { range: DayRange }) {
   const shop = useShop();
   const money = useMoney();
   const before = useMemo(() => stepRange(range, -1), [range]);
-  const { data } = useStored(useCallback(read => readReport(read, before), [before]));
+  const { data } = useReport(before);
   return (
     <Txt size={14} tone="slate">
-      {`Against ${formatDayRange(before, shop)}: ${data ? money(data.net) : '…'}`}
+      {`Against ${formatDayRange(before, shop)}: ${data ? money(data.report.net) : '…'}`}
     </Txt>
   );
 }
