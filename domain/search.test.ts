@@ -13,3 +13,15 @@ test.each([
 ])('%s finds %j', (query, names) => {
   expect(search(entries, query).map(({ name }) => name)).toEqual(names);
 });
+
+test('lists that are searched in turn, key by key and back again, keep their own matches', () => {
+  const lists = [
+    ['abc', 'ab', 'b'],
+    ['c', 'b', 'xab', 'xabc'],
+  ].map(names => names.map(name => ({ name })));
+  for (const query of ['a', 'ab', 'abc', 'ab', 'b', 'c']) {
+    for (const list of lists) {
+      expect(new Set(search(list, query))).toEqual(new Set(list.filter(({ name }) => name.includes(query))));
+    }
+  }
+});

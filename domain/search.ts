@@ -53,7 +53,6 @@ type Texts = readonly (string | null | undefined)[];
 
 /** The places in a folded list where these words were found. */
 interface Hits {
-  folded: string[];
   words: string[];
   places: number[];
 }
@@ -62,46 +61,55 @@ const hasEvery = (text: string, words: string[]) => words.every(word => text.inc
 
 /** Typing on can only narrow what an earlier key found, so only that is looked through again. `words` come longest first. */
 function findHits(folded: string[], words: string[], earlier: readonly Hits[]): Hits {
-  const among = earlier.find(
-    hits => hits.folded === folded && hits.words.every(part => words.some(word => word.includes(part))),
-  )?.places;
-  const [longest, ...others] = words;
+  const among = earlier.find(hits => hits.words.every(part => words.some(word => word.includes(part))))?.places;
+  const [longest = '', ...others] = words;
   const places: number[] = [];
   for (let turn = 0, count = (among ?? folded).length; turn < count; turn++) {
     const place = among ? among[turn]! : turn;
     const text = folded[place]!;
-    if (text.includes(longest!) && (others.length === 0 || hasEvery(text, others))) {
+    if (text.includes(longest) && (others.length === 0 || hasEvery(text, others))) {
       places.push(place);
     }
   }
-  return { folded, words, places };
+  return { words, places };
 }
 
-/**
- * Makes a search over immutable entries. Every word typed must be in one of an
- * entry's texts; entries with a text that starts with the query come first.
- */
-export function createSearch<T extends object>(textsOf: (entry: T) => Texts) {
+/** A query as searches compare it. */
+export const wordsOf = (query: string) => query.split(/\s+/).map(foldText).filter(Boolean);
+
+/** Makes a way to find, in a list of immutable entries, those that have each of some words in one of their texts. */
+export function createMatcher<T extends object>(textsOf: (entry: T) => Texts) {
   const fold = createFolding<T>(entry => BEFORE_TEXT + textsOf(entry).join(BEFORE_TEXT));
-  // Two, as a phone number is sought in two forms.
-  let recent: Hits[] = [];
+  const recentIn = new WeakMap<string[], Hits[]>();
+
+  return (entries: readonly T[], words: readonly string[]) => {
+    const folded = fold(entries);
+    const recent = recentIn.get(folded) ?? [];
+    const hits = findHits(
+      folded,
+      [...words].sort((a, b) => b.length - a.length),
+      recent,
+    );
+    // Two, as a phone number is sought in two forms.
+    recentIn.set(folded, [hits, ...recent.slice(0, 1)]);
+    return { folded, places: hits.places };
+  };
+}
+
+/** Makes a search for every word typed. Entries with a text that starts with the query come first. */
+export function createSearch<T extends object>(textsOf: (entry: T) => Texts) {
+  const match = createMatcher(textsOf);
 
   return (entries: readonly T[], query: string): readonly T[] => {
-    const words = query.split(/\s+/).map(foldText).filter(Boolean);
+    const words = wordsOf(query);
     const start = BEFORE_TEXT + words.join('');
     if (words.length === 0) {
       return entries;
     }
-    const folded = fold(entries);
-    const hits = findHits(
-      folded,
-      words.sort((a, b) => b.length - a.length),
-      recent,
-    );
-    recent = [hits, ...recent.slice(0, 1)];
+    const { folded, places } = match(entries, words);
     const first: T[] = [];
     const rest: T[] = [];
-    hits.places.forEach(place => (folded[place]!.includes(start) ? first : rest).push(entries[place]!));
+    places.forEach(place => (folded[place]!.includes(start) ? first : rest).push(entries[place]!));
     return first.concat(rest);
   };
 }

@@ -1,6 +1,6 @@
 import type { ReceiptRow } from '../indexes';
 import { type MoneyStyle, parseAmount } from '../money';
-import { compareText, createSearch, foldText } from '../search';
+import { compareText, createMatcher, foldText, wordsOf } from '../search';
 
 export const newestReceipts = (rows: readonly ReceiptRow[]) => [...rows].sort((a, b) => compareText(b.at, a.at));
 
@@ -10,11 +10,11 @@ export interface ReceiptDay {
   rows: readonly ReceiptRow[];
 }
 
-const searchRows = createSearch<ReceiptRow>(row => [row.number, row.customerName, row.plate]);
+const matchRows = createMatcher<ReceiptRow>(row => [row.number, row.customerName, row.plate]);
 
 /** Does a day's share of the first search ahead of it, so that years of days never hold the screen at once. */
 export function readyForSearch({ rows }: ReceiptDay): void {
-  searchRows(rows, 'any');
+  matchRows(rows, ['any']);
   amendmentsIn(rows);
 }
 
@@ -22,7 +22,8 @@ export function readyForSearch({ rows }: ReceiptDay): void {
 export function findReceipts(days: readonly ReceiptDay[], query: string, style: MoneyStyle): ReceiptRow[] {
   const typed = parseAmount(query, { locale: style.locale, digits: style.currencyDigits, signed: true });
   const amount = Math.abs(typed ?? NaN);
-  const folded = foldText(query);
+  const words = wordsOf(query);
+  const folded = words.join('');
   const digitsOnly = /^\d+$/.test(query.trim());
   // "86" may be a number, part of a plate, or 86 and some cents. "86.20" can only be an amount.
   const onlyAnAmount = typed !== null && /\d[.,]|\p{Sc}/u.test(query);
@@ -30,17 +31,21 @@ export function findReceipts(days: readonly ReceiptDay[], query: string, style: 
   const tail = `-${folded}`;
   const hasNumber = ({ number = '' }: ReceiptRow) =>
     number.endsWith(tail) || (number.length === folded.length + 1 && foldText(number) === folded);
+  const overBy = ({ total }: ReceiptRow) => Math.abs(total) - amount;
+
+  function foundIn(rows: readonly ReceiptRow[]): ReceiptRow[] {
+    const places = onlyAnAmount ? [] : matchRows(rows, words).places;
+    if (typed === null) {
+      return places.map(place => rows[place]!);
+    }
+    const byText = new Set(places);
+    return rows.filter((row, place) => byText.has(place) || (overBy(row) >= 0 && overBy(row) < span));
+  }
 
   const exact: ReceiptRow[] = [];
   const rest: ReceiptRow[] = [];
   for (const { rows } of days) {
-    const byText = new Set(onlyAnAmount ? [] : searchRows(rows, query));
-    for (const row of byText.size > 0 || typed !== null ? rows : []) {
-      const over = Math.abs(row.total) - amount;
-      if (byText.has(row) || (over >= 0 && over < span)) {
-        (over === 0 || hasNumber(row) ? exact : rest).push(row);
-      }
-    }
+    foundIn(rows).forEach(row => (overBy(row) === 0 || hasNumber(row) ? exact : rest).push(row));
   }
   return exact.concat(rest);
 }
