@@ -148,6 +148,25 @@ test('trading day: a whole day offline, then the same report on a second device'
   expect(await wholeReport(await device(garage.staff.owner))).toBe(offline);
 });
 
+test('a report that was seen before takes in later sales', async ({ device, garage }) => {
+  await garage.seed(script => script.add('Item', { name: 'Coolant', type: 'part', price: 1000, modifierGroupIds: [] }));
+  const till = await device(garage.staff.owner);
+  await till.tab('Counter');
+  await till.tap(/^Charge/);
+  await till.openShift();
+  for (const net of ['$10.00', '$20.00']) {
+    await till.tab('Counter');
+    await till.tap(/^Coolant/);
+    await till.tap('Exact cash');
+    await till.tap('New sale');
+    await till.tab('Reports');
+    await till.tap('Today');
+    await till.seesRow('Net sales', net);
+    await till.tap('Earlier');
+    await till.sees('No sales on this day');
+  }
+});
+
 test('reports cover chosen days, and dues are aged as at any date', async ({ device, garage }) => {
   const today = await garage.seed(script => {
     const { day } = script.ctx;
