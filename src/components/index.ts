@@ -25,6 +25,7 @@ export * from './form/SearchBox';
 export * from './form/TextField';
 export * from './form/Toggle';
 export * from './form/choiceFields';
+export * from './form/useSearch';
 export * from './form/useZodForm';
 export * from './frame/Body';
 export * from './frame/Frame';

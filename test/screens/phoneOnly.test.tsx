@@ -56,6 +56,18 @@ test('each scan adds its item once, whether or not the phone cleared the last on
   expect(screen.getByLabelText('Cart, 3 items')).toBeOnTheScreen();
 });
 
+test('a scan into the search box adds its item and empties the box, though its results were never drawn', async () => {
+  await openCounter();
+  const search = screen.getByLabelText('Item name or SKU');
+  const text = '4006381333931';
+  await act(async () => {
+    fireEvent.changeText(search, text);
+    fireEvent(search, 'submitEditing', { nativeEvent: { text } });
+  });
+  expect(search).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Cart, 1 item')).toBeOnTheScreen();
+});
+
 test('a paired display keeps its screen awake, and cannot be left until it is unpaired', async () => {
   const letSleep = jest.fn();
   const devices = { ...testDevices(), keepAwake: jest.fn(() => letSleep) };

@@ -19,9 +19,9 @@ function Readers({ onCode }: ScanProps) {
   const [isNew] = useState(watchCodes);
   const [typed, setTyped] = useState('');
 
-  function submit() {
-    setTyped('');
-    return typed.trim() && onCode(typed.trim());
+  function submit(code: string, clear: () => void) {
+    clear();
+    return code && onCode(code);
   }
 
   return (
@@ -31,7 +31,7 @@ function Readers({ onCode }: ScanProps) {
           <camera.BarcodeReader {...picture} onCode={code => isNew(code, time.current) && !covered && onCode(code)} />
         )}
       </Viewfinder>
-      <SearchBox value={typed} onChange={setTyped} onSubmitEditing={submit} placeholder="Or type the barcode" />
+      <SearchBox value={typed} onChange={setTyped} onSubmit={submit} placeholder="Or type the barcode" />
       <ScannerInput onCode={onCode} />
     </>
   );

@@ -1,6 +1,5 @@
 import { type Item, LIMITS } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { TextInputSubmitEditingEvent } from 'react-native';
 import { useStore } from 'react-redux';
 import { useCan } from '../../redux/hooks';
 import { selectCodeFinder } from '../../redux/selectors/catalogue';
@@ -26,15 +25,13 @@ export function useItemScan(onItem: (item: Item) => unknown) {
   }
 
   /** For a search box's Enter, as a scanner types there while that has the keyboard. */
-  const onSearched =
-    (clear: () => void) =>
-    ({ nativeEvent }: TextInputSubmitEditingEvent) => {
-      const code = finder().codeIn(nativeEvent.text.trim());
-      if (code) {
-        clear();
-        onCode(code);
-      }
-    };
+  function onSearched(text: string, clear: () => void) {
+    const code = finder().codeIn(text);
+    if (code) {
+      clear();
+      onCode(code);
+    }
+  }
 
   return { onCode, onSearched };
 }

@@ -1,10 +1,10 @@
-import { type ReactNode, useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
-import { LIST_WINDOW } from '../../constants/metrics';
+import { memo, type ReactNode } from 'react';
 import { Divider } from '../basics/Card';
 import { Txt } from '../basics/Txt';
 import { SearchBox } from '../form/SearchBox';
-import { Row, type RowProps } from '../list/Row';
+import { useSearch } from '../form/useSearch';
+import { ResultList } from '../list/ResultList';
+import { LOWEST_ROW, Row, type RowProps } from '../list/Row';
 import { Dialog, type DialogProps } from './Dialog';
 
 interface PickerProps<Entry> {
@@ -19,20 +19,28 @@ interface PickerProps<Entry> {
   emptyMessage?: string;
 }
 
+function ChoiceRow<Entry>({
+  entry,
+  describe,
+  onPick,
+}: { entry: Entry } & Pick<PickerProps<Entry>, 'describe' | 'onPick'>) {
+  return <Row trailing={null} {...describe(entry)} onPress={() => onPick(entry)} />;
+}
+
+const Choice = memo(ChoiceRow) as typeof ChoiceRow;
+
 function Picker<Entry>({ placeholder, find, describe, onPick, extra, emptyMessage }: PickerProps<Entry>) {
-  const [query, setQuery] = useState('');
-  const entries = useMemo(() => find(query), [find, query]);
+  const { query, found, box } = useSearch(find);
   return (
     <>
-      <SearchBox value={query} onChange={setQuery} placeholder={placeholder} />
-      <FlatList
-        {...LIST_WINDOW}
-        data={entries}
-        keyExtractor={(_, index) => String(index)}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<>{extra?.(query.trim())}</>}
+      <SearchBox {...box} placeholder={placeholder} />
+      <ResultList
+        entries={found}
+        sought={query}
+        lowestRow={LOWEST_ROW}
+        ListHeaderComponent={<>{extra?.(query)}</>}
         ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <Row trailing={null} {...describe(item)} onPress={() => onPick(item)} />}
+        renderItem={({ item }) => <Choice entry={item} describe={describe} onPick={onPick} />}
         ListEmptyComponent={
           <Txt size={14} tone="muted" align="center">
             {query ? 'Nothing matches.' : emptyMessage}

@@ -1,5 +1,5 @@
 import { LIMITS } from '@baytill/domain';
-import type { Ref } from 'react';
+import { type Ref, startTransition, useOptimistic } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { Icon } from '../basics/Icon';
@@ -7,16 +7,25 @@ import { IconButton } from '../basics/IconButton';
 import { OnBack } from '../frame/OnBack';
 import { MOST_INPUT_SCALE, styles } from './styles';
 
-export interface SearchBoxProps extends Omit<TextInputProps, 'onChange'> {
+export interface SearchBoxProps extends Omit<TextInputProps, 'onChange' | 'onSubmitEditing'> {
   value: string;
   onChange(value: string): void;
+  /** For Enter. Go by `text`, as `value` may not have caught up with a quick typist or a scanner. */
+  onSubmit?(text: string, clear: () => void): unknown;
   /** Also its accessible name. */
   placeholder: string;
   ref?: Ref<TextInput>;
 }
 
-export function SearchBox({ onChange, ...input }: SearchBoxProps) {
-  const clear = () => onChange('');
+/** A key shows at once. What it finds is drawn after, and not at all if the next key comes first. */
+export function SearchBox({ value, onChange, onSubmit, ...input }: SearchBoxProps) {
+  const [text, show] = useOptimistic(value);
+  const change = (typed: string) =>
+    startTransition(() => {
+      show(typed);
+      onChange(typed);
+    });
+  const clear = () => change('');
   return (
     <View style={[styles.box, styles.search]}>
       <Icon name="search-outline" tone="muted" />
@@ -29,10 +38,12 @@ export function SearchBox({ onChange, ...input }: SearchBoxProps) {
         maxFontSizeMultiplier={MOST_INPUT_SCALE}
         placeholderTextColor={palette.muted}
         {...input}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={change}
+        onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text.trim(), clear)}
         style={styles.input}
       />
-      {input.value ? (
+      {text ? (
         <>
           <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={clear} />
           <OnBack undo={clear} />

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { startTransition, useState } from 'react';
+import { type FocusEvent, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../constants/metrics';
 import { layout } from '../../styles/layout';
 import { SearchBox, type SearchBoxProps } from '../form/SearchBox';
@@ -22,15 +23,24 @@ export function ListScreen<Entry extends { id: string }>({
   empty,
   ...list
 }: ListScreenProps<Entry>) {
+  const [touched, setTouched] = useState(false);
+  function touch(event: FocusEvent) {
+    search?.onFocus?.(event);
+    startTransition(() => setTouched(true));
+  }
   const whenEmpty = search?.value ? <NoMatches query={search.value} /> : empty;
   return (
     <Screen title={title} actions={actions} footer={footer} scroll={false}>
       {search && (
         <View style={[layout.column, styles.search]}>
-          <SearchBox {...search} />
+          <SearchBox {...search} onFocus={touch} />
         </View>
       )}
-      <RowList {...list} empty={loading ? <Skeleton /> : whenEmpty} />
+      <RowList
+        {...list}
+        sought={touched ? search?.value.trim() : undefined}
+        empty={loading ? <Skeleton /> : whenEmpty}
+      />
     </Screen>
   );
 }

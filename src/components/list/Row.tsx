@@ -7,6 +7,8 @@ import { IconDisc } from '../basics/IconButton';
 import { Tap } from '../basics/Tap';
 import { type Tone, Txt } from '../basics/Txt';
 
+export const LOWEST_ROW = 56;
+
 export interface RowProps {
   title: string;
   detail?: string | null;
@@ -68,7 +70,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingVertical: 9, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { minHeight: LOWEST_ROW, paddingVertical: 9, flexDirection: 'row', alignItems: 'center', gap: 12 },
   withAside: {
     flex: 1,
     flexDirection: 'row',

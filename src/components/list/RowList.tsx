@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { LIST_WINDOW, radius } from '../../constants/metrics';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
 import { Divider } from '../basics/Card';
+import { ResultList } from './ResultList';
+import { LOWEST_ROW } from './Row';
 
 export interface RowListProps<Entry> {
   entries: readonly Entry[];
@@ -21,11 +23,13 @@ export function RowList<Entry extends { id: string }>({
   header,
   empty,
   onEndReached,
-}: RowListProps<Entry>) {
+  sought,
+}: RowListProps<Entry> & { sought?: string }) {
   return (
-    <FlatList
-      {...LIST_WINDOW}
-      data={entries}
+    <ResultList
+      entries={entries}
+      sought={sought}
+      lowestRow={LOWEST_ROW}
       renderItem={({ item, index }) => (
         <View style={[styles.cell, index === 0 && styles.first, index === entries.length - 1 && styles.last]}>
           {index > 0 && <Divider />}
@@ -35,7 +39,6 @@ export function RowList<Entry extends { id: string }>({
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, layout.padded]}
     />
   );

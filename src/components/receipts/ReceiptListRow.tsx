@@ -41,10 +41,11 @@ export const ReceiptListRow = memo(({ row, showDay, mark }: ReceiptListRowProps)
   const dispatch = useAppDispatch();
   const when = (showDay ? formatDateTime : formatTime)(row.at, useShop());
   const read = () => dispatch(withReceipt({ kind: row.kind, id: row.id }));
-  // The read starts while the finger is still down.
+  // The read starts while the finger is still down. By the time it lifts, a search may have put another receipt here.
   const reading = useRef<ReturnType<typeof read>>(undefined);
   async function open() {
-    const params = await (reading.current ?? read());
+    const early = await reading.current;
+    const params = early?.id === row.id ? early : await read();
     reading.current = undefined;
     return navigation.isFocused() && navigation.push('Receipt', params);
   }

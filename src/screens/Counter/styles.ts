@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   cartPane: { marginVertical: GUTTER, marginRight: GUTTER, paddingTop: 6 },
   links: { marginTop: -8, marginBottom: -8 },
   finder: { paddingHorizontal: GUTTER, paddingTop: GUTTER, gap: 6 },
-  grid: { paddingHorizontal: GUTTER - HALF_GAP, paddingTop: 3 },
+  grid: { paddingHorizontal: GUTTER - HALF_GAP, paddingTop: 3, paddingBottom: GUTTER },
   cell: { padding: HALF_GAP },
   tile: {
     flexGrow: 1,

@@ -1,5 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
-import { Button, EmptyState, ListScreen, Row } from '../../components';
+import type { Customer } from '@baytill/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Button, EmptyState, ListScreen, Row, useSearch } from '../../components';
 import { customerRow } from '../../components/customers/customerRow';
 import { useCustomerSearch } from '../../components/customers/useCustomerSearch';
 import { useAppSelector, useCan } from '../../redux/hooks';
@@ -7,10 +9,13 @@ import { selectWorkingSetLoaded } from '../../redux/selectors/sync';
 import { layout } from '../../styles/layout';
 import type { RouteProps } from '../../types/routes';
 
+const ListedCustomer = memo(({ customer }: { customer: Customer }) => {
+  const { navigate } = useNavigation();
+  return <Row {...customerRow(customer)} onPress={() => navigate('CustomerDetail', { customerId: customer.id })} />;
+});
+
 export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
-  const find = useCustomerSearch();
+  const { query, found, box } = useSearch(useCustomerSearch());
   const canImport = useCan('manage');
   const importFile = {
     label: 'Import a file',
@@ -20,15 +25,10 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
   return (
     <ListScreen
       title="Customers"
-      search={{ value: typed, onChange: setTyped, placeholder: 'Name or phone' }}
+      search={{ ...box, placeholder: 'Name or phone' }}
       loading={!useAppSelector(selectWorkingSetLoaded)}
-      entries={useMemo(() => find(query), [find, query])}
-      renderRow={customer => (
-        <Row
-          {...customerRow(customer)}
-          onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
-        />
-      )}
+      entries={found}
+      renderRow={customer => <ListedCustomer customer={customer} />}
       empty={
         <EmptyState
           icon="people-outline"
@@ -41,7 +41,7 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
         <Button
           label="New Customer"
           icon="person-add-outline"
-          onPress={() => navigation.navigate('CustomerEdit', { query: typed.trim() })}
+          onPress={() => navigation.navigate('CustomerEdit', { query })}
           style={layout.fill}
         />
       }

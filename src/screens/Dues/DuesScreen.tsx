@@ -11,14 +11,13 @@ import { useDuesList } from './hooks/useDuesList';
 
 export function DuesScreen() {
   const shop = useShop();
-  const [query, setQuery] = useState('');
   const [picking, setPicking] = useState(false);
-  const { stored, rows, asAt, chooseDay } = useDuesList(query);
+  const { stored, rows, query, box, asAt, chooseDay } = useDuesList();
   return (
     <>
       <ListScreen
         title="Dues"
-        search={{ value: query, onChange: setQuery, placeholder: 'Name or phone' }}
+        search={{ ...box, placeholder: 'Name or phone' }}
         header={
           <>
             <View style={layout.row}>

@@ -6,13 +6,13 @@ import { TicketRow } from './components/TicketRow';
 import { useOpenTickets } from './hooks/useOpenTickets';
 
 export function OpenTicketsScreen({ navigation }: RouteProps<'OpenTickets'>) {
-  const { tickets, any, query, setQuery, reopen, discard } = useOpenTickets();
+  const { tickets, any, box, reopen, discard } = useOpenTickets();
   return (
     <ListScreen
       title="Open Tickets"
       entries={tickets}
       loading={!useAppSelector(selectWorkingSetLoaded)}
-      search={any ? { value: query, onChange: setQuery, placeholder: 'Ticket, customer or item' } : undefined}
+      search={any ? { ...box, placeholder: 'Ticket, customer or item' } : undefined}
       renderRow={ticket => <TicketRow ticket={ticket} onOpen={reopen} onVoid={discard} />}
       empty={
         <EmptyState

@@ -10,7 +10,7 @@ import { usePlateScan } from './hooks/usePlateScan';
 /** It gives up its place in the stack, or going back would scan the same car again. */
 export function PlateScanScreen({ navigation }: RouteProps<'PlateScan'>) {
   const open = ({ id }: Vehicle) => navigation.isFocused() && navigation.replace('VehicleDetail', { vehicleId: id });
-  const { loading, typed, setTyped, submitTyped, takeMatch, offer } = usePlateScan(open);
+  const { loading, typed, setTyped, openPlate, takeMatch, offer } = usePlateScan(open);
   const newPlate = offer && !offer.isKnown && !loading && { plate: offer.plate };
   return (
     <Screen
@@ -38,7 +38,7 @@ export function PlateScanScreen({ navigation }: RouteProps<'PlateScan'>) {
         autoCapitalize="characters"
         value={typed}
         onChange={setTyped}
-        onSubmitEditing={submitTyped}
+        onSubmit={openPlate}
       />
       {/* Typing takes the camera's room, to keep its matches above the keyboard. */}
       <Viewfinder subject="plate" hidden={typed !== ''}>

@@ -1,30 +1,40 @@
-import { Activity, useState } from 'react';
+import { normalisePlate } from '@baytill/domain';
+import { Activity, startTransition, useState } from 'react';
 import { View } from 'react-native';
-import { OnBack, TabScreen } from '../../components';
+import { OnBack, REHEARSED, SearchBox, TabScreen } from '../../components';
 import { layout } from '../../styles/layout';
 import { Board } from './components/Board';
-import { DeskSearchBox } from './components/DeskSearchBox';
 import { DetailPane } from './components/DetailPane';
 import { SearchResults } from './components/SearchResults';
 import { useDetailOpener } from './hooks/useDetailOpener';
+import { useSureMatch } from './hooks/useSureMatch';
 import { useTechnicianFilter } from './hooks/useTechnicianFilter';
 import { styles } from './styles';
 
-/** Sought unseen while the keyboard rises. That prepares every name and plate, and builds the rows for the first key. */
-const REHEARSED = 'z';
+/** A sign alone, such as the + that starts a number, is not yet a search. */
+const asQuery = (typed: string) => (normalisePlate(typed) ? typed.trim() : '');
 
 export function ServiceDeskScreen() {
   const { wide, detail, open, close } = useDetailOpener();
-  const [query, setQuery] = useState('');
+  const openSureMatch = useSureMatch(open);
+  const [typed, setTyped] = useState('');
   const [focused, setFocused] = useState(false);
+  const query = asQuery(typed);
+  // The rehearsal also builds the rows for the first key.
   const sought = query || (focused ? REHEARSED : '');
   const filter = useTechnicianFilter();
+  const searchBox = (
+    <SearchBox
+      placeholder="Plate, name or phone"
+      value={typed}
+      onChange={setTyped}
+      onFocus={() => startTransition(() => setFocused(true))}
+      onBlur={() => startTransition(() => setFocused(false))}
+      onSubmit={text => asQuery(text) && openSureMatch(text)}
+    />
+  );
   return (
-    <TabScreen
-      title="Service Desk"
-      scroll={false}
-      below={<DeskSearchBox open={open} onQuery={setQuery} onFocusChange={setFocused} />}
-    >
+    <TabScreen title="Service Desk" scroll={false} below={searchBox}>
       <View style={styles.panes}>
         <View style={wide ? styles.listPane : layout.fill}>
           {!query && <Board filter={filter} open={open} openId={detail?.id} />}

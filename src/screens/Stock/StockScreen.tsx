@@ -1,7 +1,7 @@
 import { formatNumber, type Item, searchItems } from '@baytill/domain';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { Chips, EmptyState, ListScreen } from '../../components';
+import { Chips, EmptyState, ListScreen, useSearch } from '../../components';
 import { SheetButtons } from '../../components/stock/SheetButtons';
 import { useAppSelector, useShop } from '../../redux/hooks';
 import { selectLowItems, selectStockedItems } from '../../redux/selectors/stock';
@@ -17,9 +17,8 @@ export function StockScreen({ navigation }: RouteProps<'Stock'>) {
   const all = useAppSelector(selectStockedItems);
   const low = useAppSelector(selectLowItems, shallowEqual);
   const [onlyLow, setOnlyLow] = useState(false);
-  const [query, setQuery] = useState('');
   const listed = onlyLow ? low : all;
-  const entries = useMemo(() => (loaded ? searchItems(listed, query) : []), [loaded, listed, query]);
+  const { found, box } = useSearch(useCallback(query => (loaded ? searchItems(listed, query) : []), [loaded, listed]));
   const any = loaded && all.length > 0;
   const choices = [
     { value: false, label: `All · ${formatNumber(all.length, locale)}` },
@@ -28,9 +27,9 @@ export function StockScreen({ navigation }: RouteProps<'Stock'>) {
   return (
     <ListScreen
       title="Stock"
-      entries={entries}
+      entries={found}
       loading={!loaded}
-      search={any ? { value: query, onChange: setQuery, placeholder: 'Name, SKU or barcode' } : undefined}
+      search={any ? { ...box, placeholder: 'Name, SKU or barcode' } : undefined}
       header={any && <Chips choices={choices} value={onlyLow} onChange={setOnlyLow} />}
       renderRow={renderRow}
       empty={

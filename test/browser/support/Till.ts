@@ -50,6 +50,8 @@ export class Till {
     for (const [label, value] of Object.entries(values)) {
       await this.field(label).fill(value);
     }
+    // A search draws its results just after the key, and no finger is quicker than that.
+    await this.page.evaluate("scheduler.postTask(() => {}, { priority: 'background' })");
   }
 
   /** Picks from a SelectField. */

@@ -13,25 +13,18 @@ import { Tiles } from './Tiles';
 const NARROWEST_TILE = 180;
 
 export function ItemGrid({ width }: { width: number }) {
-  const { items, sought, choices, categoryId, showCategory, query, setQuery, prepareSearch } = useItemFinder();
+  const { items, query, box, choices, categoryId, showCategory } = useItemFinder();
   const { addItem, addOneOff, dialog } = useNewLine(useCart().add);
   const { onCode, onSearched, scanner } = useCartScan();
   const columns = Math.max(2, Math.floor(width / NARROWEST_TILE / useWindowDimensions().fontScale));
-  const oneOff = () => addOneOff(query.trim());
-  const empty =
-    items.length > 0 ? undefined : <NoItems query={query.trim()} categoryId={categoryId} onOneOff={oneOff} />;
+  const oneOff = () => addOneOff(query);
+  const empty = items.length > 0 ? undefined : <NoItems query={query} categoryId={categoryId} onOneOff={oneOff} />;
   return (
     <View style={layout.fill}>
       <View style={styles.finder}>
         <View style={layout.row}>
           <View style={layout.fill}>
-            <SearchBox
-              value={query}
-              onChange={setQuery}
-              onFocus={prepareSearch}
-              onSubmitEditing={onSearched(() => setQuery(''))}
-              placeholder="Item name or SKU"
-            />
+            <SearchBox {...box} onSubmit={onSearched} placeholder="Item name or SKU" />
           </View>
           <CameraScan onCode={onCode} />
           <IconButton filled icon="create-outline" tone="ink" label="One-off line" onPress={oneOff} />
@@ -41,7 +34,7 @@ export function ItemGrid({ width }: { width: number }) {
       <Tiles
         key={`${columns} ${categoryId}`}
         items={items}
-        sought={sought}
+        sought={query}
         columns={columns}
         onPress={addItem}
         empty={empty}

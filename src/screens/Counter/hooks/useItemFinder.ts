@@ -1,6 +1,7 @@
 import { type Item, searchItems } from '@baytill/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { useSearch } from '../../../components';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectCategories, selectItems } from '../../../redux/selectors/catalogue';
 
@@ -20,21 +21,23 @@ const selectChoices = createSelector(selectCategories, categories => [
 export function useItemFinder() {
   const all = useAppSelector(selectByCategory);
   const choices = useAppSelector(selectChoices);
-  const [query, setQuery] = useState('');
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const sought = useDeferredValue(query.trim());
-  const categoryId = !sought && choices.some(({ value }) => value === chosenId) ? chosenId : null;
-  const items = useMemo(
-    () => (categoryId ? all.filter(item => item.categoryId === categoryId) : searchItems(all, sought)),
-    [all, categoryId, sought],
+  const categoryId = choices.some(({ value }) => value === chosenId) ? chosenId : null;
+  const { query, found, box } = useSearch(
+    useCallback(
+      sought => (categoryId && !sought ? all.filter(item => item.categoryId === categoryId) : searchItems(all, sought)),
+      [all, categoryId],
+    ),
   );
 
-  const showCategory = useCallback((id: string | null) => {
-    setQuery('');
-    setChosenId(id);
-  }, []);
-  // A first search prepares every name, so one runs while the keyboard rises.
-  const prepareSearch = () => searchItems(all, 'z');
+  const setQuery = box.onChange;
+  const showCategory = useCallback(
+    (id: string | null) => {
+      setQuery('');
+      setChosenId(id);
+    },
+    [setQuery],
+  );
 
-  return { items, sought, choices, categoryId, showCategory, query, setQuery, prepareSearch };
+  return { items: found, query, box, choices, categoryId: query ? null : categoryId, showCategory };
 }

@@ -1,11 +1,12 @@
 import { findCustomers } from '@baytill/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { useAll, useHistory, useShop, useToday } from '../../../redux/hooks';
+import { useSearch } from '../../../components';
+import { useAppSelector, useHistory, useShop, useToday } from '../../../redux/hooks';
 import { readDuesAsAt, readDuesToday } from '../../../storage/queries/dues';
 
-export function useDuesList(query: string) {
+export function useDuesList() {
   const { timeZone, locale } = useShop();
-  const customers = useAll('Customer');
+  const customers = useAppSelector(state => state.records.Customer);
   const today = useToday();
   const [asAt, setAsAt] = useState<string>();
   const stored = useHistory(
@@ -15,9 +16,14 @@ export function useDuesList(query: string) {
     ),
   );
   const all = stored.data?.rows;
-  const rows = useMemo(() => {
-    const found = query ? new Set(findCustomers(customers, query, locale).map(({ id }) => id)) : undefined;
-    return (found ? all?.filter(({ id }) => found.has(id)) : all) ?? [];
-  }, [all, customers, query, locale]);
-  return { stored, rows, asAt, chooseDay: (day = today) => setAsAt(day < today ? day : undefined) };
+  const debtors = useMemo(() => all?.flatMap(({ id }) => customers.get(id) ?? []) ?? [], [all, customers]);
+  const find = useCallback(
+    (sought: string) => {
+      const ids = sought ? new Set(findCustomers(debtors, sought, locale).map(({ id }) => id)) : undefined;
+      return (ids ? all?.filter(({ id }) => ids.has(id)) : all) ?? [];
+    },
+    [all, debtors, locale],
+  );
+  const { query, found: rows, box } = useSearch(find);
+  return { stored, rows, query, box, asAt, chooseDay: (day = today) => setAsAt(day < today ? day : undefined) };
 }

@@ -37,19 +37,22 @@ export function usePlateScan(open: (vehicle: Vehicle) => void) {
     vehicles: vehicles.slice(0, MOST_PLATE_SUGGESTIONS),
   });
 
+  // People mistake O for 0 as cameras do.
+  function resembling() {
+    const near = selectPlateMatcher(store.getState())([{ text: normalisePlate(typed), ...WHOLE_VIEW }]);
+    return vehiclesOf(near.open ? [near.open] : near.suggestions);
+  }
+
   function typedOffer(): PlateOffer {
     const containing = findVehicles(fleet, typed, []);
-    // People mistake O for 0 as cameras do.
-    const near = selectPlateMatcher(store.getState())([{ text: normalisePlate(typed), ...WHOLE_VIEW }]);
-    const resembling = vehiclesOf(near.open ? [near.open] : near.suggestions);
-    return offerOf(typed.trim().toUpperCase(), containing.length > 0 ? containing : resembling);
+    return offerOf(typed.trim().toUpperCase(), containing.length > 0 ? containing : resembling());
   }
 
   return {
     loading: !useAppSelector(selectWorkingSetLoaded),
     typed,
     setTyped,
-    submitTyped: () => openPlate(typed),
+    openPlate,
     takeMatch: (found: PlateMatch) => (found.open ? openPlate(found.open) : setSeen(found)),
     offer: normalisePlate(typed) ? typedOffer() : seen && offerOf(seen.read, vehiclesOf(seen.suggestions)),
   };

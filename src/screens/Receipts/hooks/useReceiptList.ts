@@ -1,5 +1,5 @@
 import { findReceipts, type ReceiptDay, receiptMarks, type ReceiptRow } from '@baytill/domain';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useAppSelector, useShop, useStored } from '../../../redux/hooks';
 import { selectHistoryLoaded } from '../../../redux/selectors/sync';
@@ -47,7 +47,7 @@ export function useReceiptList() {
   const [from, setFrom] = useState<string>();
   // All history starts to load when the search box is touched, while the user is still typing.
   const [touched, setTouched] = useState(false);
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const { all, days, loading } = useReceiptDays(query || touched ? Infinity : count);
 
   const entries = useMemo(() => {
@@ -60,7 +60,7 @@ export function useReceiptList() {
   return {
     entries,
     markOf: useMemo(() => receiptMarks(days), [days]),
-    search: { value: typed, onChange: setTyped, onFocus: () => setTouched(true) },
+    search: { value: typed, onChange: setTyped, onFocus: () => startTransition(() => setTouched(true)) },
     searching: query !== '',
     loading,
     historyLoaded: useAppSelector(selectHistoryLoaded),

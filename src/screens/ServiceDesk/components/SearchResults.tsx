@@ -3,6 +3,7 @@ import { Fragment, memo } from 'react';
 import { ScrollView } from 'react-native';
 import { Row, SectionTitle, Skeleton } from '../../../components';
 import { customerRow } from '../../../components/customers/customerRow';
+import { putKeyboardAway } from '../../../components/frame/keyboard';
 import { FirstFew } from '../../../components/list/FirstFew';
 import { OrderCard } from '../../../components/orders/OrderCard';
 import { vehicleRow } from '../../../components/vehicles/vehicleRow';
@@ -60,7 +61,7 @@ export const SearchResults = memo(({ query, open, openId }: { query: string; ope
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={putKeyboardAway}
       contentContainerStyle={[layout.padded, layout.stack]}
     >
       {isLikeAPlate(query) || vehicles[0]?.plateNorm.startsWith(plateNorm) ? sections : sections.reverse()}
