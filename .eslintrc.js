@@ -37,7 +37,6 @@ module.exports = {
     'import/no-restricted-paths': ['error', { zones }],
   },
   overrides: [
-    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['*.ts', '*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
     {
       files: ['src/**', 'domain/**'],
