@@ -150,24 +150,44 @@ test('the owner receives and counts stock, and the low list follows', async ({ d
   await till.look('item-stock');
 });
 
+async function startCount(till: Till) {
+  await till.tab('Settings');
+  await till.tap(/^Stock/);
+  await till.tap(/^Count/);
+}
+
 test('an unsaved count survives a restart, and is gone once saved', async ({ device, garage }) => {
   await garage.seed(shelves);
   const till = await device(garage.staff.owner);
-  async function startCount() {
-    await till.tab('Settings');
-    await till.tap(/^Stock/);
-    await till.tap(/^Count/);
-  }
-  await startCount();
+  await startCount(till);
   await scan(till, UPC);
   await scan(till, UPC);
   await till.sees('2 × Headlamp bulb');
   await till.restart();
-  await startCount();
+  await startCount(till);
   await till.sees('Carrying on where you left off');
   await till.tap('Save count');
   await seesButton(till, /^Headlamp bulb 2/);
   await till.tap(/^Count/);
   await scan(till, UPC);
   await till.sees('1 × Headlamp bulb');
+});
+
+test('a count lists its newest item first, and removing one leaves the rest their figures', async ({
+  device,
+  garage,
+}) => {
+  await garage.seed(shelves);
+  const till = await device(garage.staff.owner);
+  await startCount(till);
+  for (const code of [UPC, EAN, EAN]) {
+    await scan(till, code);
+  }
+  await expect(till.page.getByRole('group')).toHaveText([/^Oil filter/, /^Headlamp bulb/]);
+  await till.tap('Remove Headlamp bulb');
+  await expect(till.field('Counted')).toHaveValue('2');
+  await till.fill({ Counted: '7' });
+  await till.tap('Save count');
+  await seesButton(till, /^Oil filter.* 7$/);
+  await seesButton(till, /^Headlamp bulb 1/);
 });

@@ -1,8 +1,9 @@
-import { addQty, type BillLine, formatNumber, lineNotes, type SaleLine } from '@baytill/domain';
+import { addQty, type BillLine, formatMoney, formatNumber, lineNotes, type SaleLine, type Shop } from '@baytill/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
-import { useAppSelector, useMoney, useShop } from '../../redux/hooks';
+import { useAppSelector, useShop } from '../../redux/hooks';
 import { selectCartWarning } from '../../redux/selectors/stock';
 import { layout } from '../../styles/layout';
 import { IconButton, Money, Tap, Txt } from '..';
@@ -10,22 +11,27 @@ import { useCart } from './useCart';
 
 interface CartLineProps {
   line: BillLine;
-  /** As this customer pays for it. */
-  priced: SaleLine;
+  terms: string;
+  amount: number;
   /** Puts the amount above the stepper, where there is no room beside it. */
   narrow: boolean;
   onEdit(line: BillLine): void;
 }
 
-export function CartLine({ line, priced, narrow, onEdit }: CartLineProps) {
+/** As this customer pays for it. Plain values, so that only a line that changed is drawn again. */
+export function asPriced(priced: SaleLine, shop: Shop) {
+  const { qty, unit, unitPrice, lineTotal } = priced;
+  const notes = lineNotes(priced, shop);
+  const each = `${formatMoney(unitPrice, shop)} ${unit ? `per ${unit}` : 'each'}`;
+  return { terms: (qty === 1 && notes.length > 0 ? notes : [each, ...notes]).join(' · '), amount: lineTotal };
+}
+
+export const CartLine = memo(({ line, terms, amount, narrow, onEdit }: CartLineProps) => {
   const shop = useShop();
-  const money = useMoney();
   const cart = useCart();
   const warning = useAppSelector(state => selectCartWarning(state, line.itemId));
-  const { name, qty, unit } = line;
+  const { name, qty } = line;
   const step = (by: number) => cart.replace({ ...line, qty: addQty(qty, by) });
-  const notes = lineNotes(priced, shop);
-  const each = `${money(priced.unitPrice)} ${unit ? `per ${unit}` : 'each'}`;
   return (
     <View style={[layout.row, styles.line]}>
       <Tap onPress={() => onEdit(line)} aria-label={`Edit ${name}`} style={styles.words}>
@@ -33,7 +39,7 @@ export function CartLine({ line, priced, narrow, onEdit }: CartLineProps) {
           {name}
         </Txt>
         <Txt size={14} tone="muted" numberOfLines={3}>
-          {(qty === 1 && notes.length > 0 ? notes : [each, ...notes]).join(' · ')}
+          {terms}
         </Txt>
         {warning ? (
           <Txt size={12} weight="medium" tone="warn">
@@ -53,11 +59,11 @@ export function CartLine({ line, priced, narrow, onEdit }: CartLineProps) {
           </Txt>
           <IconButton filled icon="add" tone="ink" label={`One more ${name}`} onPress={() => step(1)} />
         </View>
-        <Money amount={priced.lineTotal} style={styles.amount} />
+        <Money amount={amount} style={styles.amount} />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { paddingVertical: 8, borderBottomWidth: 1, borderColor: palette.border },

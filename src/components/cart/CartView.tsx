@@ -8,7 +8,7 @@ import { layout } from '../../styles/layout';
 import { Button, EmptyState, TotalsCard, useConfirm } from '..';
 import { DiscountDialog, LineDialog } from '../lines';
 import { CartHead } from './CartHead';
-import { CartLine } from './CartLine';
+import { asPriced, CartLine } from './CartLine';
 import { useCart } from './useCart';
 
 function CartLinks() {
@@ -42,6 +42,7 @@ function CartLinks() {
 /** The sale in progress: a screen's body on a phone, a pane on a tablet. */
 export function CartView({ narrow, onFindItems }: { narrow: boolean; onFindItems?(): void }) {
   const cart = useCart();
+  const shop = useShop();
   const { lines } = useAppSelector(selectCartBill);
   const bill = useAppSelector(selectPricedCart);
   const [editing, setEditing] = useState<BillLine>();
@@ -60,7 +61,13 @@ export function CartView({ narrow, onFindItems }: { narrow: boolean; onFindItems
       <CartHead />
       <ScrollView ref={scroller} onContentSizeChange={showNewLine} keyboardShouldPersistTaps="handled">
         {lines.map((line, index) => (
-          <CartLine key={line.id} line={line} priced={bill.lines[index]!} narrow={narrow} onEdit={setEditing} />
+          <CartLine
+            key={line.id}
+            line={line}
+            {...asPriced(bill.lines[index]!, shop)}
+            narrow={narrow}
+            onEdit={setEditing}
+          />
         ))}
         {lines.length === 0 && (
           <EmptyState

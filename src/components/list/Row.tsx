@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { Card, Divider } from '../basics/Card';
@@ -61,10 +61,10 @@ export function Row({ title, detail, icon, tone, leading, aside, trailing, onPre
 
 /** A few rows in one card. For many, use RowList. */
 export function RowGroup({ children }: { children: ReactNode }) {
-  const rows = Children.toArray(children);
+  const rows = Children.toArray(children).filter(isValidElement);
   return rows.length === 0 ? null : (
     <Card style={styles.group}>
-      {rows.flatMap((row, index) => (index === 0 ? [row] : [<Divider key={index} />, row]))}
+      {rows.flatMap((row, index) => (index === 0 ? [row] : [<Divider key={`above ${row.key}`} />, row]))}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { type Bill, type BillLine, lineDetail, priceBill, warrantyTerm } from '@baytill/domain';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShop } from '../../redux/hooks';
 import { layout } from '../../styles/layout';
@@ -14,26 +14,36 @@ interface LineListProps {
   onPress?(lineId: string): unknown;
 }
 
+type LineProps = Pick<BillLine, 'id' | 'type' | 'name'> &
+  Omit<LineListProps, 'lines'> & { detail: string; amount: number };
+
+// It takes plain values, as pricing makes every line anew.
+const Line = memo(({ id, type, name, detail, amount, unbilled, onPress }: LineProps) => (
+  <Row
+    icon={LINE_ICONS[type]}
+    title={name}
+    detail={detail}
+    aside={<Money style={layout.atEnd} amount={amount} {...(unbilled && { tone: 'muted', weight: 'medium' })} />}
+    trailing={null}
+    onPress={onPress && (() => onPress(id))}
+  />
+));
+
 /** Lines whose amounts are settled already, such as an invoice's. */
 export function LineList({ lines, unbilled, onPress }: LineListProps) {
   const shop = useShop();
   return (
     <Card style={styles.card}>
       {lines.map(line => (
-        <Row
+        <Line
           key={line.id}
-          icon={LINE_ICONS[line.type]}
-          title={line.name}
+          id={line.id}
+          type={line.type}
+          name={line.name}
           detail={lineDetail(line, shop) + (line.warranty ? `\nWarranty for ${warrantyTerm(line.warranty, shop)}` : '')}
-          aside={
-            <Money
-              style={layout.atEnd}
-              amount={line.lineTotal}
-              {...(unbilled && { tone: 'muted', weight: 'medium' })}
-            />
-          }
-          trailing={null}
-          onPress={onPress && (() => onPress(line.id))}
+          amount={line.lineTotal}
+          unbilled={unbilled}
+          onPress={onPress}
         />
       ))}
     </Card>

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useStore } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import type { Reader } from '../../storage/Reader';
 import { readStored } from '../thunks/commit';
 import type { RootState } from '../types';
@@ -40,7 +40,7 @@ export function useStored<T>(load: (read: Reader) => Promise<T>): ReadResult<T> 
           const next = await readNow();
           reading = false;
           if (active) {
-            setResult(next);
+            setResult(last => (shallowEqual(last, next) ? last : next));
           }
         }
       }

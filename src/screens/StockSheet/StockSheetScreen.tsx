@@ -28,6 +28,12 @@ export function StockSheetScreen({ navigation, route: { params } }: RouteProps<'
   const { form, lines, pick, scan, touch, remove, save } = useStockSheet(params);
   const { onCode } = useItemScan(scan);
   const words = WORDS[params.kind];
+  // The newest shows first but is kept last, so that adding one moves no other line's field.
+  const rows = lines
+    .map(({ id, itemId }, place) => (
+      <SheetLine key={id} kind={params.kind} {...{ form, itemId, place, touch, remove }} />
+    ))
+    .reverse();
   return (
     <>
       <FormScreen
@@ -41,11 +47,7 @@ export function StockSheetScreen({ navigation, route: { params } }: RouteProps<'
         }}
       >
         <ItemAdder onPick={pick} onCode={onCode} />
-        <RowGroup>
-          {lines.map(({ id, itemId }, place) => (
-            <SheetLine key={id} kind={params.kind} {...{ form, itemId, place, touch, remove }} />
-          ))}
-        </RowGroup>
+        <RowGroup>{rows}</RowGroup>
         {lines.length > 0 ? (
           <Card>
             <TextField form={form} name="note" label={words.note} placeholder="Optional" />

@@ -27,7 +27,7 @@ export function useStockSheet({ kind, itemId }: StackRoutes['StockSheet']) {
   const form = useZodForm(schema, { lines: itemId ? [{ itemId, qty: '', at: now() }] : [], note: '' });
   // Only a count is safe to bring back: a delivery that was saved just before a crash would be received twice.
   useKeptDraft(form, kind === 'count' && !itemId ? `count:${shopId}` : undefined);
-  const { fields, prepend, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const placeOf = (item: Item) => form.getValues('lines').findIndex(line => line.itemId === item.id);
   const touch = useCallback(
     (place: number) => {
@@ -44,7 +44,7 @@ export function useStockSheet({ kind, itemId }: StackRoutes['StockSheet']) {
     if (form.getValues('lines').length >= STOCK_SHEET_LINES) {
       throw new RuleError(`Save these ${STOCK_SHEET_LINES} items first, then go on with the rest.`);
     }
-    prepend({ itemId: item.id, qty, at: now() }, { shouldFocus: false });
+    append({ itemId: item.id, qty, at: now() }, { shouldFocus: false });
   }
 
   const pick = (item: Item) => (placeOf(item) < 0 ? addLine(item, '') : form.setFocus(`lines.${placeOf(item)}.qty`));

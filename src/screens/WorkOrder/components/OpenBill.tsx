@@ -1,4 +1,5 @@
 import { addOrderLines, carryLine, type WorkOrder, type WorkOrderLine } from '@baytill/domain';
+import { useCallback } from 'react';
 import { BillRow, Button, Loadable, Row, RowGroup, SectionTitle, TotalsCard } from '../../../components';
 import { CameraScan } from '../../../components/barcodes/CameraScan';
 import { LineList } from '../../../components/orders/LineList';
@@ -39,7 +40,7 @@ function DeclinedBefore({ order }: { order: WorkOrder }) {
 export function OpenBill({ view, show }: OrderProps) {
   const { order, lines, customer, bill, deposit } = view;
   const add = () => show({ name: 'add' });
-  const edit = (lineId: string) => show({ name: 'line', lineId });
+  const edit = useCallback((lineId: string) => show({ name: 'line', lineId }), [show]);
   const left = bill.total - deposit;
   return (
     <>
