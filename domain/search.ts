@@ -33,16 +33,23 @@ function sharedEnds<T>(a: readonly T[], b: readonly T[]): [head: number, tail: n
   return [head, tail];
 }
 
+/** A list's folded texts, one for each entry and all as one. */
+interface Folded {
+  texts: string[];
+  joined: string;
+}
+
 /** Makes a way to fold one text for each entry of a list. After an edit it folds only the part that differs. */
 function createFolding<T>(textOf: (entry: T) => string) {
-  const known = new WeakMap<readonly T[], string[]>();
+  const known = new WeakMap<readonly T[], Folded>();
   let last: readonly T[] = [];
-  return (entries: readonly T[]): string[] => {
+  return (entries: readonly T[]): Folded => {
     if (!known.has(entries)) {
-      const before = known.get(last) ?? [];
+      const before = known.get(last)?.texts ?? [];
       const [head, tail] = sharedEnds(last, entries);
       const differing = foldEach(entries.slice(head, entries.length - tail).map(textOf));
-      known.set(entries, before.slice(0, head).concat(differing, before.slice(before.length - tail)));
+      const texts = before.slice(0, head).concat(differing, before.slice(before.length - tail));
+      known.set(entries, { texts, joined: texts.join('') });
       last = entries;
     }
     return known.get(entries)!;
@@ -51,54 +58,41 @@ function createFolding<T>(textOf: (entry: T) => string) {
 
 type Texts = readonly (string | null | undefined)[];
 
-/** The places in a folded list where these words were found. */
-interface Hits {
-  words: string[];
-  places: number[];
-}
-
 const hasEvery = (text: string, words: string[]) => words.every(word => text.includes(word));
 
-/** Typing on can only narrow what an earlier key found, so only that is looked through again. `words` come longest first. */
-function findHits(folded: string[], words: string[], earlier: readonly Hits[]): Hits {
-  const among = earlier.find(hits => hits.words.every(part => words.some(word => word.includes(part))))?.places;
-  const [longest = '', ...others] = words;
+/** The engine runs through the joined text for the longest word, so only entries that have it cost a step of ours. */
+function placesOf({ texts, joined }: Folded, longest: string, others: string[]): number[] {
   const places: number[] = [];
-  for (let turn = 0, count = (among ?? folded).length; turn < count; turn++) {
-    const place = among ? among[turn]! : turn;
-    const text = folded[place]!;
-    if (text.includes(longest) && (others.length === 0 || hasEvery(text, others))) {
+  let [place, end] = [-1, 0];
+  for (let at = joined.indexOf(longest); at >= 0; at = joined.indexOf(longest, end)) {
+    while (end <= at) {
+      end += texts[++place]!.length;
+    }
+    if (others.length === 0 || hasEvery(texts[place]!, others)) {
       places.push(place);
     }
   }
-  return { words, places };
+  return places;
 }
 
 /** A query as searches compare it. */
 export const wordsOf = (query: string) => query.split(/\s+/).map(foldText).filter(Boolean);
 
-/** Makes a way to find, in a list of immutable entries, those that have each of some words in one of their texts. */
+/** Makes a way to find, in lists of immutable entries, those that have each of some words in one of their texts. */
 export function createMatcher<T extends object>(textsOf: (entry: T) => Texts) {
   const fold = createFolding<T>(entry => BEFORE_TEXT + textsOf(entry).join(BEFORE_TEXT));
-  const recentIn = new WeakMap<string[], Hits[]>();
-
-  return (entries: readonly T[], words: readonly string[]) => {
-    const folded = fold(entries);
-    const recent = recentIn.get(folded) ?? [];
-    const hits = findHits(
-      folded,
-      [...words].sort((a, b) => b.length - a.length),
-      recent,
-    );
-    // Two, as a phone number is sought in two forms.
-    recentIn.set(folded, [hits, ...recent.slice(0, 1)]);
-    return { folded, places: hits.places };
+  return {
+    fold,
+    seeking(words: readonly string[]) {
+      const [longest = BEFORE_TEXT, ...others] = [...words].sort((a, b) => b.length - a.length);
+      return (entries: readonly T[]) => placesOf(fold(entries), longest, others);
+    },
   };
 }
 
 /** Makes a search for every word typed. Entries with a text that starts with the query come first. */
 export function createSearch<T extends object>(textsOf: (entry: T) => Texts) {
-  const match = createMatcher(textsOf);
+  const { fold, seeking } = createMatcher(textsOf);
 
   return (entries: readonly T[], query: string): readonly T[] => {
     const words = wordsOf(query);
@@ -106,10 +100,10 @@ export function createSearch<T extends object>(textsOf: (entry: T) => Texts) {
     if (words.length === 0) {
       return entries;
     }
-    const { folded, places } = match(entries, words);
+    const { texts } = fold(entries);
     const first: T[] = [];
     const rest: T[] = [];
-    places.forEach(place => (folded[place]!.includes(start) ? first : rest).push(entries[place]!));
+    seeking(words)(entries).forEach(place => (texts[place]!.includes(start) ? first : rest).push(entries[place]!));
     return first.concat(rest);
   };
 }

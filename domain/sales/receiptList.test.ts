@@ -21,7 +21,16 @@ describe('the list of receipts', () => {
     ['ab12cd', ['long']],
     ['nobody', []],
   ])('"%s" finds %j', (query, ids) => {
-    expect(findReceipts(days, query, shop).map(row => row.id)).toEqual(ids);
+    expect(findReceipts(days, query, shop, 100).map(row => row.id)).toEqual(ids);
+  });
+
+  test.each([
+    ['k7q', ['long', 'refund']],
+    ['k7q 148', ['old', 'long']],
+    ['148', ['old', 'long']],
+    ['5', ['old']],
+  ])('once a day has given enough, "%s" finds only exact ones in older days: %j', (query, ids) => {
+    expect(findReceipts(days, query, shop, 1).map(row => row.id)).toEqual(ids);
   });
 
   test('a sale is marked by the refunds that count', () => {

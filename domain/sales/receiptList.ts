@@ -1,6 +1,6 @@
 import type { ReceiptRow } from '../indexes';
 import { type MoneyStyle, parseAmount } from '../money';
-import { compareText, createMatcher, foldText, wordsOf } from '../search';
+import { compareText, createMatcher, wordsOf } from '../search';
 
 export const newestReceipts = (rows: readonly ReceiptRow[]) => [...rows].sort((a, b) => compareText(b.at, a.at));
 
@@ -10,16 +10,24 @@ export interface ReceiptDay {
   rows: readonly ReceiptRow[];
 }
 
-const matchRows = createMatcher<ReceiptRow>(row => [row.number, row.customerName, row.plate]);
+const { fold, seeking } = createMatcher<ReceiptRow>(row => [row.number, row.customerName, row.plate]);
 
 /** Does a day's share of the first search ahead of it, so that years of days never hold the screen at once. */
 export function readyForSearch({ rows }: ReceiptDay): void {
-  matchRows(rows, ['any']);
+  fold(rows);
   amendmentsIn(rows);
 }
 
-/** By number, customer, plate or amount: exact numbers and amounts, then the rest, each in the order of `days`. */
-export function findReceipts(days: readonly ReceiptDay[], query: string, style: MoneyStyle): ReceiptRow[] {
+/**
+ * By number, customer, plate or amount: every exact number and amount, then the rest, each in the order of `days`.
+ * The rest end with the day that brings them to `enough`, as one letter would find most of a shop's history.
+ */
+export function findReceipts(
+  days: readonly ReceiptDay[],
+  query: string,
+  style: MoneyStyle,
+  enough: number,
+): ReceiptRow[] {
   const typed = parseAmount(query, { locale: style.locale, digits: style.currencyDigits, signed: true });
   const amount = Math.abs(typed ?? NaN);
   const words = wordsOf(query);
@@ -30,22 +38,28 @@ export function findReceipts(days: readonly ReceiptDay[], query: string, style: 
   const span = digitsOnly ? 10 ** style.currencyDigits : 1;
   const tail = `-${folded}`;
   const hasNumber = ({ number = '' }: ReceiptRow) =>
-    number.endsWith(tail) || (number.length === folded.length + 1 && foldText(number) === folded);
+    number.endsWith(tail) || (number.length === folded.length + 1 && number.replace('-', '').toLowerCase() === folded);
   const overBy = ({ total }: ReceiptRow) => Math.abs(total) - amount;
+  const isExact = (row: ReceiptRow) => overBy(row) === 0 || (!onlyAnAmount && hasNumber(row));
+  const mayBeExact = typed !== null || /\d$/.test(folded);
+  const placesIn = onlyAnAmount ? () => [] : seeking(words);
 
   function foundIn(rows: readonly ReceiptRow[]): ReceiptRow[] {
-    const places = onlyAnAmount ? [] : matchRows(rows, words).places;
     if (typed === null) {
-      return places.map(place => rows[place]!);
+      return placesIn(rows).map(place => rows[place]!);
     }
-    const byText = new Set(places);
+    const byText = new Set(placesIn(rows));
     return rows.filter((row, place) => byText.has(place) || (overBy(row) >= 0 && overBy(row) < span));
   }
 
   const exact: ReceiptRow[] = [];
   const rest: ReceiptRow[] = [];
   for (const { rows } of days) {
-    foundIn(rows).forEach(row => (overBy(row) === 0 || hasNumber(row) ? exact : rest).push(row));
+    if (rest.length < enough) {
+      foundIn(rows).forEach(row => (isExact(row) ? exact : rest).push(row));
+    } else if (mayBeExact) {
+      exact.push(...rows.filter(isExact));
+    }
   }
   return exact.concat(rest);
 }

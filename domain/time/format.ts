@@ -15,7 +15,7 @@ export const formatTime = (instant: string | number, { locale, timeZone }: TimeS
 /** "8 Jan 2027", or "8 Jan" without the year. */
 export function formatDay(day: string, { locale }: Pick<TimeStyle, 'locale'>, withYear = true): string {
   const [short, long] = MONTH_FIRST.test(locale) ? ['MMM D', 'MMM D, YYYY'] : ['D MMM', 'D MMM YYYY'];
-  return moment.utc(day).format(withYear ? long : short);
+  return moment.utc(Date.parse(day)).format(withYear ? long : short);
 }
 
 export const formatDate = (instant: string | number, style: TimeStyle) =>

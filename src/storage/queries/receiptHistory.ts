@@ -2,7 +2,7 @@ import { type ById, newestReceipts, readyForSearch, type ReceiptDay } from '@bay
 import type { Reader } from '../Reader';
 
 /** Few enough that the screen draws between reads. */
-const DAYS_A_READ = 60;
+const DAYS_A_READ = 30;
 
 interface Wanted {
   /** How many days, from the newest back. */

@@ -7,6 +7,7 @@ import type { RootState } from '../../../redux/types';
 import { receiptHistory } from '../../../storage/queries/receiptHistory';
 
 const DAYS_A_PAGE = 20;
+const MATCHES_A_PAGE = 100;
 
 export interface DayHeading {
   kind: 'day';
@@ -42,7 +43,8 @@ function useReceiptDays(count: number) {
 
 export function useReceiptList() {
   const shop = useShop();
-  const [typed, setTyped] = useState('');
+  const [{ typed, enough }, setSearch] = useState({ typed: '', enough: MATCHES_A_PAGE });
+  const setTyped = (text: string) => setSearch({ typed: text, enough: MATCHES_A_PAGE });
   const [count, setCount] = useState(DAYS_A_PAGE);
   const [from, setFrom] = useState<string>();
   // All history starts to load when the search box is touched, while the user is still typing.
@@ -52,10 +54,10 @@ export function useReceiptList() {
 
   const entries = useMemo(() => {
     if (query) {
-      return findReceipts(days, query, shop);
+      return findReceipts(days, query, shop, enough);
     }
     return days.slice(0, count).flatMap(day => (from && day.day > from ? [] : withHeading(day)));
-  }, [days, query, count, from, shop]);
+  }, [days, query, enough, count, from, shop]);
 
   return {
     entries,
@@ -72,7 +74,9 @@ export function useReceiptList() {
       setCount(all.filter(later => day && later > day).length + DAYS_A_PAGE);
     },
     showMore() {
-      if (!query && count <= days.length && count < all.length) {
+      if (query && entries.length >= enough) {
+        setSearch(search => (search.typed === typed ? { typed, enough: entries.length + MATCHES_A_PAGE } : search));
+      } else if (!query && count <= days.length && count < all.length) {
         setCount(count + DAYS_A_PAGE);
       }
     },
