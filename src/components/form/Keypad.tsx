@@ -5,7 +5,6 @@ import { layout } from '../../styles/layout';
 import { Icon } from '../basics/Icon';
 import { Tap } from '../basics/Tap';
 import { Txt } from '../basics/Txt';
-import { AddedLater } from '../states/DrawnLater';
 
 const SPOKEN: Record<string, string> = { delete: 'Delete', '.': 'Decimal point', ',': 'Decimal comma' };
 
@@ -23,29 +22,21 @@ export function Keypad({ corner = '', disabled, onKey }: KeypadProps) {
     <View style={[styles.keypad, disabled && styles.disabled]}>
       {[[...'123'], [...'456'], [...'789'], [corner, '0', 'delete']].map((keys, row) => (
         <View key={row} style={styles.row}>
-          <AddedLater>
-            {keys.map(key =>
-              key === '' ? (
-                <View key={key} style={layout.fill} />
-              ) : (
-                <Tap
-                  key={key}
-                  aria-label={SPOKEN[key]}
-                  disabled={disabled}
-                  onPress={() => onKey(key)}
-                  style={styles.key}
-                >
-                  {key === 'delete' ? (
-                    <Icon name="backspace-outline" size={24} tone="ink" />
-                  ) : (
-                    <Txt size={20} weight="semibold">
-                      {key}
-                    </Txt>
-                  )}
-                </Tap>
-              ),
-            )}
-          </AddedLater>
+          {keys.map(key =>
+            key === '' ? (
+              <View key={key} style={layout.fill} />
+            ) : (
+              <Tap key={key} aria-label={SPOKEN[key]} disabled={disabled} onPress={() => onKey(key)} style={styles.key}>
+                {key === 'delete' ? (
+                  <Icon name="backspace-outline" size={24} tone="ink" />
+                ) : (
+                  <Txt size={20} weight="semibold">
+                    {key}
+                  </Txt>
+                )}
+              </Tap>
+            ),
+          )}
         </View>
       ))}
     </View>

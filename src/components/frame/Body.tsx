@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../constants/metrics';
@@ -19,6 +19,8 @@ export interface BodyProps {
 export function Body({ children, footer, scroll = true }: BodyProps) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  // An inner screen cannot start to slide in until it is drawn, so its buttons follow while it does.
+  const footerDrawn = useDeferredValue(true, aboveTabs);
   const clearOfHomeBar = { paddingBottom: aboveTabs ? 0 : insets.bottom };
   return (
     <View style={[layout.fill, !footer && clearOfHomeBar]}>
@@ -29,7 +31,7 @@ export function Body({ children, footer, scroll = true }: BodyProps) {
       )}
       {footer ? (
         <View style={[styles.footer, clearOfHomeBar]}>
-          <View style={[layout.column, styles.actions]}>{footer}</View>
+          <View style={[layout.column, styles.actions]}>{footerDrawn && footer}</View>
         </View>
       ) : null}
     </View>
@@ -38,5 +40,6 @@ export function Body({ children, footer, scroll = true }: BodyProps) {
 
 const styles = StyleSheet.create({
   footer: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
-  actions: { flexDirection: 'row', gap: 10, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  // As high as its buttons will make it.
+  actions: { minHeight: 76, flexDirection: 'row', gap: 10, paddingHorizontal: GUTTER, paddingVertical: 12 },
 });

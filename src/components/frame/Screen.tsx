@@ -5,6 +5,7 @@ import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
 import { IconButton } from '../basics/IconButton';
 import { Txt } from '../basics/Txt';
+import { AddedLater } from '../states/DrawnLater';
 import { Body, type BodyProps } from './Body';
 import { Frame, useHeaderInsets } from './Frame';
 
@@ -30,7 +31,7 @@ export function BarFrame({ title, actions, children }: Pick<ScreenProps, 'title'
         <Txt role="heading" size={20} weight="bold" tone="onBrand" numberOfLines={1} style={layout.fill}>
           {title}
         </Txt>
-        {actions}
+        <AddedLater>{actions}</AddedLater>
       </View>
     </View>
   );

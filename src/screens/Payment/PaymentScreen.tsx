@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button, Notice, Screen, Scroller, Skeleton, useIsWide } from '../../components';
 import { TicketNotice } from '../../components/cart/TicketNotice';
 import { CustomerPicker } from '../../components/customers/CustomerPicker';
+import { AddedLater } from '../../components/states/DrawnLater';
 import { useAppSelector } from '../../redux/hooks';
 import { selectPaymentRefusal } from '../../redux/selectors/checkout';
 import { selectHistoryLoaded } from '../../redux/selectors/sync';
@@ -51,7 +52,9 @@ export function PaymentScreen({ route }: RouteProps<'Payment'>) {
         </View>
         {!ending && (
           <View style={[styles.entry, tight && styles.entryTight, wide && styles.entryPane]}>
-            <OfferPane {...flow} />
+            <AddedLater>
+              <OfferPane {...flow} />
+            </AddedLater>
           </View>
         )}
       </Scroller>

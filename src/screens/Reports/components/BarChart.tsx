@@ -1,6 +1,6 @@
 import { type ChartBar, formatNumber } from '@baytill/domain';
 import { scaleBand, scaleLinear } from 'd3-scale';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { Txt } from '../../../components';
@@ -33,7 +33,7 @@ function roundedBox(left: number, top: number, width: number, height: number): s
 }
 
 /** Bars with the figure of one spelled out: the tallest, until a finger picks another. */
-export function BarChart({ title, bars }: { title: string; bars: readonly ChartBar[] }) {
+export const BarChart = memo(({ title, bars }: { title: string; bars: readonly ChartBar[] }) => {
   const { locale, currencyDigits } = useShop();
   const money = useMoney();
   const amounts = bars.map(bar => bar.amount);
@@ -101,4 +101,4 @@ export function BarChart({ title, bars }: { title: string; bars: readonly ChartB
       </View>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { chartOf, type DayRange, formatDayRange, formatNumber, type Report, stepRange } from '@baytill/domain';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Card, Divider, EmptyState, Money, Txt } from '../../../components';
 import { useMoney, useShop } from '../../../redux/hooks';
@@ -23,7 +23,8 @@ function PeriodBefore({ range }: { range: DayRange }) {
 export function Overview({ report, range }: { report: Report; range: DayRange }) {
   const shop = useShop();
   const money = useMoney();
-  const chart = useMemo(() => chartOf(report, range, shop), [report, range, shop]);
+  // It follows the figures, as the sections under it do.
+  const chart = useDeferredValue(useMemo(() => chartOf(report, range, shop), [report, range, shop]));
   if (!report.traded) {
     return (
       <Card>

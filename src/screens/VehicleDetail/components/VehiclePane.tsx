@@ -4,6 +4,7 @@ import { Body, Button, Skeleton } from '../../../components';
 import { SentMails } from '../../../components/documents/SentMails';
 import { VehicleFollowUps } from '../../../components/orders/VehicleFollowUps';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
+import { AddedLater } from '../../../components/states/DrawnLater';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectById } from '../../../redux/selectors/records';
 import { selectVehicle, selectVehicleByPlate } from '../../../redux/selectors/vehicles';
@@ -47,10 +48,12 @@ export function VehiclePane({ vehicleId }: { vehicleId: string }) {
       ) : (
         <NextServiceRow vehicle={vehicle} />
       )}
-      <OwnerSection vehicle={vehicle} />
-      <VehicleFollowUps vehicleId={vehicle.id} />
-      <ServiceHistory vehicle={vehicle} />
-      <SentMails subjectId={vehicle.id} />
+      <AddedLater>
+        <OwnerSection vehicle={vehicle} />
+        <VehicleFollowUps vehicleId={vehicle.id} />
+        <ServiceHistory vehicle={vehicle} />
+        <SentMails subjectId={vehicle.id} />
+      </AddedLater>
     </Body>
   );
 }
