@@ -37,6 +37,7 @@ module.exports = {
     'import/no-restricted-paths': ['error', { zones }],
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['*.ts', '*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
     {
       files: ['src/**', 'domain/**'],
