@@ -31,6 +31,8 @@ body {
   flex: 1;
   min-height: 0;
   overflow: hidden;
+  /* As on a phone, only text that is marked selectable can be selected. */
+  user-select: none;
 }
 #tools {
   display: flex;

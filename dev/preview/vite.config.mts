@@ -5,12 +5,6 @@ import { defineConfig } from 'vite';
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 
-// A phone gets bytecode. A browser must parse, and does so on several cores only for separate files.
-const groups = ['react-dom', 'react-native-web', 'moment'].map(name => ({ name, test: `node_modules/${name}` }));
-
-// A phone has its code and fonts at hand. A browser would ask for each at its first use, and draw no text until then.
-const PRELOADS = { '.js': { rel: 'modulepreload' }, '.ttf': { rel: 'preload', as: 'font' } };
-
 export default defineConfig(({ mode }) => {
   const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
   return {
@@ -19,17 +13,20 @@ export default defineConfig(({ mode }) => {
     plugins: [
       react(),
       {
-        name: 'preload-all',
-        transformIndexHtml: (html, { bundle = {} }) =>
-          Object.entries(PRELOADS).flatMap(([ending, attrs]) =>
-            Object.keys(bundle)
-              .filter(file => file.endsWith(ending) && !html.includes(file))
-              .map(file => ({
-                tag: 'link',
-                injectTo: 'head',
-                attrs: { ...attrs, crossorigin: true, href: `/${file}` },
-              })),
-          ),
+        name: 'at-hand-as-on-a-phone',
+        apply: 'build',
+        transformIndexHtml: (html, { bundle = {} }) => ({
+          // A phone starts from bytecode. Chromium does too, from a script's third load, unless it is a module.
+          html: html.replace('type="module" crossorigin', 'defer'),
+          // A browser would ask for each font at its first use, and draw no text until then.
+          tags: Object.keys(bundle)
+            .filter(file => file.endsWith('.ttf'))
+            .map(file => ({
+              tag: 'link',
+              injectTo: 'head',
+              attrs: { rel: 'preload', as: 'font', crossorigin: true, href: `/${file}` },
+            })),
+        }),
       },
     ],
     define,
@@ -38,7 +35,8 @@ export default defineConfig(({ mode }) => {
     build: {
       sourcemap: true,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes, output: { codeSplitting: { groups } } },
+      cssCodeSplit: false,
+      rolldownOptions: { moduleTypes, output: { format: 'iife', codeSplitting: false, charset: 'ascii' } },
     },
   };
 });

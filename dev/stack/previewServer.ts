@@ -26,6 +26,11 @@ export async function startPreview({ port, serverUrl, pages, builtIn }: PreviewO
       delete request.headers['accept-encoding'];
       next();
     });
+    // A phone has its code as bytecode. Chromium keeps what it compiled only of files that it need not ask for again.
+    middlewares.use('/assets', (_request, response, next) => {
+      response.setHeader('Cache-Control', 'max-age=31536000, immutable');
+      next();
+    });
     middlewares.use('/cut', request => request.socket.destroy());
     httpServer?.on('upgrade', request => request.url?.startsWith('/cut') && request.socket.destroy());
     Object.entries(pages).forEach(([route, page]) => middlewares.use(route, page));
