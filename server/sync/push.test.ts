@@ -117,6 +117,17 @@ test('a push may reach each limit, and past it is refused with the limit named',
   expect(await refusal({ wide: Array(200).fill('x'.repeat(LIMITS.textLength)) })).toContain('400 KB');
 });
 
+test.each([
+  ['/sync/push', { ops: 'none' }],
+  ['/sync/pull?pending=many', undefined],
+])('a malformed call of %s is told why, or that its session has just ended', async (route, body) => {
+  const client = await quickClient(backend, (await newTestShop(backend)).staff.owner);
+  expect((await client.call(route, body)).status).toBe(400);
+  await client.pullAll();
+  await client.call('/auth/sign-out', {});
+  expect((await client.call(route, body)).status).toBe(401);
+});
+
 describe('pushes that overlap', () => {
   /** Sends the first while another writer holds the shop, and the rest once that one waits for it. */
   async function behindWriter(shopId: string, written: Change[], [first, ...rest]: (() => Promise<unknown>)[]) {

@@ -24,13 +24,13 @@ export const syncRoutes: Feature = async (app, services) => {
 
   app.post(
     '/sync/push',
-    { onRequest: sessions.onRequest, bodyLimit: LIMITS.pushBytes, schema: pushSchema },
+    { ...sessions.hooks, bodyLimit: LIMITS.pushBytes, schema: pushSchema },
     async ({ session, body }) => ({
       results: await push(session, body.ops.map(answerable)),
     }),
   );
 
-  app.get('/sync/pull', { onRequest: sessions.onRequest, schema: pullSchema }, async (request, reply) => {
+  app.get('/sync/pull', { ...sessions.hooks, schema: pullSchema }, async (request, reply) => {
     const { since, ...counts } = request.query;
     const head = await beginPull(db, request.session.tokenHash, { ...counts, address: addressOf(request) });
     if (!head) {
