@@ -5,6 +5,10 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Baytill preview</title>
     <link rel="icon" href="data:," />
+    <!-- Chromium checks all that an origin has stored before it opens any of it. A phone has no such wait. -->
+    <script>
+      indexedDB.databases();
+    </script>
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
