@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { SCREENS } from '../../src/navigation/screens';
 import { TABS } from '../../src/navigation/tabs';
 import { sampleScript } from '../support/samples';
@@ -55,6 +55,8 @@ test.each([...Object.keys(TABS), ...Object.keys(SCREENS)])('%s renders with no c
   await (name in TABS ? open('Home', { screen: name }) : open(name, params));
 
   expect(await screen.findAllByText(shows, {}, { timeout: 10_000 })).not.toHaveLength(0);
+  // An inner screen's buttons come a frame after the rest.
+  await act(async () => jest.advanceTimersByTime(20));
   expect(textOutsideText(screen.toJSON())).toEqual([]);
   expect(unreachableControls(screen.toJSON())).toEqual([]);
 });

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext, useDeferredValue } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
+import { usePastFirstFrame } from '../states/DrawnLater';
 import { Scroller } from './Scroller';
 
 export interface BodyProps {
@@ -20,7 +21,7 @@ export function Body({ children, footer, scroll = true }: BodyProps) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   // An inner screen cannot start to slide in until it is drawn, so its buttons follow while it does.
-  const footerDrawn = useDeferredValue(true, aboveTabs);
+  const footerDrawn = usePastFirstFrame(aboveTabs);
   const clearOfHomeBar = { paddingBottom: aboveTabs ? 0 : insets.bottom };
   return (
     <View style={[layout.fill, !footer && clearOfHomeBar]}>
