@@ -1,6 +1,6 @@
 import type { ReceiptRow } from '../indexes';
 import { type MoneyStyle, parseAmount } from '../money';
-import { compareText, createMatcher, wordsOf } from '../search';
+import { compareText, createMatcher, foldText, wordsOf } from '../search';
 
 export const newestReceipts = (rows: readonly ReceiptRow[]) => [...rows].sort((a, b) => compareText(b.at, a.at));
 
@@ -37,8 +37,11 @@ export function findReceipts(
   const onlyAnAmount = typed !== null && /\d[.,]|\p{Sc}/u.test(query);
   const span = digitsOnly ? 10 ** style.currencyDigits : 1;
   const tail = `-${folded}`;
+  const last = folded.slice(-1);
+  // Folding is slow, so the cheap tests come first.
   const hasNumber = ({ number = '' }: ReceiptRow) =>
-    number.endsWith(tail) || (number.length === folded.length + 1 && number.replace('-', '').toLowerCase() === folded);
+    number.endsWith(tail) ||
+    (number.length === folded.length + 1 && number.endsWith(last) && foldText(number) === folded);
   const overBy = ({ total }: ReceiptRow) => Math.abs(total) - amount;
   const isExact = (row: ReceiptRow) => overBy(row) === 0 || (!onlyAnAmount && hasNumber(row));
   const mayBeExact = typed !== null || /\d$/.test(folded);
