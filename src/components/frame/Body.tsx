@@ -21,7 +21,7 @@ export function Body({ children, footer, scroll = true }: BodyProps) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   // An inner screen cannot start to slide in until it is drawn, so its buttons follow while it does.
-  const footerDrawn = usePastFirstFrame(aboveTabs);
+  const footerDrawn = usePastFirstFrame(aboveTabs || !footer);
   const clearOfHomeBar = { paddingBottom: aboveTabs ? 0 : insets.bottom };
   return (
     <View style={[layout.fill, !footer && clearOfHomeBar]}>
