@@ -13,20 +13,24 @@ const MOST_ON_A_SHELF = 999_999;
 export const typedStock = (locale: string) =>
   typed.decimal(locale).refine(qty => qty <= MOST_ON_A_SHELF, 'That is too many.');
 
+const typedLine = (kind: 'count' | 'received', locale: string) =>
+  z.object({
+    at: z.string(),
+    qty: z
+      .string()
+      .regex(/\S/, 'Enter how many.')
+      .regex(/^(?!\d{8})/, 'That is a barcode.')
+      .pipe(typedStock(locale))
+      .refine(qty => kind === 'count' || qty > 0, 'Enter more than 0.'),
+  });
+
+/** Its lines are typed by item id, in the order that they were added. */
 export const stockSheetForm = (kind: 'count' | 'received', locale: string) =>
   z.object({
-    lines: z.array(
-      z.object({
-        itemId: z.string(),
-        at: z.string(),
-        qty: z
-          .string()
-          .regex(/\S/, 'Enter how many.')
-          .regex(/^(?!\d{8})/, 'That is a barcode.')
-          .pipe(typedStock(locale))
-          .refine(qty => kind === 'count' || qty > 0, 'Enter more than 0.'),
-      }),
-    ),
+    lines: z
+      .record(z.string(), typedLine(kind, locale))
+      .default({})
+      .transform(lines => Object.entries(lines).map(([itemId, line]) => ({ itemId, ...line }))),
     note: typed.label,
   });
 

@@ -59,7 +59,7 @@ test.each([
   ['received', '0', 'Enter more than 0.'],
 ] as const)('a %s of %p gives %p', (kind, qty, outcome) => {
   const { data, error } = stockSheetForm(kind, 'en-US').safeParse({
-    lines: [{ itemId: FILTER, at: '', qty }],
+    lines: { [FILTER]: { at: '', qty } },
     note: '',
   });
   expect(error?.issues[0]!.message ?? data!.lines[0]!.qty).toBe(outcome);

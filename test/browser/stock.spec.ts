@@ -191,3 +191,35 @@ test('a count lists its newest item first, and removing one leaves the rest thei
   await seesButton(till, /^Oil filter.* 7$/);
   await seesButton(till, /^Headlamp bulb 1/);
 });
+
+test('a removed line leaves no figure, error or draft behind', async ({ device, garage }) => {
+  await garage.seed(shelves);
+  const till = await device(garage.staff.owner);
+  const counted = (name: string) => till.page.getByRole('group', { name }).getByRole('textbox');
+  await startCount(till);
+  for (const code of [UPC, UPC, EAN]) {
+    await scan(till, code);
+  }
+  await counted('Headlamp bulb').clear();
+  await till.tap('Save count');
+  await till.sees('Enter how many.');
+  await expect(counted('Headlamp bulb')).toBeFocused();
+  await till.tap('Remove Headlamp bulb');
+  await expect(till.text('Enter how many.')).toHaveCount(0);
+
+  await till.restart();
+  await startCount(till);
+  await expect(till.page.getByRole('group')).toHaveText([/^Oil filter/]);
+  await till.tap('Find an item');
+  await till.tap(/^Oil filter/);
+  await expect(counted('Oil filter')).toBeFocused();
+  await till.tap('Back');
+  await till.confirm('Keep editing');
+  await till.tap('Remove Oil filter');
+  await till.tap('Save count');
+  await till.sees('Add an item first.');
+  await scan(till, EAN);
+  await expect(counted('Oil filter')).toHaveValue('1');
+  await till.tap('Save count');
+  await seesButton(till, /^Oil filter.* 1( |$)/);
+});

@@ -25,14 +25,11 @@ const WORDS = {
 
 /** A delivery or a count, of one item or many. */
 export function StockSheetScreen({ navigation, route: { params } }: RouteProps<'StockSheet'>) {
-  const { form, lines, pick, scan, touch, remove, save } = useStockSheet(params);
+  const { form, itemIds, pick, scan, touch, remove, save } = useStockSheet(params);
   const { onCode } = useItemScan(scan);
   const words = WORDS[params.kind];
-  // The newest shows first but is kept last, so that adding one moves no other line's field.
-  const rows = lines
-    .map(({ id, itemId }, place) => (
-      <SheetLine key={id} kind={params.kind} {...{ form, itemId, place, touch, remove }} />
-    ))
+  const newestFirst = itemIds
+    .map(itemId => <SheetLine key={itemId} kind={params.kind} {...{ form, itemId, touch, remove }} />)
     .reverse();
   return (
     <>
@@ -47,8 +44,8 @@ export function StockSheetScreen({ navigation, route: { params } }: RouteProps<'
         }}
       >
         <ItemAdder onPick={pick} onCode={onCode} />
-        <RowGroup>{rows}</RowGroup>
-        {lines.length > 0 ? (
+        <RowGroup>{newestFirst}</RowGroup>
+        {itemIds.length > 0 ? (
           <Card>
             <TextField form={form} name="note" label={words.note} placeholder="Optional" />
           </Card>

@@ -12,7 +12,6 @@ import { styles } from '../styles';
 interface SheetLineProps extends Pick<StockSheet, 'form' | 'touch' | 'remove'> {
   kind: StockEntry['kind'];
   itemId: string;
-  place: number;
 }
 
 type Standing = NonNullable<ReturnType<typeof useStanding>>;
@@ -25,11 +24,11 @@ function outcome(kind: StockEntry['kind'], { level, show }: Standing, qty: numbe
   return `${show(level)} expected${over ? `, ${show(Math.abs(over))} ${over > 0 ? 'over' : 'short'}` : ''}`;
 }
 
-export const SheetLine = memo(({ form, kind, itemId, place, touch, remove }: SheetLineProps) => {
+export const SheetLine = memo(({ form, kind, itemId, touch, remove }: SheetLineProps) => {
   const { locale } = useShop();
   const item = useRecord('Item', itemId)!;
   const standing = useStanding(item);
-  const name = `lines.${place}.qty` as const;
+  const name = `lines.${itemId}.qty` as const;
   const typed = useWatch({ control: form.control, name });
   return (
     <View role="group" aria-label={item.name} style={styles.line}>
@@ -49,12 +48,12 @@ export const SheetLine = memo(({ form, kind, itemId, place, touch, remove }: She
           kind="decimal"
           autoFocus={!typed}
           enterKeyHint="done"
-          onChangeText={() => touch(place)}
+          onChangeText={() => touch(itemId)}
           onSubmitEditing={() => form.trigger(name)}
           style={styles.quantity}
         />
         <View style={styles.remove}>
-          <IconButton icon="close-circle" tone="muted" label={`Remove ${item.name}`} onPress={() => remove(place)} />
+          <IconButton icon="close-circle" tone="muted" label={`Remove ${item.name}`} onPress={() => remove(itemId)} />
         </View>
       </View>
       {kind === 'count' && standing && standing.reserved > 0 && (
