@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Change, newAuthored, recordsOf } from '@baytill/domain';
+import { type Change, changeKey, newAuthored, recordsOf } from '@baytill/domain';
 import fc from 'fast-check';
 import { memoryShop } from '../../test/support/memoryShop';
 import { MemoryStore } from '../../test/support/MemoryStore';
@@ -9,6 +9,7 @@ import { INDEX_PREFIX, META_KEY } from './keys';
 import { type Migration, openMeta } from './meta';
 import { type DbEvent, ShopDb } from './ShopDb';
 import { readTables } from './tables';
+import { readUnconfirmed } from './unconfirmed';
 
 async function open(store: MemoryStore, events: DbEvent[] = []) {
   const db = await ShopDb.open(store, event => events.push(event));
@@ -185,6 +186,28 @@ test('tables split, so no value grows with the shop and a sale rewrites little',
   expect(device.state.records.Customer.size).toBe(4000);
   expect(Object.keys(await device.db.read.index('account', customers[0]!.id))).toHaveLength(1501);
   expect(selectStock(device.state, line.itemId!)).toBe(-1501);
+});
+
+test('a sale does not wait for a large shop to be listed after a restore, and the list is whole', async () => {
+  const device = await memoryShop().device();
+  await device.sync();
+  const script = sampleScript();
+  Array.from({ length: 11_000 }, (_, index) => script.add('Customer', { name: `Customer ${index}` }));
+  await device.db.takePulled(
+    script.changes.filter(({ entity }) => entity === 'Customer'),
+    {},
+  );
+  const held = (await device.everyRecord()).filter(({ entity }) => entity !== 'User').map(changeKey);
+
+  // The second finds the first one's list in its way.
+  for (const epoch of ['first', 'second']) {
+    const listing = device.db.startEpoch(epoch);
+    await device.sell();
+    expect(device.db.sync.epoch).toBeUndefined();
+    await listing;
+    expect(device.db.sync).toMatchObject({ epoch, unconfirmed: held.length });
+    expect((await readUnconfirmed(device.store)).map(changeKey).sort()).toEqual(held.sort());
+  }
 });
 
 test('indexes kept by commits and pulls equal a rebuild, even one that crashed first', async () => {

@@ -120,7 +120,9 @@ export class ShopDb {
   /** Stores the server's copies, but not over an edit that is still on its way there. `sync` is stored with the last of them. */
   takePulled(changes: readonly Change[], sync: Partial<SyncMarks>): Promise<void> {
     const history = changes.filter(change => !isResident(change.entity)).length;
-    const parts = Math.ceil(history / HISTORY_PER_WRITE);
+    // Any other record has a key of its own to write only if it must be struck off the unconfirmed list.
+    const keyed = Math.min(changes.length, history + (this.sync.unconfirmed ?? 0));
+    const parts = Math.ceil(keyed / HISTORY_PER_WRITE);
     return this.takeParts(parts > 1 ? batchesOf(changes, Math.ceil(changes.length / parts)) : [changes], sync);
   }
 
@@ -162,11 +164,11 @@ export class ShopDb {
   }
 
   /** From here on, no stored record counts as being on the server until a pull shows that it is. */
-  startEpoch(epoch: string): Promise<void> {
-    return this.writing(async () => {
-      await this.write({ sync: { epoch: undefined, cursor: undefined, unconfirmed: 0, resentAs: undefined } });
-      await this.write({ sync: { epoch, unconfirmed: await listUnconfirmed(this.store, this.queue) } });
-    });
+  async startEpoch(epoch: string): Promise<void> {
+    const mark = (sync: Partial<SyncMarks>) => this.writing(() => this.write({ sync }));
+    await mark({ epoch: undefined, cursor: undefined, unconfirmed: 0, resentAs: undefined });
+    const unconfirmed = await listUnconfirmed(this.store, work => this.writing(() => work(this.queue)));
+    await mark({ epoch, unconfirmed });
   }
 
   /** Queues the records that a whole pull did not confirm, as far as the sender may write them. */

@@ -21,12 +21,6 @@ export async function removeKeys(store: KeyValueStore, keys: readonly string[]):
   }
 }
 
-export const removePrefixed = async (store: KeyValueStore, prefix: string) =>
-  removeKeys(
-    store,
-    (await store.getAllKeys()).filter(key => key.startsWith(prefix)),
-  );
-
 /** Not atomic: for what is started over after a crash. */
 export async function writeTexts(store: KeyValueStore, texts: Record<string, string>): Promise<void> {
   for (const entries of batchesOf(Object.entries(texts), KEYS_PER_CALL)) {

@@ -1,3 +1,4 @@
+import { groupBy } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { readTexts } from './inBatches';
 import { indexTable, LEVELS_TABLE, RESIDENT_PREFIX } from './keys';
@@ -26,22 +27,33 @@ export const bucketSize = (table: string) => BUCKET_SIZES.find(([prefix]) => tab
 
 export const bucketKey = (table: string, path: string) => (path ? `${table}#${path}` : table);
 
+/* eslint-disable no-bitwise -- FNV-1a, read two bits at a time from the top. */
+function hashOf(rowKey: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < rowKey.length; index++) {
+    hash = Math.imul(hash ^ rowKey.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}
+
 /** The bucket that a row belongs in. */
 export function pathOf(rowKey: string, splits: ReadonlySet<string>): string {
   if (splits.size === 0) {
     return '';
   }
-  /* eslint-disable no-bitwise -- FNV-1a, read two bits at a time from the top. */
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < rowKey.length; index++) {
-    hash = Math.imul(hash ^ rowKey.charCodeAt(index), 0x01000193);
-  }
+  const hash = hashOf(rowKey);
   let path = '';
   while (splits.has(path)) {
     path += (hash >>> (30 - 2 * path.length)) & 3;
   }
-  /* eslint-enable no-bitwise */
   return path;
+}
+/* eslint-enable no-bitwise */
+
+/** Parts of about `size` keys that share few buckets, so that a table can be filled in steps without being rewritten in each. */
+export function byBuckets(rowKeys: readonly string[], size: number): string[][] {
+  const width = 2 ** 32 / Math.ceil(rowKeys.length / size);
+  return [...groupBy(rowKeys, key => Math.floor(hashOf(key) / width)).values()];
 }
 
 /** The hash has no more bits past this depth. */

@@ -1,11 +1,11 @@
-import { type AnyRecord, type Change, changeKey, recordKey, supersedes } from '@baytill/domain';
+import { type AnyRecord, batchesOf, type Change, changeKey, recordKey, supersedes } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
-import { removePrefixed, writeTexts } from './inBatches';
+import { KEYS_PER_CALL, writeTexts } from './inBatches';
 import { UNCONFIRMED_TABLE } from './keys';
 import { opKey, type QueuedAction } from './queue';
 import { createReader, readRecords, refOfKey } from './Reader';
 import { TableDraft } from './TableDraft';
-import { readTables } from './tables';
+import { byBuckets, readTables } from './tables';
 import { listRecords } from './wholeShop';
 
 // A server on a new epoch may have lost anything. The device lists all that it holds and
@@ -13,24 +13,46 @@ import { listRecords } from './wholeShop';
 
 const rowOf = (key: string) => ({ table: UNCONFIRMED_TABLE, key });
 
-/** Starts the list afresh, and returns its length. Staff are the server's alone, and the queue sends its own. */
-export async function listUnconfirmed(store: KeyValueStore, queue: readonly QueuedAction[]): Promise<number> {
-  await removePrefixed(store, UNCONFIRMED_TABLE);
+/** About as many buckets as a part of a pull writes. */
+const ROWS_A_TURN = 5000;
+
+/** Runs while no other write can, and is given the queue as it is then. */
+type InTurn = <T>(work: (queue: readonly QueuedAction[]) => Promise<T>) => Promise<T>;
+
+/** Staff are the server's alone, and the queue sends its own, which include any record newer than `keys`. */
+async function toConfirm(store: KeyValueStore, keys: readonly string[], queue: readonly QueuedAction[]) {
   const ops = queue.flatMap(action => action.ops);
   const stored = await readRecords(
     store,
     ops.map(op => ({ entity: op.entity, id: op.entityId })),
   );
   const queued = new Set(ops.filter((op, index) => op.payload.updatedAt === stored[index]?.updatedAt).map(opKey));
-  const rows = (await listRecords(store))
+  return (await listRecords(store, keys))
     .filter(ref => ref.entity !== 'User')
-    .map(ref => rowOf(recordKey(ref.entity, ref.id)))
-    .filter(row => !queued.has(row.key));
+    .map(ref => recordKey(ref.entity, ref.id))
+    .filter(key => !queued.has(key));
+}
+
+async function addRows(store: KeyValueStore, keys: readonly string[]): Promise<void> {
+  const rows = keys.map(rowOf);
   const draft = new TableDraft(store);
   await draft.load(rows);
   rows.forEach(row => draft.set(row, 1));
   await writeTexts(store, draft.finish());
-  return rows.length;
+}
+
+/** Starts the list afresh, and returns its length. It takes many short turns, so that sales go on meanwhile. */
+export async function listUnconfirmed(store: KeyValueStore, inTurn: InTurn): Promise<number> {
+  const keys = await store.getAllKeys();
+  const oldList = keys.filter(key => key.startsWith(UNCONFIRMED_TABLE));
+  for (const part of batchesOf(oldList, KEYS_PER_CALL)) {
+    await inTurn(() => store.removeMany(part));
+  }
+  const listed = await inTurn(queue => toConfirm(store, keys, queue));
+  for (const part of byBuckets(listed, ROWS_A_TURN)) {
+    await inTurn(() => addRows(store, part));
+  }
+  return listed.length;
 }
 
 export async function readUnconfirmed(store: KeyValueStore): Promise<Change[]> {

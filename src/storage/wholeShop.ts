@@ -11,7 +11,7 @@ import {
 } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes } from './draftIndexes';
-import { removePrefixed, writeTexts } from './inBatches';
+import { removeKeys, writeTexts } from './inBatches';
 import { HISTORY_PREFIX, INDEX_PREFIX, indexTable, LEVELS_TABLE, META_KEY, residentTable } from './keys';
 import type { Meta } from './meta';
 import type { Stored } from './planWrite';
@@ -60,9 +60,9 @@ export async function readItems(store: KeyValueStore): Promise<Stored> {
   return { changes, balances: [], stock };
 }
 
-/** Every stored record, by name. */
-export async function listRecords(store: KeyValueStore): Promise<RecordRef[]> {
-  const history = (await store.getAllKeys())
+/** Every stored record, by name. `keys` are all the store's, which take seconds to list. */
+export async function listRecords(store: KeyValueStore, keys: readonly string[]): Promise<RecordRef[]> {
+  const history = keys
     .filter(key => key.startsWith(HISTORY_PREFIX))
     .map(key => refOfKey(key.slice(HISTORY_PREFIX.length)));
   return (await readResident(store, RESIDENT_ENTITIES))
@@ -73,8 +73,12 @@ export async function listRecords(store: KeyValueStore): Promise<RecordRef[]> {
 /** Makes every index again from the records. The version is stored last, so a crash only starts it over. */
 export async function rebuildIndexes(store: KeyValueStore, meta: Meta): Promise<Meta> {
   await store.setItem(META_KEY, JSON.stringify({ ...meta, indexVersion: 0 }));
-  await removePrefixed(store, INDEX_PREFIX);
-  for (const refs of batchesOf(await listRecords(store), 5000)) {
+  const keys = await store.getAllKeys();
+  await removeKeys(
+    store,
+    keys.filter(key => key.startsWith(INDEX_PREFIX)),
+  );
+  for (const refs of batchesOf(await listRecords(store, keys), 5000)) {
     const draft = new TableDraft(store);
     await draftIndexes(store, draft, [], (await createReader(store).records(refs)).flatMap(indexEntries));
     await writeTexts(store, draft.finish());

@@ -42,8 +42,10 @@ export async function startPhone(disk: Disk = { databases: {}, keychain: '{}' })
       devices.network.serverAddress = () => serverUrl;
       runtime.shop?.worker.wake();
     },
-    everyRecord: async () =>
-      runtime.shop!.db.read.records(await listRecords(stores[`baytill-shop-${selectShop(getState()).id}`]!)),
+    async everyRecord() {
+      const store = stores[`baytill-shop-${selectShop(getState()).id}`]!;
+      return runtime.shop!.db.read.records(await listRecords(store, await store.getAllKeys()));
+    },
     figuresOf: (records: Change[]) =>
       records.map(({ record }) => [selectBalance(getState(), record.id), selectStock(getState(), record.id)]),
     async stop(): Promise<Disk> {

@@ -83,7 +83,7 @@ export class HeadlessDevice {
     }
   }
 
-  everyRecord = async () => this.db.read.records(await listRecords(this.store));
+  everyRecord = async () => this.db.read.records(await listRecords(this.store, await this.store.getAllKeys()));
 
   // Only these two slices hear the database, and a simulation sends millions of its events.
   private takeEvent(action: UnknownAction): void {
