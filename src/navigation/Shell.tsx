@@ -1,6 +1,7 @@
 import { type ComponentType, useEffect, useState } from 'react';
 import { Breakdown } from '../components/states/CrashGuard';
 import { Launch } from '../components/states/Launch';
+import { Updating } from '../components/states/Updating';
 import { useAppSelector } from '../redux/hooks/useStore';
 import type { NavigatorProps } from './Navigator';
 
@@ -31,5 +32,10 @@ export function Shell({ onRestart, ref }: ShellProps) {
       />
     );
   }
-  return code && phase !== 'starting' ? <code.Navigator ref={ref} /> : <Launch />;
+  return (
+    <>
+      {code && phase !== 'starting' ? <code.Navigator ref={ref} /> : <Launch />}
+      <Updating />
+    </>
+  );
 }

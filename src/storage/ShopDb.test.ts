@@ -7,6 +7,7 @@ import { sampleLine, sampleSale, sampleScript, sampleShift } from '../../test/su
 import { selectBalance, selectStock } from '../redux/selectors/records';
 import { INDEX_PREFIX, META_KEY } from './keys';
 import { type Migration, openMeta } from './meta';
+import { rebuildIndexes } from './rebuildIndexes';
 import { type DbEvent, ShopDb } from './ShopDb';
 import { readTables } from './tables';
 import { readUnconfirmed } from './unconfirmed';
@@ -232,6 +233,26 @@ test('indexes kept by commits and pulls equal a rebuild, even one that crashed f
   }
   expect(Object.keys(kept)).toContain('i:attention:');
   expect(await indexesOf(device.store)).toEqual(kept);
+});
+
+test.each([0, Infinity])('a rebuild of many steps that holds %p characters makes the same indexes', async mostHeld => {
+  const script = sampleScript();
+  const customer = script.add('Customer', { name: 'Elm Farm' });
+  const line = sampleLine(1000, { itemId: randomUUID(), tracksStock: true });
+  const shift = sampleShift(script);
+  for (let count = 0; count < 2600; count++) {
+    sampleSale(script, shift, [line], { customer, tenders: [{ tender: 'on_account', amount: 1000 }] });
+  }
+  const store = new MemoryStore();
+  await (await open(store)).takePulled(script.changes, {});
+  const kept = await indexesOf(store);
+  store.values.set(`${INDEX_PREFIX}retired:`, '[["a",1]]').set(`${INDEX_PREFIX}balances:`, '[["b",{"owed":1}]]');
+
+  const reports: number[] = [];
+  await rebuildIndexes(store, await openMeta(store), done => reports.push(done), mostHeld);
+  expect(await indexesOf(store)).toEqual(kept);
+  expect(reports).toEqual(reports.toSorted((a, b) => a - b));
+  expect([reports[0], reports.at(-1)]).toEqual([0, expect.closeTo(1, 1)]);
 });
 
 test('stock comes to the same level whatever the order and grouping of arrival', async () => {

@@ -21,8 +21,9 @@ import { type Meta, openMeta, type SyncMarks } from './meta';
 import { type Plan, planWrite, type Stored } from './planWrite';
 import { lineUp, pendingKeys, type QueuedAction, queueWrites, readQueue, runsOf } from './queue';
 import { createReader, type Reader } from './Reader';
+import { rebuildIndexes } from './rebuildIndexes';
 import { draftUnconfirmed, listUnconfirmed, readUnconfirmed } from './unconfirmed';
-import { readDesk, readItems, rebuildIndexes } from './wholeShop';
+import { readDesk, readItems } from './wholeShop';
 
 /** Sent twice as the database opens, and after every write that reached the disk. */
 export interface DbEvent {
@@ -83,9 +84,13 @@ export class ShopDb {
   }
 
   /** Resolves with all that the Service Desk needs. Await `whole` next. */
-  static async open(store: KeyValueStore, emit: (event: DbEvent) => void): Promise<ShopDb> {
+  static async open(
+    store: KeyValueStore,
+    emit: (event: DbEvent) => void,
+    onRebuilt?: (done: number) => void,
+  ): Promise<ShopDb> {
     const opened = await openMeta(store);
-    const meta = opened.indexVersion === INDEX_VERSION ? opened : await rebuildIndexes(store, opened);
+    const meta = opened.indexVersion === INDEX_VERSION ? opened : await rebuildIndexes(store, opened, onRebuilt);
     const [stored, queue] = await Promise.all([readDesk(store), readQueue(store, meta)]);
     emit({ stored, queue, sync: meta.sync, itemsToCome: true });
     return new ShopDb(store, emit, meta, queue);

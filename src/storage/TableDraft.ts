@@ -1,5 +1,4 @@
-import type { KeyValueStore } from '../devices/KeyValueStore';
-import { readTexts } from './inBatches';
+import { type Readable, readTexts } from './inBatches';
 import { BRANCHES, bucketKey, bucketSize, bucketText, DEEPEST, EMPTY_BUCKET, pathOf, rowsIn, splitsIn } from './tables';
 
 interface RowRef {
@@ -19,11 +18,11 @@ interface Bucket {
 
 /** Edits to rows of any tables, held in memory until they are written together. */
 export class TableDraft {
-  private readonly store: KeyValueStore;
+  private readonly store: Readable;
   private readonly splits = new Map<string, Set<string>>();
   private readonly buckets = new Map<string, Bucket>();
 
-  constructor(store: KeyValueStore) {
+  constructor(store: Readable) {
     this.store = store;
   }
 

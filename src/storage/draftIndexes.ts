@@ -1,5 +1,5 @@
 import { type IndexEntry, type ItemMove, levelsAfter, type Tally } from '@baytill/domain';
-import type { KeyValueStore } from '../devices/KeyValueStore';
+import type { Readable } from './inBatches';
 import { COUNTED_TABLE, indexTable, LEVELS_TABLE } from './keys';
 import type { TableDraft } from './TableDraft';
 import { readLists } from './tables';
@@ -24,12 +24,7 @@ function tallied(tally: Tally | undefined, add: Tally, sign: number): Tally | un
 
 const isStock = (entry: IndexEntry): entry is IndexEntry & ItemMove => entry.index === 'stock';
 
-async function draftLevels(
-  store: KeyValueStore,
-  draft: TableDraft,
-  removed: ItemMove[],
-  added: ItemMove[],
-): Promise<void> {
+async function draftLevels(store: Readable, draft: TableDraft, removed: ItemMove[], added: ItemMove[]): Promise<void> {
   const levels = await levelsAfter(removed, added, {
     levelOf: itemId => ({
       qty: draft.get<number>(levelOf(itemId)) ?? 0,
@@ -49,7 +44,7 @@ async function draftLevels(
 
 /** Takes old versions' entries out of the indexes and puts new ones in. Returns the figures that this moved. */
 export async function draftIndexes(
-  store: KeyValueStore,
+  store: Readable,
   draft: TableDraft,
   removed: IndexEntry[],
   added: IndexEntry[],

@@ -4,8 +4,11 @@ import type { KeyValueStore } from '../devices/KeyValueStore';
 /** SQLite binds at most 999 values in one statement. */
 export const KEYS_PER_CALL = 890;
 
+/** Enough of a store to read tables from. */
+export type Readable = Pick<KeyValueStore, 'getMany'>;
+
 /** The stored texts of any number of keys, in their order. */
-export async function readTexts(store: KeyValueStore, keys: readonly string[]): Promise<(string | null)[]> {
+export async function readTexts(store: Readable, keys: readonly string[]): Promise<(string | null)[]> {
   const batches = await Promise.all(
     batchesOf(keys, KEYS_PER_CALL).map(async batch => {
       const found = await store.getMany(batch);

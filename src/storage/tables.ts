@@ -1,6 +1,5 @@
 import { groupBy } from '@baytill/domain';
-import type { KeyValueStore } from '../devices/KeyValueStore';
-import { readTexts } from './inBatches';
+import { type Readable, readTexts } from './inBatches';
 import { indexTable, LEVELS_TABLE, RESIDENT_PREFIX } from './keys';
 
 // A table maps keys to rows. A small one is a single stored value. A bucket that
@@ -83,7 +82,7 @@ const leafPaths = (splits: Set<string>) =>
   [...splits].flatMap(path => BRANCHES.map(branch => path + branch)).filter(path => !splits.has(path));
 
 /** Whole tables, in two reads at most. */
-async function readStored(store: KeyValueStore, tables: readonly string[]): Promise<StoredRow[][]> {
+async function readStored(store: Readable, tables: readonly string[]): Promise<StoredRow[][]> {
   const heads = await readTexts(store, tables);
   const leafKeys = heads.map((head, index) => leafPaths(splitsIn(head)).map(path => bucketKey(tables[index]!, path)));
   const leaves = await readTexts(store, leafKeys.flat());
@@ -93,12 +92,12 @@ async function readStored(store: KeyValueStore, tables: readonly string[]): Prom
   );
 }
 
-export const readEntries = async <Row>(store: KeyValueStore, table: string) =>
+export const readEntries = async <Row>(store: Readable, table: string) =>
   (await readStored(store, [table]))[0]!.map(entryOf) as [string, Row][];
 
-export const readTables = async <Row>(store: KeyValueStore, tables: readonly string[]) =>
+export const readTables = async <Row>(store: Readable, tables: readonly string[]) =>
   (await readStored(store, tables)).map(stored => Object.fromEntries(stored.map(entryOf)) as Rows<Row>);
 
 /** Without their keys, which saves making an object that has thousands. */
-export const readLists = async <Row>(store: KeyValueStore, tables: readonly string[]) =>
+export const readLists = async <Row>(store: Readable, tables: readonly string[]) =>
   (await readStored(store, tables)).map(stored => stored.map(row => (Array.isArray(row) ? row[1] : row) as Row));

@@ -1,22 +1,8 @@
-import {
-  type AnyRecord,
-  batchesOf,
-  type Change,
-  type Entity,
-  INDEX_VERSION,
-  indexEntries,
-  type Indexes,
-  recordsOf,
-  RESIDENT_ENTITIES,
-} from '@baytill/domain';
+import { type AnyRecord, type Change, type Entity, type Indexes, recordsOf, RESIDENT_ENTITIES } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
-import { draftIndexes } from './draftIndexes';
-import { removeKeys, writeTexts } from './inBatches';
-import { HISTORY_PREFIX, INDEX_PREFIX, indexTable, LEVELS_TABLE, META_KEY, residentTable } from './keys';
-import type { Meta } from './meta';
+import { HISTORY_PREFIX, indexTable, LEVELS_TABLE, residentTable } from './keys';
 import type { Stored } from './planWrite';
 import { createReader, type RecordRef, refOfKey, refsIn } from './Reader';
-import { TableDraft } from './TableDraft';
 import { readEntries, readLists } from './tables';
 
 async function readResident(store: KeyValueStore, entities: readonly Entity[]): Promise<Change[]> {
@@ -68,22 +54,4 @@ export async function listRecords(store: KeyValueStore, keys: readonly string[])
   return (await readResident(store, RESIDENT_ENTITIES))
     .map<RecordRef>(({ entity, record }) => ({ entity, id: record.id }))
     .concat(history);
-}
-
-/** Makes every index again from the records. The version is stored last, so a crash only starts it over. */
-export async function rebuildIndexes(store: KeyValueStore, meta: Meta): Promise<Meta> {
-  await store.setItem(META_KEY, JSON.stringify({ ...meta, indexVersion: 0 }));
-  const keys = await store.getAllKeys();
-  await removeKeys(
-    store,
-    keys.filter(key => key.startsWith(INDEX_PREFIX)),
-  );
-  for (const refs of batchesOf(await listRecords(store, keys), 5000)) {
-    const draft = new TableDraft(store);
-    await draftIndexes(store, draft, [], (await createReader(store).records(refs)).flatMap(indexEntries));
-    await writeTexts(store, draft.finish());
-  }
-  const rebuilt = { ...meta, indexVersion: INDEX_VERSION };
-  await store.setItem(META_KEY, JSON.stringify(rebuilt));
-  return rebuilt;
 }

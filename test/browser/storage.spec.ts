@@ -1,5 +1,6 @@
 import { counterShop } from './support/counterShop';
 import { expect, test } from './support/fixtures';
+import { outdateIndexes } from './support/outdateIndexes';
 
 test('a failed read shows an error, never an empty shop, and a full disk fails the sale visibly', async ({
   device,
@@ -65,4 +66,35 @@ test('a screen that crashes offers to try again, and the cart is still there', a
   await mend.evaluate(run => run());
   await till.tap('Try again');
   await expect(till.button('Charge $7.20')).toBeVisible();
+});
+
+test('an update that makes the indexes again shows its progress, then the shop as it was', async ({
+  device,
+  garage,
+}) => {
+  await garage.seed(counterShop);
+  const till = await device(garage.staff.cashier);
+  await till.tap(/^Screenwash/);
+  await till.tap('Exact cash');
+  await till.openShift();
+  await till.tap('New sale');
+  await outdateIndexes(till);
+  // A read that does not end keeps the new indexes from being saved.
+  await till.page.addInitScript(() => {
+    IDBObjectStore.prototype.getAllKeys = new Proxy(IDBObjectStore.prototype.getAllKeys, {
+      apply(call, store, args) {
+        const hold = () => sessionStorage.getItem('released') ?? store.count().addEventListener('success', hold);
+        hold();
+        return call.apply(store, args);
+      },
+    });
+  });
+
+  await till.page.goBack();
+  await expect(till.page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]\d$/);
+  await till.look('updating');
+  await till.page.evaluate(() => sessionStorage.setItem('released', 'yes'));
+  await till.sees(/^Open since/);
+  await till.tap('Receipts');
+  await till.sees(/^Sale \w+-1$/);
 });

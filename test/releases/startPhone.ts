@@ -43,8 +43,8 @@ export async function startPhone(disk: Disk = { databases: {}, keychain: '{}' })
       runtime.shop?.worker.wake();
     },
     async everyRecord() {
-      const store = stores[`baytill-shop-${selectShop(getState()).id}`]!;
-      return runtime.shop!.db.read.records(await listRecords(store, await store.getAllKeys()));
+      const shopStore = stores[`baytill-shop-${selectShop(getState()).id}`]!;
+      return runtime.shop!.db.read.records(await listRecords(shopStore, await shopStore.getAllKeys()));
     },
     figuresOf: (records: Change[]) =>
       records.map(({ record }) => [selectBalance(getState(), record.id), selectStock(getState(), record.id)]),

@@ -12,6 +12,8 @@ interface SyncState {
   revision: number;
   /** For a moment after a start, the store holds no items. */
   itemsToCome?: true;
+  /** While an update of the app makes the indexes again: how much is done, from 0 to 1. */
+  rebuilt?: number;
 }
 
 const INITIAL: SyncState = {
@@ -22,6 +24,7 @@ const INITIAL: SyncState = {
 };
 
 export const workerReported = createAction<WorkerStatus>('sync/workerReported');
+export const rebuildReported = createAction<number | undefined>('sync/rebuildReported');
 
 export function syncReducer(state = INITIAL, action: Action): SyncState {
   if (dbChanged.match(action)) {
@@ -30,6 +33,9 @@ export function syncReducer(state = INITIAL, action: Action): SyncState {
   }
   if (workerReported.match(action)) {
     return { ...state, worker: action.payload };
+  }
+  if (rebuildReported.match(action)) {
+    return { ...state, rebuilt: action.payload };
   }
   return dbClosed.match(action) ? INITIAL : state;
 }

@@ -9,7 +9,7 @@ import { httpTransport } from '../../sync/transport';
 import { dbChanged, dbClosed } from '../events';
 import { selectPeople } from '../selectors/people';
 import { selectAuthor, selectShop } from '../selectors/session';
-import { workerReported } from '../slices/syncSlice';
+import { rebuildReported, workerReported } from '../slices/syncSlice';
 import { shelfReported } from '../slices/unsentPhotosSlice';
 import type { AppThunk, OpenShop } from '../types';
 import { dropDeparted, tokenRefused } from './people';
@@ -23,7 +23,11 @@ export const openShop =
     dispatch(dbClosed());
     dispatch(backend.util.resetApiState());
 
-    const db = await ShopDb.open(devices.openStorage(`baytill-shop-${shopId}`), event => dispatch(dbChanged(event)));
+    const db = await ShopDb.open(
+      devices.openStorage(`baytill-shop-${shopId}`),
+      event => dispatch(dbChanged(event)),
+      done => dispatch(rebuildReported(done)),
+    ).finally(() => dispatch(rebuildReported(undefined)));
     let lastToken: string | undefined;
     const link: SyncLink = {
       db,
