@@ -12,3 +12,10 @@ export function groupBy<Key, T>(list: readonly T[], keyOf: (entry: T) => Key): M
   }
   return groups;
 }
+
+/** As `Object.fromEntries`, for keys that are ids or names. That would make a hidden class for each new one. */
+export function dictionaryOf<T>(entries: readonly (readonly [string, T])[]): Record<string, T> {
+  const dictionary: Record<string, T> = Object.create(null);
+  entries.forEach(([key, value]) => (dictionary[key] = value));
+  return dictionary;
+}

@@ -1,4 +1,4 @@
-import { batchesOf, INDEX_VERSION, indexEntries } from '@baytill/domain';
+import { batchesOf, dictionaryOf, INDEX_VERSION, indexEntries } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes } from './draftIndexes';
 import { KEYS_PER_CALL, readTexts, removeKeys } from './inBatches';
@@ -24,9 +24,7 @@ class NewIndexes {
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
     const unheld = keys.filter(key => this.stored.has(key) && !this.held.has(key));
     const texts = await readTexts(this.store, unheld);
-    // A plain object would get a hidden class for each key.
-    const found: Record<string, string | null> = Object.create(null);
-    keys.forEach(key => (found[key] = this.held.get(key) ?? null));
+    const found = dictionaryOf(keys.map(key => [key, this.held.get(key) ?? null]));
     unheld.forEach((key, index) => (found[key] = texts[index]!));
     return found;
   }

@@ -1,4 +1,4 @@
-import { groupBy } from '@baytill/domain';
+import { dictionaryOf, groupBy } from '@baytill/domain';
 import { type Readable, readTexts } from './inBatches';
 import { indexTable, LEVELS_TABLE, RESIDENT_PREFIX } from './keys';
 
@@ -96,7 +96,7 @@ export const readEntries = async <Row>(store: Readable, table: string) =>
   (await readStored(store, [table]))[0]!.map(entryOf) as [string, Row][];
 
 export const readTables = async <Row>(store: Readable, tables: readonly string[]) =>
-  (await readStored(store, tables)).map(stored => Object.fromEntries(stored.map(entryOf)) as Rows<Row>);
+  (await readStored(store, tables)).map(stored => dictionaryOf(stored.map(entryOf)) as Rows<Row>);
 
 /** Without their keys, which saves making an object that has thousands. */
 export const readLists = async <Row>(store: Readable, tables: readonly string[]) =>
