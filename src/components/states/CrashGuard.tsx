@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { EmptyState } from './EmptyState';
 
@@ -7,6 +7,7 @@ import { EmptyState } from './EmptyState';
 export function Breakdown({ title, message, onRetry }: { title: string; message: string; onRetry(): void }) {
   return (
     <View style={styles.page}>
+      <StatusBar barStyle="dark-content" />
       <EmptyState
         icon="warning-outline"
         title={title}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { useAppSelector } from '../../redux/hooks/useStore';
 import { BrandMark } from '../basics/BrandMark';
@@ -10,6 +10,7 @@ export function Updating() {
   const done = useAppSelector(state => state.sync.rebuilt);
   return done === undefined ? null : (
     <View role="dialog" aria-modal aria-label="Updating" style={[StyleSheet.absoluteFill, styles.cover]}>
+      <StatusBar barStyle="dark-content" />
       <BrandMark size={72} />
       <Txt role="heading" size={20} weight="bold" align="center">
         Updating your records
