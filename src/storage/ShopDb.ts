@@ -87,10 +87,11 @@ export class ShopDb {
   static async open(
     store: KeyValueStore,
     emit: (event: DbEvent) => void,
-    onRebuilt?: (done: number) => void,
+    onRebuildProgress?: (done: number) => void,
   ): Promise<ShopDb> {
     const opened = await openMeta(store);
-    const meta = opened.indexVersion === INDEX_VERSION ? opened : await rebuildIndexes(store, opened, onRebuilt);
+    const meta =
+      opened.indexVersion === INDEX_VERSION ? opened : await rebuildIndexes(store, opened, onRebuildProgress);
     const [stored, queue] = await Promise.all([readDesk(store), readQueue(store, meta)]);
     emit({ stored, queue, sync: meta.sync, itemsToCome: true });
     return new ShopDb(store, emit, meta, queue);

@@ -25,8 +25,13 @@ export async function removeKeys(store: KeyValueStore, keys: readonly string[]):
 }
 
 /** Not atomic: for what is started over after a crash. */
-export async function writeTexts(store: KeyValueStore, texts: Record<string, string>): Promise<void> {
-  for (const entries of batchesOf(Object.entries(texts), KEYS_PER_CALL)) {
+export async function writeTexts(
+  store: KeyValueStore,
+  texts: readonly [key: string, text: string][],
+  onWritten?: (keys: string[]) => void,
+): Promise<void> {
+  for (const entries of batchesOf(texts, KEYS_PER_CALL)) {
     await store.setMany(Object.fromEntries(entries));
+    onWritten?.(entries.map(([key]) => key));
   }
 }

@@ -1,7 +1,7 @@
 import { batchesOf, dictionaryOf, INDEX_VERSION, indexEntries } from '@baytill/domain';
 import type { KeyValueStore } from '../devices/KeyValueStore';
 import { draftIndexes } from './draftIndexes';
-import { KEYS_PER_CALL, readTexts, removeKeys } from './inBatches';
+import { readTexts, removeKeys, writeTexts } from './inBatches';
 import { INDEX_PREFIX, META_KEY } from './keys';
 import type { Meta } from './meta';
 import { createReader } from './Reader';
@@ -37,11 +37,10 @@ class NewIndexes {
   }
 
   async save(onSaved: () => void): Promise<void> {
-    for (const keys of batchesOf([...this.held.keys()], KEYS_PER_CALL)) {
-      await this.store.setMany(Object.fromEntries(keys.map(key => [key, this.held.get(key)!])));
+    await writeTexts(this.store, [...this.held], keys => {
       keys.forEach(key => this.stored.add(key));
       onSaved();
-    }
+    });
     this.held.clear();
     this.size = 0;
   }

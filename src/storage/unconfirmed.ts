@@ -38,7 +38,7 @@ async function addRows(store: KeyValueStore, keys: readonly string[]): Promise<v
   const draft = new TableDraft(store);
   await draft.load(rows);
   rows.forEach(row => draft.set(row, 1));
-  await writeTexts(store, draft.finish());
+  await writeTexts(store, Object.entries(draft.finish()));
 }
 
 /** Starts the list afresh, and returns its length. It takes many short turns, so that sales go on meanwhile. */
