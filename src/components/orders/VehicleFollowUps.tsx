@@ -12,11 +12,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector, useShop, useToday } from '../../redux/hooks';
 import { selectPriceList } from '../../redux/selectors/orders';
-import { selectVehicle } from '../../redux/selectors/vehicles';
 import type { StackNavigation } from '../../types/routes';
-import { Loadable, Row, RowGroup, SectionTitle } from '..';
+import { Row, RowGroup, SectionTitle } from '..';
 import { LINE_ICONS } from '../lines';
-import { useFollowUps } from './useFollowUps';
 
 /** Those that still last at this odometer reading. */
 export function LiveWarranties({
@@ -76,19 +74,5 @@ export function DeclinedWork({ lines, action }: DeclinedWorkProps) {
         ))}
       </RowGroup>
     </>
-  );
-}
-
-export function VehicleFollowUps({ vehicleId }: { vehicleId: string }) {
-  const odometer = useAppSelector(state => selectVehicle(state, vehicleId)?.odometer);
-  return (
-    <Loadable from={useFollowUps(vehicleId)} cards={0}>
-      {({ declined, warranties }) => (
-        <>
-          <DeclinedWork lines={declined} />
-          <LiveWarranties warranties={warranties} odometer={odometer} />
-        </>
-      )}
-    </Loadable>
   );
 }

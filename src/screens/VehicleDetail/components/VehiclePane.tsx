@@ -2,7 +2,6 @@ import { restoreCustomer, saveVehicle } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Body, Button, Skeleton } from '../../../components';
 import { SentMails } from '../../../components/documents/SentMails';
-import { VehicleFollowUps } from '../../../components/orders/VehicleFollowUps';
 import { DeletedNotice } from '../../../components/states/DeletedNotice';
 import { AddedLater } from '../../../components/states/DrawnLater';
 import { useAppSelector } from '../../../redux/hooks';
@@ -50,7 +49,6 @@ export function VehiclePane({ vehicleId }: { vehicleId: string }) {
       )}
       <AddedLater>
         <OwnerSection vehicle={vehicle} />
-        <VehicleFollowUps vehicleId={vehicle.id} />
         <ServiceHistory vehicle={vehicle} />
         <SentMails subjectId={vehicle.id} />
       </AddedLater>
