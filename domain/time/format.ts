@@ -9,20 +9,27 @@ export interface TimeStyle {
 const TWELVE_HOUR = /^(en|en-(US|CA|AU|NZ|IN|PH|PK|MY|SG)|es-(US|MX|CO)|hi-IN)$/;
 const MONTH_FIRST = /^(en|en-(US|CA|PH))$/;
 
-export const formatTime = (instant: string | number, { locale, timeZone }: TimeStyle) =>
-  moment.tz(new Date(instant), timeZone).format(TWELVE_HOUR.test(locale) ? 'h:mm A' : 'HH:mm');
+const timePattern = (locale: string) => (TWELVE_HOUR.test(locale) ? 'h:mm A' : 'HH:mm');
 
-/** "8 Jan 2027", or "8 Jan" without the year. */
-export function formatDay(day: string, { locale }: Pick<TimeStyle, 'locale'>, withYear = true): string {
+function dayPattern(locale: string, withYear = true): string {
   const [short, long] = MONTH_FIRST.test(locale) ? ['MMM D', 'MMM D, YYYY'] : ['D MMM', 'D MMM YYYY'];
-  return moment.utc(Date.parse(day)).format(withYear ? long : short);
+  return withYear ? long : short;
 }
 
+const inShop = (instant: string | number, { timeZone }: TimeStyle) => moment.tz(new Date(instant), timeZone);
+
+export const formatTime = (instant: string | number, style: TimeStyle) =>
+  inShop(instant, style).format(timePattern(style.locale));
+
+/** "8 Jan 2027", or "8 Jan" without the year. */
+export const formatDay = (day: string, { locale }: Pick<TimeStyle, 'locale'>, withYear = true) =>
+  moment.utc(Date.parse(day)).format(dayPattern(locale, withYear));
+
 export const formatDate = (instant: string | number, style: TimeStyle) =>
-  formatDay(shopDay(instant, style.timeZone), style);
+  inShop(instant, style).format(dayPattern(style.locale));
 
 export const formatDateTime = (instant: string | number, style: TimeStyle) =>
-  `${formatDate(instant, style)}, ${formatTime(instant, style)}`;
+  inShop(instant, style).format(`${dayPattern(style.locale)}, ${timePattern(style.locale)}`);
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
