@@ -9,6 +9,9 @@ interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'
   children?: ReactNode;
 }
 
+// A phone shows a press at once. In a browser it would wait 50 ms.
+const BUTTON = { role: 'button', delayPressIn: 0 } as const;
+
 function useOneAtATime(onPress: TapProps['onPress']) {
   const pending = useRef(false);
   return async () => {
@@ -29,7 +32,7 @@ function useOneAtATime(onPress: TapProps['onPress']) {
 export function Tap({ onPress, style, ...pressable }: TapProps) {
   return (
     <Pressable
-      role="button"
+      {...BUTTON}
       {...pressable}
       onPress={useOneAtATime(onPress)}
       style={({ pressed }) => (pressed ? [style, styles.pressed] : style)}
@@ -52,7 +55,7 @@ export function SpringTap({ onPress, style, ...pressable }: TapProps) {
   const [spring] = useState(newSpring);
   return (
     <SpringPressable
-      role="button"
+      {...BUTTON}
       {...pressable}
       onPress={useOneAtATime(onPress)}
       onPressIn={spring.down}
