@@ -1,5 +1,5 @@
 import { normalisePlate } from '@baytill/domain';
-import { Activity, startTransition, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { OnBack, REHEARSED, SearchBox, TabScreen } from '../../components';
 import { layout } from '../../styles/layout';
@@ -37,10 +37,13 @@ export function ServiceDeskScreen() {
     <TabScreen title="Service Desk" scroll={false} below={searchBox}>
       <View style={styles.panes}>
         <View style={wide ? styles.listPane : layout.fill}>
-          {!query && <Board filter={filter} open={open} openId={detail?.id} />}
-          <Activity mode={query ? 'visible' : 'hidden'}>
+          {/* The board stays built, so it comes back at once and where it was. */}
+          <View style={query ? styles.putAway : layout.fill}>
+            <Board filter={filter} open={open} openId={detail?.id} />
+          </View>
+          <View style={query ? layout.fill : styles.putAway}>
             {sought ? <SearchResults query={sought} open={open} openId={detail?.id} /> : null}
-          </Activity>
+          </View>
         </View>
         {wide && <DetailPane key={detail?.id} detail={detail} open={open} onGone={close} />}
       </View>

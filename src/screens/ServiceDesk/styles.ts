@@ -5,6 +5,7 @@ import { palette } from '../../constants/palette';
 export const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: '42%', minWidth: 360, maxWidth: 440, borderRightWidth: 1, borderColor: palette.border },
+  putAway: { display: 'none' },
   noDetail: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   tallies: { flexDirection: 'row', gap: 8 },
   tally: { flex: 1, paddingVertical: 12, paddingHorizontal: 4 },
