@@ -40,6 +40,8 @@ export * from './frame/useTwoPanes';
 export * from './list/ListScreen';
 export * from './list/Row';
 export * from './list/RowList';
+export * from './list/SearchList';
+export * from './list/SearchScreen';
 export * from './money/BillCard';
 export * from './money/Money';
 export * from './states/CrashGuard';

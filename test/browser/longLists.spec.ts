@@ -1,4 +1,6 @@
+import { checkIn } from '@baytill/domain';
 import type { Locator } from '@playwright/test';
+import { sampleCustomer, sampleVehicle } from '../support/deskSamples';
 import { sampleLine, sampleSale, sampleShift } from '../support/samples';
 import { expect, test } from './support/fixtures';
 import type { Till } from './support/Till';
@@ -43,7 +45,7 @@ test('a long catalogue scrolls to its end, and a search draws one screenful from
 
   await test.step("the Counter's tiles", async () => {
     await till.tab('Counter');
-    await scrollThenNarrow(till, 'Item name or SKU', 'Bolt', 12);
+    await scrollThenNarrow(till, 'Item name or SKU', 'Bolt', 10);
     await till.tap(/^Cart/);
     await till.seesRow('Total', '$1.47');
   });
@@ -60,7 +62,7 @@ test('a long catalogue scrolls to its end, and a search draws one screenful from
     await till.tab('Settings');
     await till.tap(/^Catalogue/);
     await till.tap(/^Items/);
-    await scrollThenNarrow(till, 'Name, SKU or barcode', 'Bolt', 12);
+    await scrollThenNarrow(till, 'Name, SKU or barcode', 'Bolt', 10);
     await expect(till.field('Price')).toHaveValue('1.47');
   });
 });
@@ -86,4 +88,42 @@ test("a search of receipts scrolls back to a regular's first, and finds an old n
   await till.fill({ 'Number, name, plate or amount': '1' });
   await expect(till.text(/^Sale K7Q/).nth(0)).toHaveText('Sale K7Q-1');
   await expect(till.text(/^Sale K7Q/).nth(1)).toHaveText('Sale K7Q-130');
+});
+
+test('low rows fill the list after a search that found tall ones', async ({ device, garage }) => {
+  const till = await device(garage.staff.owner);
+  await till.tab('Settings');
+  await till.tap(/^Catalogue/);
+  await till.tap(/^Items/);
+  await till.fill({ 'Name, SKU or barcode': 'washer' });
+  await expect(till.button(/^Bolt/)).toHaveCount(8);
+
+  await till.fill({ 'Name, SKU or barcode': 'bolt' });
+  await expect(till.button(/^Bolt/)).toHaveCount(10);
+  await expect(till.button(/^Bolt/).last()).not.toBeInViewport({ ratio: 1 });
+});
+
+test("the desk's board is where it was left once a search is cleared", async ({ device, garage }) => {
+  await garage.seed(script => {
+    const customerId = sampleCustomer(script).id;
+    for (let number = 10; number < 30; number++) {
+      const vehicle = sampleVehicle(script, { customerId, plate: `VAN ${number}` });
+      script.run(ctx => checkIn(ctx, { vehicle }));
+    }
+  });
+  const till = await device(garage.staff.advisor);
+  await till.text(/^VAN/).first().hover();
+  await expect(async () => {
+    await till.page.mouse.wheel(0, 2000);
+    await expect(till.button('New Work Order')).not.toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await till.fill({ 'Plate, name or phone': 'depot 147' });
+  await till.sees('Depot 147');
+  await expect(till.text(/^VAN/)).toHaveCount(0);
+
+  await till.tap('Clear search');
+  await expect(till.text('Depot 147')).toHaveCount(0);
+  await expect(till.text(/^VAN/).last()).toBeVisible();
+  await expect(till.button('New Work Order')).not.toBeInViewport();
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, TARGET } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
@@ -32,13 +33,11 @@ export function IconButton({
 }
 
 /** An icon on a tinted disc, to lead a row. */
-export function IconDisc({ icon }: { icon: IconName }) {
-  return (
-    <View style={[styles.round, styles.disc]}>
-      <Icon name={icon} tone="brand" />
-    </View>
-  );
-}
+export const IconDisc = memo(({ icon }: { icon: IconName }) => (
+  <View style={[styles.round, styles.disc]}>
+    <Icon name={icon} tone="brand" />
+  </View>
+));
 
 /** A round icon with its label below, for a row of main actions. */
 export function Shortcut({ icon, label, onPress }: IconButtonProps) {

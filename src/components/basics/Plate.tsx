@@ -1,17 +1,16 @@
 import { plateLabel } from '@baytill/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { Txt } from './Txt';
 
-export function Plate({ plate, size = 16 }: { plate: string; size?: 12 | 14 | 16 | 20 | 24 }) {
-  return (
-    <View style={[styles.plate, { paddingHorizontal: size * 0.6 }]}>
-      <Txt size={size} weight="bold" numberOfLines={1} style={{ letterSpacing: size / 10 }}>
-        {plateLabel(plate)}
-      </Txt>
-    </View>
-  );
-}
+export const Plate = memo(({ plate, size = 16 }: { plate: string; size?: 12 | 14 | 16 | 20 | 24 }) => (
+  <View style={[styles.plate, { paddingHorizontal: size * 0.6 }]}>
+    <Txt size={size} weight="bold" numberOfLines={1} style={{ letterSpacing: size / 10 }}>
+      {plateLabel(plate)}
+    </Txt>
+  </View>
+));
 
 const styles = StyleSheet.create({
   plate: {

@@ -38,10 +38,14 @@ function Picker<Entry>({ placeholder, find, describe, onPick, extra, emptyMessag
         entries={found}
         sought={query}
         lowestRow={LOWEST_ROW}
-        ListHeaderComponent={<>{extra?.(query)}</>}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <Choice entry={item} describe={describe} onPick={onPick} />}
-        ListEmptyComponent={
+        header={extra && <>{extra(query)}</>}
+        renderEntry={(entry, place) => (
+          <>
+            {place > 0 && <Divider />}
+            <Choice entry={entry} describe={describe} onPick={onPick} />
+          </>
+        )}
+        empty={
           <Txt size={14} tone="muted" align="center">
             {query ? 'Nothing matches.' : emptyMessage}
           </Txt>

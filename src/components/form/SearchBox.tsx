@@ -1,5 +1,5 @@
 import { LIMITS } from '@baytill/domain';
-import { type Ref, startTransition, useOptimistic } from 'react';
+import { memo, type Ref, startTransition, useCallback, useOptimistic } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { Icon } from '../basics/Icon';
@@ -17,15 +17,25 @@ export interface SearchBoxProps extends Omit<TextInputProps, 'onChange' | 'onSub
   ref?: Ref<TextInput>;
 }
 
+const Clear = memo(({ clear }: { clear(): void }) => (
+  <>
+    <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={clear} />
+    <OnBack undo={clear} />
+  </>
+));
+
 /** A key shows at once. What it finds is drawn after, and not at all if the next key comes first. */
 export function SearchBox({ value, onChange, onSubmit, ...input }: SearchBoxProps) {
   const [text, show] = useOptimistic(value);
-  const change = (typed: string) =>
-    startTransition(() => {
-      show(typed);
-      onChange(typed);
-    });
-  const clear = () => change('');
+  const change = useCallback(
+    (typed: string) =>
+      startTransition(() => {
+        show(typed);
+        onChange(typed);
+      }),
+    [show, onChange],
+  );
+  const clear = useCallback(() => change(''), [change]);
   return (
     <View style={[styles.box, styles.search]}>
       <Icon name="search-outline" tone="muted" />
@@ -43,12 +53,7 @@ export function SearchBox({ value, onChange, onSubmit, ...input }: SearchBoxProp
         onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text.trim(), clear)}
         style={styles.input}
       />
-      {text ? (
-        <>
-          <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={clear} />
-          <OnBack undo={clear} />
-        </>
-      ) : null}
+      {text ? <Clear clear={clear} /> : null}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
@@ -15,10 +15,9 @@ export interface ScreenProps extends BodyProps {
   actions?: ReactNode;
 }
 
-/** The red bar alone, for a view that brings its own Body because it is also a tablet's pane. */
-export function BarFrame({ title, actions, children }: Pick<ScreenProps, 'title' | 'actions' | 'children'>) {
+const Bar = memo(({ title, actions }: Pick<ScreenProps, 'title' | 'actions'>) => {
   const navigation = useNavigation();
-  const bar = (
+  return (
     <View style={[styles.ground, useHeaderInsets()]}>
       <View style={styles.bar}>
         <IconButton
@@ -35,8 +34,12 @@ export function BarFrame({ title, actions, children }: Pick<ScreenProps, 'title'
       </View>
     </View>
   );
-  return <Frame header={bar}>{children}</Frame>;
-}
+});
+
+/** The red bar alone, for a view that brings its own Body because it is also a tablet's pane. */
+export const BarFrame = ({ children, ...bar }: Pick<ScreenProps, 'title' | 'actions' | 'children'>) => (
+  <Frame header={<Bar {...bar} />}>{children}</Frame>
+);
 
 /** An inner screen. */
 export const Screen = ({ title, actions, ...body }: ScreenProps) => (

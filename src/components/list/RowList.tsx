@@ -4,6 +4,7 @@ import { radius } from '../../constants/metrics';
 import { palette } from '../../constants/palette';
 import { layout } from '../../styles/layout';
 import { Divider } from '../basics/Card';
+import { Skeleton } from '../states/Skeleton';
 import { ResultList } from './ResultList';
 import { LOWEST_ROW } from './Row';
 
@@ -13,6 +14,8 @@ export interface RowListProps<Entry> {
   /** Scrolls with the rows, above them. */
   header?: ReactNode;
   empty?: ReactElement;
+  /** Shows a skeleton until there are rows. */
+  loading?: boolean;
   onEndReached?(): void;
 }
 
@@ -22,22 +25,24 @@ export function RowList<Entry extends { id: string }>({
   renderRow,
   header,
   empty,
+  loading,
   onEndReached,
   sought,
 }: RowListProps<Entry> & { sought?: string }) {
   return (
     <ResultList
       entries={entries}
+      keyOf={({ id }) => id}
       sought={sought}
       lowestRow={LOWEST_ROW}
-      renderItem={({ item, index }) => (
+      renderEntry={(entry, index) => (
         <View style={[styles.cell, index === 0 && styles.first, index === entries.length - 1 && styles.last]}>
           {index > 0 && <Divider />}
-          {renderRow(item)}
+          {renderRow(entry)}
         </View>
       )}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={empty}
+      header={header ? <View style={styles.header}>{header}</View> : null}
+      empty={loading ? <Skeleton /> : empty}
       onEndReached={onEndReached}
       contentContainerStyle={[layout.column, layout.padded]}
     />

@@ -1,7 +1,7 @@
 import { accountTitle, formatDateTime, formatTime, type ReceiptMark, type ReceiptRow } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { useAppDispatch, useShop } from '../../redux/hooks';
 import { withReceipt } from '../../redux/thunks/receipts';
 import { layout } from '../../styles/layout';
@@ -39,7 +39,13 @@ interface ReceiptListRowProps {
 export const ReceiptListRow = memo(({ row, showDay, mark }: ReceiptListRowProps) => {
   const navigation = useNavigation<StackNavigation>();
   const dispatch = useAppDispatch();
-  const when = (showDay ? formatDateTime : formatTime)(row.at, useShop());
+  const shop = useShop();
+  const when = (style: TextStyle) => (
+    <Txt size={14} tone="muted" numberOfLines={1} style={style}>
+      {(showDay ? formatDateTime : formatTime)(row.at, shop)}
+    </Txt>
+  );
+  const pill = row.duplicate ? <Pill label="Duplicate" mood="warn" /> : mark && <Pill label={mark} />;
   const read = () => dispatch(withReceipt({ kind: row.kind, id: row.id }));
   // The read starts while the finger is still down. By the time it lifts, a search may have put another receipt here.
   const reading = useRef<ReturnType<typeof read>>(undefined);
@@ -53,25 +59,23 @@ export const ReceiptListRow = memo(({ row, showDay, mark }: ReceiptListRowProps)
     <Tap onPressIn={() => (reading.current = read())} onPress={open} style={styles.row}>
       <IconDisc icon={ICONS[row.kind]} />
       <View style={styles.words}>
-        <View style={layout.row}>
-          <Txt weight="semibold" numberOfLines={2} style={layout.fill}>
-            {titleOf(row)}
-          </Txt>
-          <Money amount={row.total} tone={row.total < 0 ? 'bad' : 'ink'} />
-        </View>
-        <View style={layout.row}>
-          <Txt size={14} tone="muted" numberOfLines={1} style={layout.fill}>
-            {when}
-          </Txt>
-          {row.duplicate ? <Pill label="Duplicate" mood="warn" /> : mark && <Pill label={mark} />}
-        </View>
-        {row.plate || row.customerName ? (
-          <View style={layout.row}>
-            {row.plate ? <Plate plate={row.plate} size={12} /> : null}
-            <Txt size={14} tone="slate" numberOfLines={1} style={layout.fill}>
-              {row.customerName}
-            </Txt>
+        <Txt weight="semibold" numberOfLines={2} style={layout.fill}>
+          {titleOf(row)}
+        </Txt>
+        <Money amount={row.total} tone={row.total < 0 ? 'bad' : 'ink'} />
+        {pill ? (
+          <View style={[layout.row, styles.line]}>
+            {when(layout.fill)}
+            {pill}
           </View>
+        ) : (
+          when(styles.line)
+        )}
+        {row.plate ? <Plate plate={row.plate} size={12} /> : null}
+        {row.customerName ? (
+          <Txt size={14} tone="slate" numberOfLines={1} style={layout.fill}>
+            {row.customerName}
+          </Txt>
         ) : null}
       </View>
     </Tap>
@@ -80,5 +84,7 @@ export const ReceiptListRow = memo(({ row, showDay, mark }: ReceiptListRowProps)
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  words: { flex: 1, gap: 2 },
+  // One view that wraps into the row's lines, as each key of a search may draw every row again.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
+  line: { width: '100%' },
 });

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { Button, Chips, EmptyState, ListScreen } from '../../components';
+import { Button, Chips, EmptyState, SearchScreen } from '../../components';
 import { CategoryDialog } from '../../components/catalogue/CategoryDialog';
 import { KINDS } from '../../components/catalogue/kinds';
 import { TaxDialog } from '../../components/catalogue/TaxDialog';
@@ -15,7 +15,7 @@ const DIALOGS = { Category: CategoryDialog, Discount: NamedDiscountDialog, Tax: 
 export function CatalogueListScreen({ navigation, route }: RouteProps<'CatalogueList'>) {
   const { kind } = route.params;
   const { title, noun, icon, purpose } = KINDS[kind];
-  const { entries, loading, search, filter } = useCatalogueList(kind);
+  const { find, any, loading, filter } = useCatalogueList(kind);
   const [editing, setEditing] = useState<{ kind: keyof typeof DIALOGS; id?: string }>();
   const Editor = editing && DIALOGS[editing.kind];
 
@@ -37,11 +37,12 @@ export function CatalogueListScreen({ navigation, route }: RouteProps<'Catalogue
 
   return (
     <>
-      <ListScreen
+      <SearchScreen
         title={title}
-        entries={entries}
+        placeholder={kind === 'Item' ? 'Name, SKU or barcode' : 'Search by name'}
+        find={find}
         loading={loading}
-        search={search && { ...search, placeholder: kind === 'Item' ? 'Name, SKU or barcode' : 'Search by name' }}
+        searchable={any}
         header={filter.choices.length > 1 && <Chips {...filter} />}
         renderRow={record => <CatalogueRow kind={kind} record={record} onEdit={edit} />}
         empty={

@@ -1,7 +1,7 @@
 import type { Customer } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { Button, EmptyState, ListScreen, Row, useSearch } from '../../components';
+import { memo, useRef } from 'react';
+import { Button, EmptyState, Row, SearchScreen } from '../../components';
 import { customerRow } from '../../components/customers/customerRow';
 import { useCustomerSearch } from '../../components/customers/useCustomerSearch';
 import { useAppSelector, useCan } from '../../redux/hooks';
@@ -15,7 +15,7 @@ const ListedCustomer = memo(({ customer }: { customer: Customer }) => {
 });
 
 export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
-  const { query, found, box } = useSearch(useCustomerSearch());
+  const query = useRef('');
   const canImport = useCan('manage');
   const importFile = {
     label: 'Import a file',
@@ -23,11 +23,12 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
     onPress: () => navigation.navigate('Import', { kind: 'customers' }),
   };
   return (
-    <ListScreen
+    <SearchScreen
       title="Customers"
-      search={{ ...box, placeholder: 'Name or phone' }}
+      placeholder="Name or phone"
+      find={useCustomerSearch()}
+      queryRef={query}
       loading={!useAppSelector(selectWorkingSetLoaded)}
-      entries={found}
       renderRow={customer => <ListedCustomer customer={customer} />}
       empty={
         <EmptyState
@@ -41,7 +42,7 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>) {
         <Button
           label="New Customer"
           icon="person-add-outline"
-          onPress={() => navigation.navigate('CustomerEdit', { query })}
+          onPress={() => navigation.navigate('CustomerEdit', { query: query.current })}
           style={layout.fill}
         />
       }

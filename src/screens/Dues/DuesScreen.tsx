@@ -1,7 +1,7 @@
 import { formatDay } from '@baytill/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Chip, DateDialog, EmptyState, ListScreen, Loadable } from '../../components';
+import { Chip, DateDialog, EmptyState, Loadable, SearchScreen } from '../../components';
 import { AgedDues } from '../../components/dues/AgedDues';
 import { LastSyncNote } from '../../components/reports/LastSyncNote';
 import { useShop } from '../../redux/hooks';
@@ -12,12 +12,13 @@ import { useDuesList } from './hooks/useDuesList';
 export function DuesScreen() {
   const shop = useShop();
   const [picking, setPicking] = useState(false);
-  const { stored, rows, query, box, asAt, chooseDay } = useDuesList();
+  const { stored, find, asAt, chooseDay } = useDuesList();
   return (
     <>
-      <ListScreen
+      <SearchScreen
         title="Dues"
-        search={{ ...box, placeholder: 'Name or phone' }}
+        placeholder="Name or phone"
+        find={find}
         header={
           <>
             <View style={layout.row}>
@@ -29,10 +30,9 @@ export function DuesScreen() {
               />
             </View>
             <LastSyncNote />
-            {stored.data && !query ? <AgedDues list={stored.data} /> : null}
           </>
         }
-        entries={rows}
+        overview={stored.data && <AgedDues list={stored.data} />}
         renderRow={row => <DebtorRow row={row} />}
         empty={
           <Loadable from={stored}>

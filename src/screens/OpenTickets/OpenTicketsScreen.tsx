@@ -1,4 +1,4 @@
-import { EmptyState, ListScreen } from '../../components';
+import { EmptyState, SearchScreen } from '../../components';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWorkingSetLoaded } from '../../redux/selectors/sync';
 import type { RouteProps } from '../../types/routes';
@@ -6,13 +6,14 @@ import { TicketRow } from './components/TicketRow';
 import { useOpenTickets } from './hooks/useOpenTickets';
 
 export function OpenTicketsScreen({ navigation }: RouteProps<'OpenTickets'>) {
-  const { tickets, any, box, reopen, discard } = useOpenTickets();
+  const { find, any, reopen, discard } = useOpenTickets();
   return (
-    <ListScreen
+    <SearchScreen
       title="Open Tickets"
-      entries={tickets}
+      placeholder="Ticket, customer or item"
+      find={find}
       loading={!useAppSelector(selectWorkingSetLoaded)}
-      search={any ? { ...box, placeholder: 'Ticket, customer or item' } : undefined}
+      searchable={any}
       renderRow={ticket => <TicketRow ticket={ticket} onOpen={reopen} onVoid={discard} />}
       empty={
         <EmptyState

@@ -1,7 +1,7 @@
 import { countOf, formatDay, formatNearDay } from '@baytill/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Button, DateDialog, EmptyState, IconButton, ListScreen, Notice, SectionTitle } from '../../components';
+import { Button, DateDialog, EmptyState, IconButton, Notice, Screen, SearchList, SectionTitle } from '../../components';
 import { ReceiptListRow } from '../../components/receipts/ReceiptListRow';
 import { WaitingScreen } from '../../components/states/WaitingScreen';
 import { useCan, useShop, useToday } from '../../redux/hooks';
@@ -21,6 +21,10 @@ export function ReceiptsScreen({ navigation }: RouteProps<'Receipts'>) {
   const shop = useShop();
   const list = useReceiptList();
   const [picking, setPicking] = useState(false);
+  const goToDay = useMemo(
+    () => <IconButton icon="calendar-outline" label="Go to a day" tone="onBrand" onPress={() => setPicking(true)} />,
+    [],
+  );
   const sells = useCan('counter');
   const firstSale = {
     label: sells ? 'Go to the Counter' : 'Go to the Service Desk',
@@ -42,33 +46,31 @@ export function ReceiptsScreen({ navigation }: RouteProps<'Receipts'>) {
     );
   return (
     <>
-      <ListScreen
-        key={list.from}
-        title="Receipts"
-        actions={
-          <IconButton icon="calendar-outline" label="Go to a day" tone="onBrand" onPress={() => setPicking(true)} />
-        }
-        search={{ ...list.search, placeholder: 'Number, name, plate or amount' }}
-        header={notice}
-        entries={list.entries}
-        loading={!list.loading.data || !list.historyLoaded}
-        onEndReached={list.showMore}
-        renderRow={entry =>
-          entry.kind === 'day' ? (
-            <Day {...entry} />
-          ) : (
-            <ReceiptListRow row={entry} showDay={list.searching} mark={list.markOf(entry)} />
-          )
-        }
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            title={list.from ? 'No receipts that far back' : 'No receipts yet'}
-            message="Charge a sale or invoice a work order, and its receipt is kept here."
-            action={list.from ? undefined : firstSale}
-          />
-        }
-      />
+      <Screen title="Receipts" actions={goToDay} scroll={false}>
+        <SearchList
+          key={list.from}
+          box={{ ...list.search, placeholder: 'Number, name, plate or amount' }}
+          header={notice}
+          entries={list.entries}
+          loading={!list.loading.data || !list.historyLoaded}
+          onEndReached={list.showMore}
+          renderRow={entry =>
+            entry.kind === 'day' ? (
+              <Day {...entry} />
+            ) : (
+              <ReceiptListRow row={entry} showDay={list.searching} mark={list.markOf(entry)} />
+            )
+          }
+          empty={
+            <EmptyState
+              icon="receipt-outline"
+              title={list.from ? 'No receipts that far back' : 'No receipts yet'}
+              message="Charge a sale or invoice a work order, and its receipt is kept here."
+              action={list.from ? undefined : firstSale}
+            />
+          }
+        />
+      </Screen>
       {picking && (
         <DateDialog
           title="Go to a day"

@@ -1,7 +1,7 @@
 import { formatNumber, type Item, searchItems } from '@baytill/domain';
 import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { Chips, EmptyState, ListScreen, useSearch } from '../../components';
+import { Chips, EmptyState, SearchScreen } from '../../components';
 import { SheetButtons } from '../../components/stock/SheetButtons';
 import { useAppSelector, useShop } from '../../redux/hooks';
 import { selectLowItems, selectStockedItems } from '../../redux/selectors/stock';
@@ -18,18 +18,19 @@ export function StockScreen({ navigation }: RouteProps<'Stock'>) {
   const low = useAppSelector(selectLowItems, shallowEqual);
   const [onlyLow, setOnlyLow] = useState(false);
   const listed = onlyLow ? low : all;
-  const { found, box } = useSearch(useCallback(query => (loaded ? searchItems(listed, query) : []), [loaded, listed]));
+  const find = useCallback((query: string) => (loaded ? searchItems(listed, query) : []), [loaded, listed]);
   const any = loaded && all.length > 0;
   const choices = [
     { value: false, label: `All · ${formatNumber(all.length, locale)}` },
     { value: true, label: `Low stock · ${formatNumber(low.length, locale)}` },
   ];
   return (
-    <ListScreen
+    <SearchScreen
       title="Stock"
-      entries={found}
+      placeholder="Name, SKU or barcode"
+      find={find}
       loading={!loaded}
-      search={any ? { ...box, placeholder: 'Name, SKU or barcode' } : undefined}
+      searchable={any}
       header={any && <Chips choices={choices} value={onlyLow} onChange={setOnlyLow} />}
       renderRow={renderRow}
       empty={

@@ -29,9 +29,9 @@ function useItemCount(id: string): string {
   return count ? countOf(count, 'item') : 'No items';
 }
 
-const Stripe = ({ colour }: { colour?: string }) => (
+const Stripe = memo(({ colour }: { colour?: string }) => (
   <View style={[styles.stripe, colour !== undefined && { backgroundColor: colour }]} />
-);
+));
 
 const Figure = ({ text }: { text: string }) => (
   <Txt weight="bold" figures>

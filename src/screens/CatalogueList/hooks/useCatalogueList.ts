@@ -1,6 +1,5 @@
 import { type CatalogueEntity, createSearch, type Item, type Records, searchItems } from '@baytill/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { useSearch } from '../../../components';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectCategories, selectSorted } from '../../../redux/selectors/catalogue';
 import { selectWorkingSetLoaded } from '../../../redux/selectors/sync';
@@ -22,7 +21,6 @@ export function useCatalogueList(kind: CatalogueEntity) {
     },
     [kind, all, categoryId],
   );
-  const { found, box } = useSearch(find);
 
   const filtered = kind === 'Item' && all.length > 0;
   const choices = useMemo(
@@ -33,9 +31,9 @@ export function useCatalogueList(kind: CatalogueEntity) {
     [filtered, categories],
   );
   return {
-    entries: found,
+    find,
+    any: all.length > 0,
     loading: !useAppSelector(selectWorkingSetLoaded),
-    search: all.length > 0 || box.value ? box : undefined,
     filter: { choices, value: categoryId, onChange: setCategoryId },
   };
 }

@@ -19,10 +19,10 @@ export const Tiles = memo(({ items, sought, columns, onPress, empty }: TilesProp
     entries={items}
     sought={sought}
     lowestRow={LOWEST_ROW}
-    numColumns={columns}
-    initialNumToRender={ROWS_ON_A_PHONE}
-    renderItem={({ item }) => <ItemTile item={item} columns={columns} onPress={onPress} />}
-    ListEmptyComponent={empty}
+    columns={columns}
+    rowsAtFirst={ROWS_ON_A_PHONE}
+    renderEntry={item => <ItemTile item={item} columns={columns} onPress={onPress} />}
+    empty={empty}
     contentContainerStyle={styles.grid}
   />
 ));

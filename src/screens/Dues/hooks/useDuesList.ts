@@ -1,6 +1,5 @@
 import { findCustomers } from '@baytill/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { useSearch } from '../../../components';
 import { useAppSelector, useHistory, useShop, useToday } from '../../../redux/hooks';
 import { readDuesAsAt, readDuesToday } from '../../../storage/queries/dues';
 
@@ -24,6 +23,5 @@ export function useDuesList() {
     },
     [all, debtors, locale],
   );
-  const { query, found: rows, box } = useSearch(find);
-  return { stored, rows, query, box, asAt, chooseDay: (day = today) => setAsAt(day < today ? day : undefined) };
+  return { stored, find, asAt, chooseDay: (day = today) => setAsAt(day < today ? day : undefined) };
 }

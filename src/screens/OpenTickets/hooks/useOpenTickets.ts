@@ -1,7 +1,7 @@
 import { compareText, createSearch, type Sale } from '@baytill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { toast, useConfirm, useIsWide, useSearch } from '../../../components';
+import { toast, useConfirm, useIsWide } from '../../../components';
 import { useAll, useAppDispatch, useNow } from '../../../redux/hooks';
 import { discardTicket, reopenTicket } from '../../../redux/thunks/cart';
 import type { StackNavigation } from '../../../types/routes';
@@ -20,7 +20,7 @@ export function useOpenTickets() {
   const now = useNow();
   const all = useAll('Sale');
   const newestFirst = useMemo(() => [...all].sort((a, b) => compareText(b.createdAt, a.createdAt)), [all]);
-  const { found, box } = useSearch(query => searchTickets(newestFirst, query));
+  const find = (query: string) => searchTickets(newestFirst, query);
 
   async function reopen({ id }: Sale) {
     const parkedAs = await dispatch(reopenTicket(id, now));
@@ -38,5 +38,5 @@ export function useOpenTickets() {
     }
   }
 
-  return { tickets: found, any: all.length > 0, box, reopen, discard };
+  return { find, any: all.length > 0, reopen, discard };
 }

@@ -44,7 +44,7 @@ function useReceiptDays(count: number) {
 export function useReceiptList() {
   const shop = useShop();
   const [{ typed, enough }, setSearch] = useState({ typed: '', enough: MATCHES_A_PAGE });
-  const setTyped = (text: string) => setSearch({ typed: text, enough: MATCHES_A_PAGE });
+  const setTyped = useCallback((text: string) => setSearch({ typed: text, enough: MATCHES_A_PAGE }), []);
   const [count, setCount] = useState(DAYS_A_PAGE);
   const [from, setFrom] = useState<string>();
   // All history starts to load when the search box is touched, while the user is still typing.
