@@ -1,5 +1,5 @@
 import type { Customer } from '../records';
-import { createSearch } from '../search';
+import { createSearch, foldText } from '../search';
 import { dialString, nationalDigits } from './phones';
 
 const byNameOrPhone = createSearch<Customer>(({ name, phone }) => [name, phone]);
@@ -12,7 +12,8 @@ const TELLING_DIGITS = 4;
 export function findCustomers(customers: readonly Customer[], query: string, locale: string): readonly Customer[] {
   const asTyped = byNameOrPhone(customers, query);
   const digits = LIKE_A_PHONE.test(query) ? nationalDigits(query, locale) : '';
-  return digits.length < TELLING_DIGITS ? asTyped : [...new Set([...asTyped, ...byNameOrPhone(customers, digits)])];
+  const hasOtherForm = digits.length >= TELLING_DIGITS && digits !== foldText(query);
+  return hasOtherForm ? [...new Set([...asTyped, ...byNameOrPhone(customers, digits)])] : asTyped;
 }
 
 /** Families and firms share numbers, so this warns and never blocks. */

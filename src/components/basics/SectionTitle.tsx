@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/palette';
 import { useDevices } from '../../devices/useDevices';
@@ -14,7 +14,7 @@ interface SectionTitleProps {
   children?: ReactNode;
 }
 
-export function SectionTitle({ title, count, children }: SectionTitleProps) {
+export const SectionTitle = memo(({ title, count, children }: SectionTitleProps) => {
   const { Gradient } = useDevices();
   return (
     <View style={styles.row}>
@@ -30,7 +30,7 @@ export function SectionTitle({ title, count, children }: SectionTitleProps) {
       {children ? <View style={[styles.row, styles.links]}>{children}</View> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: 10 },
