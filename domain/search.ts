@@ -63,13 +63,13 @@ const hasEvery = (text: string, words: string[]) => words.every(word => text.inc
 /** The engine runs through the joined text for the longest word, so only entries that have it cost a step of ours. */
 function placesOf({ texts, joined }: Folded, longest: string, others: string[]): number[] {
   const places: number[] = [];
-  let [place, end] = [-1, 0];
-  for (let at = joined.indexOf(longest); at >= 0; at = joined.indexOf(longest, end)) {
-    while (end <= at) {
-      end += texts[++place]!.length;
-    }
-    if (others.length === 0 || hasEvery(texts[place]!, others)) {
-      places.push(place);
+  for (let place = 0, end = 0, at = joined.indexOf(longest); at >= 0; place++) {
+    end += texts[place]!.length;
+    if (at < end) {
+      if (others.length === 0 || hasEvery(texts[place]!, others)) {
+        places.push(place);
+      }
+      at = joined.indexOf(longest, end);
     }
   }
   return places;
