@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
+/** Dropping fewer is not worth drawing the list again between two keys. */
+const SPARE_ROWS = 2;
+
 /**
- * How many rows fill a list. It goes by the lowest screenful so far, so that the count soon stops changing.
+ * How many rows fill a list. After its first measure the count only grows, so it soon stops changing.
  * Matches are measured apart, as they may be taller than the rows that show before anything is typed.
  */
 export function useRowsInSight(lowestRow: number, atFirst: number, typed: boolean) {
@@ -17,7 +20,9 @@ export function useRowsInSight(lowestRow: number, atFirst: number, typed: boolea
     onListLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.height > 0 && setListHeight(layout.height),
     onRowsLayout({ nativeEvent: { layout } }: LayoutChangeEvent, drawn: number) {
       const average = Math.max(lowestRow, layout.height / drawn);
-      if (layout.height > 0 && drawn === count && (!rowHeights[shown] || filling(average) > count)) {
+      const spare = count - filling(average);
+      const mayShrink = !rowHeights[shown] && (!typed || spare >= SPARE_ROWS);
+      if (layout.height > 0 && drawn === count && (spare < 0 || mayShrink)) {
         setRowHeights({ ...rowHeights, [shown]: average });
       }
     },
