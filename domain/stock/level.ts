@@ -66,9 +66,10 @@ export async function levelsAfter(removed: ItemMove[], added: ItemMove[], { leve
 export function stockLedger(moves: readonly StockMove[]) {
   const isCount = (move: StockMove) => Number(move.kind === 'count');
   let level = 0;
-  return [...moves]
-    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at) || isCount(a) - isCount(b) || (a.id < b.id ? -1 : 1))
-    .map(move => {
+  return moves
+    .map(move => ({ move, time: Date.parse(move.at) }))
+    .sort((a, b) => a.time - b.time || isCount(a.move) - isCount(b.move) || (a.move.id < b.move.id ? -1 : 1))
+    .map(({ move }) => {
       const change = isCount(move) ? addQty(move.qty, -level) : move.qty;
       level = addQty(level, change);
       return { ...move, change, level };

@@ -1,4 +1,4 @@
-import { checkIn } from '@baytill/domain';
+import { checkIn, receiveStock } from '@baytill/domain';
 import type { Locator } from '@playwright/test';
 import { sampleCustomer, sampleVehicle } from '../support/deskSamples';
 import { sampleLine, sampleSale, sampleShift } from '../support/samples';
@@ -126,4 +126,27 @@ test("the desk's board is where it was left once a search is cleared", async ({ 
   await expect(till.text('Depot 147')).toHaveCount(0);
   await expect(till.text(/^VAN/).last()).toBeVisible();
   await expect(till.button('New Work Order')).not.toBeInViewport();
+});
+
+test("an item's movements name their source, back to the oldest", async ({ device, garage }) => {
+  await garage.seed(script => {
+    const { id } = script.add('Item', {
+      name: 'Fuse',
+      type: 'part',
+      price: 90,
+      modifierGroupIds: [],
+      tracksStock: true,
+    });
+    for (let day = 1; day <= 60; day++) {
+      script.now = new Date(Date.UTC(2025, 0, day, 12)).toISOString();
+      script.run(ctx => receiveStock(ctx, [{ itemId: id, qty: 2 }], `DN ${day}`));
+    }
+  });
+  const till = await device(garage.staff.owner);
+  await till.tab('Settings');
+  await till.tap(/^Stock/);
+  await till.tap(/^Fuse/);
+  await till.text('Received · DN 60').hover();
+  await scrollTo(till, till.text('Received · DN 1'));
+  await till.sees('2 left');
 });
