@@ -14,6 +14,8 @@ export interface SearchBoxProps extends Omit<TextInputProps, 'onChange' | 'onSub
   onSubmit?(text: string, clear: () => void): unknown;
   /** Also its accessible name. */
   placeholder: string;
+  /** Draws the results with the key, a frame sooner. For a few rows, where no scanner types. */
+  atOnce?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -25,9 +27,9 @@ const Clear = memo(({ clear }: { clear(): void }) => (
 ));
 
 /** A key shows at once. What it finds is drawn after, and not at all if the next key comes first. */
-export function SearchBox({ value, onChange, onSubmit, ...input }: SearchBoxProps) {
+export function SearchBox({ value, onChange, onSubmit, atOnce, ...input }: SearchBoxProps) {
   const [text, show] = useOptimistic(value);
-  const change = useCallback(
+  const changeSoon = useCallback(
     (typed: string) =>
       startTransition(() => {
         show(typed);
@@ -35,6 +37,7 @@ export function SearchBox({ value, onChange, onSubmit, ...input }: SearchBoxProp
       }),
     [show, onChange],
   );
+  const change = atOnce ? onChange : changeSoon;
   const clear = useCallback(() => change(''), [change]);
   return (
     <View style={[styles.box, styles.search]}>

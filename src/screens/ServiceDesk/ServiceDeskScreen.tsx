@@ -26,6 +26,7 @@ export function ServiceDeskScreen() {
   const searchBox = (
     <SearchBox
       placeholder="Plate, name or phone"
+      atOnce
       value={typed}
       onChange={setTyped}
       onFocus={() => startTransition(() => setFocused(true))}
