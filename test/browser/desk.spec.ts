@@ -263,3 +263,12 @@ test('a cashier finds a customer and sees their account, but no desk actions', a
   await expect(till.button(/^(Take Payment|Add vehicle|More)$|Hilux|Invoiced$/)).toHaveCount(0);
   await till.look('customer-cashier');
 });
+
+test('a new customer starts from the name that the list did not find', async ({ device, garage }) => {
+  const till = await device(garage.staff.advisor);
+  await till.tap('Customers');
+  await till.fill({ 'Name or phone': 'Ida Elm' });
+  await till.sees('Nothing found');
+  await till.tap('New Customer');
+  await expect(till.field('Name')).toHaveValue('Ida Elm');
+});
