@@ -5,13 +5,13 @@ import moment from 'moment-timezone';
 export const isTimeZone = (name: string) => moment.tz.zone(name) !== null;
 export const timeZoneNames = () => moment.tz.names();
 
-export const shopDay = (instant: string | number, timeZone: string) =>
-  moment.tz(new Date(instant), timeZone).format('YYYY-MM-DD');
-export const shopHour = (instant: string | number, timeZone: string) => moment.tz(new Date(instant), timeZone).hour();
+export const inZone = (instant: string | number, timeZone: string) => moment.tz(new Date(instant), timeZone);
+
+export const shopDay = (instant: string | number, timeZone: string) => inZone(instant, timeZone).format('YYYY-MM-DD');
+export const shopHour = (instant: string | number, timeZone: string) => inZone(instant, timeZone).hour();
 
 /** The shop's wall clock at an instant, as HH:mm. */
-export const shopClock = (instant: string | number, timeZone: string) =>
-  moment.tz(new Date(instant), timeZone).format('HH:mm');
+export const shopClock = (instant: string | number, timeZone: string) => inZone(instant, timeZone).format('HH:mm');
 
 /** The instant at which the shop's wall clock shows `clock` (HH:mm) on `day`. */
 export const instantAt = (day: string, clock: string, timeZone: string) =>

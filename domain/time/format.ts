@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { daysBetween, shopDay } from './days';
+import { daysBetween, inZone, shopDay } from './days';
 
 export interface TimeStyle {
   locale: string;
@@ -16,20 +16,18 @@ function dayPattern(locale: string, withYear = true): string {
   return withYear ? long : short;
 }
 
-const inShop = (instant: string | number, { timeZone }: TimeStyle) => moment.tz(new Date(instant), timeZone);
-
 export const formatTime = (instant: string | number, style: TimeStyle) =>
-  inShop(instant, style).format(timePattern(style.locale));
+  inZone(instant, style.timeZone).format(timePattern(style.locale));
 
 /** "8 Jan 2027", or "8 Jan" without the year. */
 export const formatDay = (day: string, { locale }: Pick<TimeStyle, 'locale'>, withYear = true) =>
   moment.utc(Date.parse(day)).format(dayPattern(locale, withYear));
 
 export const formatDate = (instant: string | number, style: TimeStyle) =>
-  inShop(instant, style).format(dayPattern(style.locale));
+  inZone(instant, style.timeZone).format(dayPattern(style.locale));
 
 export const formatDateTime = (instant: string | number, style: TimeStyle) =>
-  inShop(instant, style).format(`${dayPattern(style.locale)}, ${timePattern(style.locale)}`);
+  inZone(instant, style.timeZone).format(`${dayPattern(style.locale)}, ${timePattern(style.locale)}`);
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
