@@ -1,18 +1,21 @@
+import type { ReactNode } from 'react';
 import { Screen, type ScreenProps } from '../frame/Screen';
-import { RowList, type RowListProps } from './RowList';
+import { RowList } from './RowList';
 
-export type ListFrameProps = Pick<ScreenProps, 'title' | 'actions' | 'footer'>;
-
-/** An inner screen that is one list. */
-export function ListScreen<Entry extends { id: string }>({
-  title,
-  actions,
-  footer,
-  ...list
-}: RowListProps<Entry> & ListFrameProps) {
-  return (
-    <Screen title={title} actions={actions} footer={footer} scroll={false}>
-      <RowList {...list} />
-    </Screen>
-  );
+/** Makes an inner screen of a list, which scrolls by itself. */
+export function asScreen<Props extends object>(List: (props: Props) => ReactNode) {
+  return function ListInScreen({
+    title,
+    actions,
+    footer,
+    ...list
+  }: Props & Pick<ScreenProps, 'title' | 'actions' | 'footer'>) {
+    return (
+      <Screen title={title} actions={actions} footer={footer} scroll={false}>
+        <List {...(list as Props)} />
+      </Screen>
+    );
+  };
 }
+
+export const ListScreen = asScreen(RowList);

@@ -1,7 +1,6 @@
 import { type ReactNode, type Ref, useImperativeHandle } from 'react';
 import { useSearch } from '../form/useSearch';
-import { Screen } from '../frame/Screen';
-import type { ListFrameProps } from './ListScreen';
+import { asScreen } from './ListScreen';
 import { SearchList, type SearchListProps } from './SearchList';
 
 interface FinderProps<Entry> extends Omit<SearchListProps<Entry>, 'box' | 'entries'> {
@@ -24,7 +23,7 @@ function Finder<Entry extends { id: string }>({
 }: FinderProps<Entry>) {
   const { query, found, box } = useSearch(find);
   useImperativeHandle(queryRef, () => query, [query]);
-  const above = header && (
+  const above = (header || overview) && (
     <>
       {header}
       {!query && overview}
@@ -34,15 +33,4 @@ function Finder<Entry extends { id: string }>({
 }
 
 /** An inner screen that is one list with its search. A key draws the list again, and not the screen around it. */
-export function SearchScreen<Entry extends { id: string }>({
-  title,
-  actions,
-  footer,
-  ...finder
-}: FinderProps<Entry> & ListFrameProps) {
-  return (
-    <Screen title={title} actions={actions} footer={footer} scroll={false}>
-      <Finder {...finder} />
-    </Screen>
-  );
-}
+export const SearchScreen = asScreen(Finder);
