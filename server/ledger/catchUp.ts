@@ -64,7 +64,7 @@ const takePage = (db: Db, shopId: string) =>
     await takeIn(
       trx,
       shopId,
-      rows.map(({ entity, json }) => ({ entity, record: JSON.parse(json) }) as Change),
+      rows.map(row => JSON.parse(row.change)),
     );
     await trx
       .updateTable('ledgers')

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type Change, type Entity, type PullReply } from '@baytill/domain';
 import { storeRecords } from '../../dev/seed/provision';
 import { sampleAction } from '../../test/support/everyEntity';
@@ -59,6 +60,20 @@ test('large records make shorter pages', async () => {
   const replies = await pages(owner, cursor);
   expect(replies.map(page => page.changes.length)).toEqual([6, 6, 0]);
   expect(idsIn(replies)).toEqual(ids);
+});
+
+test('a page that was read ahead keeps its accents, and tells the time at which it is sent', async () => {
+  const owner = await newOwner(backend);
+  const { cursor } = await owner.pullAll();
+  const name = 'Zoë "Łuk" 山田 🚗';
+  await store(owner, 'Customer', 1002, { name });
+  let askedAt = '';
+  const [, second] = await pages(owner, cursor, async () => {
+    await sleep(200);
+    askedAt = new Date().toISOString();
+  });
+  expect(second.changes).toMatchObject([{ record: { name } }, { record: { name } }]);
+  expect(Date.parse(second.serverTime)).toBeGreaterThanOrEqual(Date.parse(askedAt));
 });
 
 test('a cursor past the end starts again, and a made-up one is refused', async () => {

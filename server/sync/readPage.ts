@@ -7,13 +7,16 @@ export const PAGE_RECORDS = 1000;
 const PAGE_BYTES = 2_000_000;
 
 interface Row {
-  id: string;
-  entity: string;
   seq: number;
-  json: string;
+  /** The JSON of a Change. */
+  change: string;
+  /** Its id, if it is a work order. */
+  orderId: string | null;
 }
 
-const COLUMNS = 'id, entity, seq, body::text as json';
+// Each value that Node has to decode slows a first pull, so PostgreSQL joins them.
+const COLUMNS = `seq, '{"entity":"' || entity || '","record":' || body::text || '}' as change,
+  case when entity = 'WorkOrder' then id end as "orderId"`;
 
 /** Reads records in sequence order from `$2`, up to the one that fills a page. `stoppedAt` is set if there may be more. */
 function walker(name: string, which: string, order = 'seq') {
@@ -46,7 +49,7 @@ export async function readPage(
 ): Promise<{ rows: Row[]; next: Cursor; hasMore: boolean }> {
   if (cursor.stage === 'working_set') {
     const { rows, stoppedAt } = await walkWorkingSet(db, shopId, cursor.at);
-    const orderIds = rows.filter(row => row.entity === 'WorkOrder').map(row => row.id);
+    const orderIds = rows.flatMap(row => row.orderId ?? []);
     const ofOrders = await sql<Row>`
       select ${sql.raw(COLUMNS)} from records where shop_id = ${shopId} and link = any(${orderIds}::text[])
     `.execute(db);
