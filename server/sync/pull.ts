@@ -7,42 +7,31 @@ import { type Cursor, decodeCursor, encodeCursor } from './cursor';
 import { readPage } from './readPage';
 
 interface Page {
-  /** The JSON of a PullReply, which ends with `serverTime`. Stored bodies go out without being parsed. */
-  reply: Buffer;
+  /** The start of the reply's JSON. Stored bodies go out without being parsed. */
+  opening: Buffer;
   next: Cursor;
   hasMore: boolean;
 }
 
-/** Joined as text first, one accented name would make the whole page slow to encode. */
-function utf8Of(parts: string[]): Buffer {
-  const bytes = Buffer.alloc(parts.reduce((sum, part) => sum + Buffer.byteLength(part), 0));
-  parts.reduce((at, part) => at + bytes.write(part, at), 0);
-  return bytes;
+async function encodePage(db: Db, shopId: string, cursor: Cursor, seq: number): Promise<Page> {
+  const { rows, ...rest } = await readPage(db, shopId, cursor, seq);
+  const parts = ['{"changes":[', ...rows.map(({ change }, place) => (place > 0 ? `,${change}` : change)), '],'];
+  // Joined as text first, one accented name would make the whole page slow to encode.
+  return { ...rest, opening: Buffer.concat(parts.map(part => Buffer.from(part))) };
 }
 
-const timeEnding = () => `,"serverTime":"${new Date().toISOString()}"}`;
-
-async function encodePage(db: Db, shopId: string, cursor: Cursor, seq: number): Promise<Page> {
-  const { rows, next, hasMore } = await readPage(db, shopId, cursor, seq);
-  const rest: Omit<PullReply, 'changes' | 'serverTime'> = {
+function replyWith({ opening, next, hasMore }: Page): Buffer {
+  const rest: Omit<PullReply, 'changes'> = {
     cursor: encodeCursor(next),
     hasMore,
     epoch: next.epoch,
+    serverTime: new Date().toISOString(),
     firstPull:
       next.stage === 'live'
         ? undefined
         : { stage: next.stage, done: next.stage === 'history' ? 1 - next.at / (next.head + 1) : 0 },
   };
-  const changes = rows.map(({ change }, place) => (place > 0 ? `,${change}` : change));
-  const reply = utf8Of(['{"changes":[', ...changes, '],', JSON.stringify(rest).slice(1, -1), timeEnding()]);
-  return { reply, next, hasMore };
-}
-
-/** A device sets its clock by the reply, however long ago that was read. */
-function stamped({ reply }: Page): Buffer {
-  const ending = timeEnding();
-  reply.write(ending, reply.length - ending.length);
-  return reply;
+  return Buffer.concat([opening, Buffer.from(JSON.stringify(rest).slice(1))]);
 }
 
 /** Every write moves `seq`, so a page that was read ahead is never sent once it could be out of date. */
@@ -67,6 +56,6 @@ export function createPulls({ db, inBackground }: Pick<Services, 'db' | 'inBackg
       readAhead.set(pageKey(shopId, page.next, seq), following);
       inBackground(following);
     }
-    return stamped(page);
+    return replyWith(page);
   };
 }
