@@ -66,6 +66,7 @@ export class ShopDb {
   /** Resolves once the items have been read too. Every other read and write waits for that, and none is stored if it fails. */
   readonly whole: Promise<void>;
   private readonly inTurn = pLimit(1);
+  private readonly urgent = new Set<Promise<unknown>>();
   private writable = false;
 
   private constructor(
@@ -121,6 +122,12 @@ export class ShopDb {
       await this.write({ plan, queue: [...this.queue, ...added], writes: queueWrites(added) });
       return plan.changes;
     });
+  }
+
+  /** For work of several reads or writes that a person waits for. A long pull would otherwise take a turn before each. */
+  aheadOfPulls<T>(work: Promise<T>): Promise<T> {
+    this.urgent.add(work);
+    return work.finally(() => this.urgent.delete(work));
   }
 
   /** Stores the server's copies, but not over an edit that is still on its way there. `sync` is stored with the last of them. */
@@ -218,6 +225,9 @@ export class ShopDb {
   private async takeParts(parts: (readonly Change[])[], sync: Partial<SyncMarks>): Promise<void> {
     for (const [index, part] of parts.entries()) {
       const marks = index === parts.length - 1 ? sync : {};
+      if (parts.length > 1) {
+        await Promise.allSettled(this.urgent);
+      }
       if (!(await this.writing(() => this.takeIfItFits(part, marks)))) {
         await this.takeParts(batchesOf(part, Math.ceil(part.length / 2)), marks);
       }

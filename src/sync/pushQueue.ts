@@ -44,6 +44,8 @@ function nextBatch(link: SyncLink, mostActions: number): Batch | undefined {
   return batch;
 }
 
+export const canPush = (link: SyncLink) => nextBatch(link, 1) !== undefined;
+
 function tried(action: QueuedAction, failure?: Failure): QueuedAction {
   const memory = failure && (failure.kind === 'rejected' ? { rejectedBefore: true } : { refusedBefore: true });
   return { ...action, ...memory, attempts: action.attempts + 1, failure };

@@ -3,7 +3,7 @@ import { awaitingOwner } from '../storage/meta';
 import { withOps } from '../storage/queue';
 import type { ShopDb } from '../storage/ShopDb';
 import { lostStaffAfter, redoStaffChange } from './lostStaffChanges';
-import { pushQueue, retryFailed } from './pushQueue';
+import { canPush, pushQueue, retryFailed } from './pushQueue';
 import { signedIn, type SyncLink } from './SyncLink';
 
 /** Records that a restored server lost, and that this device's user may not send, count as failed. */
@@ -29,15 +29,24 @@ async function withFollowing(link: SyncLink, page: PullReply): Promise<PullReply
     : page;
 }
 
-async function pullPage(link: SyncLink): Promise<boolean> {
-  const { db, clock } = link;
-  const sentAt = clock.now();
-  const page = await fetchPage(link, db.sync.cursor);
-  // The server read its clock between our two readings. Keeping the offset while it
-  // fits that window stops a slow reply, or a suspended app, from skewing it.
+interface Fetched extends PullReply {
+  /** The least and the most that the server's clock can be ahead of this device's. */
+  offsets: [number, number];
+}
+
+async function fetchFrom(link: SyncLink, since: string | undefined): Promise<Fetched> {
+  const sentAt = link.clock.now();
+  const page = await fetchPage(link, since);
+  // The server read its clock between our two readings.
   const server = Date.parse(page.serverTime);
-  const clockOffset = Math.min(Math.max(db.sync.clockOffset, server - clock.now()), server - sentAt);
-  const { changes, cursor, epoch, hasMore, serverTime, firstPull } = await withFollowing(link, page);
+  const offsets: Fetched['offsets'] = [server - link.clock.now(), server - sentAt];
+  return { ...(await withFollowing(link, page)), offsets };
+}
+
+async function storePage({ db, clock }: SyncLink, page: Fetched): Promise<void> {
+  const { changes, cursor, epoch, hasMore, serverTime, firstPull, offsets } = page;
+  // Keeping the offset while it fits stops a slow reply, or a suspended app, from skewing it.
+  const clockOffset = Math.min(Math.max(db.sync.clockOffset, offsets[0]), offsets[1]);
   if (epoch !== db.sync.epoch) {
     await db.startEpoch(epoch);
   }
@@ -51,7 +60,22 @@ async function pullPage(link: SyncLink): Promise<boolean> {
     ...(db.sync.firstPull ? { firstPull } : { rechecked: firstPull?.done }),
     ...(!hasMore && { lastSyncAt: serverTime }),
   });
-  return hasMore;
+}
+
+/**
+ * Fetches each page while the one before is stored, until something can be pushed. True if there are more.
+ * No page may be held over a push: its older copies would replace the edits that had just left the queue.
+ */
+async function pullPages(link: SyncLink): Promise<boolean> {
+  let page = await fetchFrom(link, link.db.sync.cursor);
+  while (page.hasMore && !canPush(link)) {
+    const both = [fetchFrom(link, page.cursor), storePage(link, page)] as const;
+    // If one fails, the other must not run on into the next round.
+    await Promise.allSettled(both);
+    [page] = await Promise.all(both);
+  }
+  await storePage(link, page);
+  return page.hasMore;
 }
 
 /** After a whole pull, queues what the server has lost. True if that left more to do. */
@@ -70,7 +94,7 @@ async function resendLost(link: SyncLink): Promise<boolean> {
 export async function syncRound(link: SyncLink): Promise<void> {
   do {
     await pushQueue(link);
-  } while ((await pullPage(link)) || (await resendLost(link)) || (await redoStaffChange(link)));
+  } while ((await pullPages(link)) || (await resendLost(link)) || (await redoStaffChange(link)));
 }
 
 /** Readies a shop's database for someone who signed in when this device's clock read `at`. */

@@ -1,20 +1,13 @@
-import { randomBytes } from 'node:crypto';
 import { cancelOrder, checkIn, countStock, lineFromItem } from '@baytill/domain';
 import { selectCheckout } from '../../src/redux/selectors/checkout';
 import { selectStanding } from '../../src/redux/selectors/stock';
-import { rootReducer } from '../../src/redux/stores/rootReducer';
 import { finishPayment, forgetRecorded, holdTenders } from '../../src/redux/thunks/checkout';
 import { memoryShop } from '../support/memoryShop';
 
-/** A device that runs thunks, with an open order for one battery at 100.00. */
+/** A device with an open order for one battery at 100.00. */
 async function deskWithOrder() {
   const clerk = await memoryShop().device();
-  const shop = { db: clerk.db, worker: { changed() {} } };
-  const runtime = { devices: { clock: clerk.clock, randomBytes }, shop, flush: async () => {} };
-  const dispatch = action =>
-    typeof action === 'function'
-      ? action(dispatch, () => clerk.state, runtime)
-      : (clerk.state = rootReducer(clerk.state, action));
+  const { dispatch } = clerk;
   const item = await clerk.save('Item', {
     name: 'Battery',
     type: 'part',

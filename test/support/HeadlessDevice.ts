@@ -10,7 +10,6 @@ import { recordsReducer } from '../../src/redux/slices/recordsSlice';
 import { syncReducer } from '../../src/redux/slices/syncSlice';
 import { rootReducer } from '../../src/redux/stores/rootReducer';
 import { type Command, commit } from '../../src/redux/thunks/commit';
-import type { Runtime } from '../../src/redux/types';
 import { TokenVault } from '../../src/services/TokenVault';
 import { ShopDb } from '../../src/storage/ShopDb';
 import { listRecords } from '../../src/storage/wholeShop';
@@ -52,10 +51,15 @@ export class HeadlessDevice {
     return this;
   }
 
-  commit(command: Command): Promise<Change[]> {
-    const runtime = { devices: this.phone, shop: { db: this.db, worker: { changed() {} } } } as Runtime;
-    return commit(command)(undefined as never, () => this.state, runtime);
-  }
+  /** Runs a thunk, or reduces an action. */
+  dispatch = action => {
+    const runtime = { devices: this.phone, shop: { db: this.db, worker: { changed() {} } }, flush: async () => {} };
+    return typeof action === 'function'
+      ? action(this.dispatch, () => this.state, runtime)
+      : (this.state = rootReducer(this.state, action));
+  };
+
+  commit = (command: Command): Promise<Change[]> => this.dispatch(commit(command));
 
   /** One round. Rejects with whatever stopped it. */
   async sync(): Promise<void> {

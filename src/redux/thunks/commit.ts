@@ -57,4 +57,4 @@ export const commit =
 export const readStored =
   <T>(load: (read: Reader) => Promise<T>): AppThunk<Promise<T>> =>
   (_dispatch, _getState, { shop }) =>
-    load(shop!.db.read);
+    shop!.db.aheadOfPulls(load(shop!.db.read));
