@@ -281,9 +281,11 @@ test('pages of the working set are stored together, and those before a failure a
   await shop.signIn(first, 'owner');
   shop.server.pageSize = 5;
   const storedCursors: unknown[] = [];
+  const asked: unknown[] = [];
   first.transport = {
     push: (ops, token) => shop.server.push(ops, token),
     async pull(request, token) {
+      asked.push(request.since);
       if (storedCursors.push(first.db.sync.cursor) > 3) {
         throw new RequestError('No connection.');
       }
@@ -293,6 +295,7 @@ test('pages of the working set are stored together, and those before a failure a
   await expect(first.sync()).rejects.toThrow('No connection.');
   expect(storedCursors.map(Boolean)).toEqual([false, false, false, false, false]);
   expect(await first.everyRecord()).toHaveLength(15);
+  expect(first.db.sync.cursor).toBe(asked[3]);
 
   first.transport = shop.server;
   await first.sync();
